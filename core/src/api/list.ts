@@ -1,0 +1,5 @@
+export interface List<Item> {
+  items: Item[];
+  /** Present while more follows. */
+  next?: string;
+}

@@ -1,0 +1,56 @@
+import type { DiagramFrame } from '../court/diagram.ts';
+import type { Category, Gear, Level, Localized, Position, Skill } from '../player/terms.ts';
+
+/**
+ * `makes`: shots made out of `reps` attempts. `reps`: clean repetitions within the drill's time, with `reps` as a
+ * first target. `seconds`: the time of the best run, lower being better, with `reps` as a first target.
+ */
+export type Measure = 'makes' | 'reps' | 'seconds';
+
+/** Where a drill belongs in a session, in order. `fresh` is speed and jump work. */
+export const PHASES = ['warmUp', 'fresh', 'skill', 'conditioning'] as const;
+export type Phase = (typeof PHASES)[number];
+
+export type Equipment = Gear | 'ball' | 'secondBall';
+
+export type TeamTopic = 'offence' | 'defence' | 'transition';
+
+/** What planning and lists need to know of a drill. */
+export interface DrillSummary {
+  id: string;
+  names: Localized;
+  skill: Skill;
+  category: Category;
+  positions: Position[];
+  minLevel: Level;
+  phase: Phase;
+  durationMin: number;
+  measure: Measure;
+  reps: number;
+  /** Hard jumps in the whole drill. Lay-ups and jump shots do not count. */
+  jumps: number;
+  equipment: Equipment[];
+  /** The fewest players who can run it: 1 for a solo drill. */
+  players: number;
+  /** Set on drills that teach team play, not one player's skill. */
+  topic?: TeamTopic;
+}
+
+export interface DrillText {
+  name: string;
+  description: string;
+  setUp: string;
+  steps: string[];
+  cues: string[];
+  mistake: string;
+  easier: string;
+  harder: string;
+}
+
+export interface Drill extends DrillSummary {
+  /** In English. `text` has every language. */
+  name: string;
+  description: string;
+  text: Localized<DrillText>;
+  diagram: DiagramFrame[];
+}
