@@ -1,0 +1,135 @@
+import { CATEGORIES, type Category, type Level, type Ratings } from '../player/terms.ts';
+import { oldestFirst, type CombineRun, type RunResult } from './run.ts';
+import { rateResults, type Rating } from './score.ts';
+import { TESTS, type TestId } from './tests.ts';
+
+export interface DatedResult extends RunResult {
+  runId: string;
+  date: string;
+  takenAt: string;
+}
+
+/** Each test's latest result, rated at one level. */
+export interface RatingCard extends Rating {
+  level: Level;
+  /** Of the newest combine; null before the first. */
+  date: string | null;
+  /** How many of the six categories the overall covers. */
+  coverage: number;
+  /** Best first. */
+  strengths: Category[];
+  /** Worst first. */
+  weaknesses: Category[];
+  /** What the newest combine changed, null where it repeated no test. */
+  change: Rating;
+  /** For a category that the newest combine left out, when it was last tested. */
+  carriedFrom: Partial<Record<Category, string>>;
+  results: DatedResult[];
+}
+
+export interface HistoryPoint extends Rating {
+  runId: string;
+  date: string;
+  takenAt: string;
+  /** The categories that this combine tested. The others are carried over. */
+  tested: Category[];
+}
+
+function enteredRuns(runs: readonly CombineRun[]): CombineRun[] {
+  return oldestFirst(runs.filter((run) => run.results.length > 0));
+}
+
+function datedResults({ id, date, takenAt, results }: CombineRun): DatedResult[] {
+  return results.map((result) => ({ ...result, runId: id, date, takenAt: result.takenAt ?? takenAt }));
+}
+
+/** Every result of every run, oldest first. */
+export function allResults(runs: readonly CombineRun[]): DatedResult[] {
+  return enteredRuns(runs).flatMap(datedResults);
+}
+
+export function resultsOfTest(runs: readonly CombineRun[], testId: TestId): DatedResult[] {
+  return allResults(runs).filter((result) => result.testId === testId);
+}
+
+function lastOfEachTest(results: DatedResult[]): DatedResult[] {
+  return [...new Map(results.map((result) => [result.testId, result])).values()];
+}
+
+export function latestResults(runs: readonly CombineRun[]): DatedResult[] {
+  return lastOfEachTest(allResults(runs));
+}
+
+/** The rated categories, lowest first. Ties keep the order of `CATEGORIES`. */
+export function weakestFirst(ratings: Ratings): Category[] {
+  return CATEGORIES.filter((category) => ratings[category] !== null).sort(
+    (a, b) => (ratings[a] ?? 0) - (ratings[b] ?? 0),
+  );
+}
+
+/** Up to two of each. A strength is always rated above a weakness, so a level profile has neither. */
+function standouts(ratings: Ratings): Pick<RatingCard, 'strengths' | 'weaknesses'> {
+  const ranked = weakestFirst(ratings);
+  const count = Math.min(2, Math.floor(ranked.length / 2));
+  const lowest = ranked.slice(0, count);
+  const highest = ranked.reverse().slice(0, count);
+  const isAbove = (a: Category, b: Category): boolean => (ratings[a] ?? 0) > (ratings[b] ?? 0);
+  const strengths = highest.filter((high) => lowest.some((low) => isAbove(high, low)));
+  const weaknesses = lowest.filter((low) => strengths.length > 0 && strengths.every((high) => isAbove(high, low)));
+  return { strengths, weaknesses };
+}
+
+/**
+ * The change that `retests` make to the ratings of `baseline`. Both sides hold the same tests at the same level, so
+ * neither a first try at a test, nor leaving one out, nor a new level shows as progress.
+ */
+export function likeForLikeChange(baseline: readonly RunResult[], retests: readonly RunResult[], level: Level): Rating {
+  const updated = baseline.map((old) => retests.find(({ testId }) => testId === old.testId) ?? old);
+  const repeated = baseline.filter((old) => retests.some(({ testId }) => testId === old.testId));
+  const before = rateResults(baseline, level);
+  const after = rateResults(updated, level);
+  const ratings = Object.fromEntries(
+    CATEGORIES.map((category) => [
+      category,
+      repeated.some(({ testId }) => TESTS[testId].category === category)
+        ? (after.ratings[category] ?? 0) - (before.ratings[category] ?? 0)
+        : null,
+    ]),
+  ) as Ratings;
+  return { ratings, overall: repeated.length > 0 ? (after.overall ?? 0) - (before.overall ?? 0) : null };
+}
+
+function carriedDates(results: DatedResult[], newest: CombineRun | undefined): RatingCard['carriedFrom'] {
+  const lastByCategory = new Map(results.map((result) => [TESTS[result.testId].category, result]));
+  const carried = [...lastByCategory].filter(([, { runId }]) => runId !== newest?.id);
+  return Object.fromEntries(carried.map(([category, { date }]) => [category, date]));
+}
+
+/** Runs may come in any order. Without results the card is blank: `overall` is null. */
+export function buildCard(runs: readonly CombineRun[], level: Level): RatingCard {
+  const earlier = enteredRuns(runs);
+  const everyResult = earlier.flatMap(datedResults);
+  const newest = earlier.pop();
+  const results = lastOfEachTest(everyResult);
+  const rating = rateResults(results, level);
+  return {
+    ...rating,
+    ...standouts(rating.ratings),
+    level,
+    date: newest?.date ?? null,
+    coverage: weakestFirst(rating.ratings).length,
+    change: likeForLikeChange(latestResults(earlier), newest?.results ?? [], level),
+    carriedFrom: carriedDates(everyResult, newest),
+    results,
+  };
+}
+
+/** The card as it stood after each combine, oldest first, all rescored at one level. */
+export function cardHistory(runs: readonly CombineRun[], level: Level): HistoryPoint[] {
+  const latest = new Map<TestId, RunResult>();
+  return enteredRuns(runs).map(({ id, date, takenAt, results }) => {
+    for (const result of results) latest.set(result.testId, result);
+    const tested = [...new Set(results.map(({ testId }) => TESTS[testId].category))];
+    return { runId: id, date, takenAt, tested, ...rateResults([...latest.values()], level) };
+  });
+}

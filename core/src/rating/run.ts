@@ -1,0 +1,55 @@
+import { daysBetween } from '../dates.ts';
+import type { Level } from '../player/terms.ts';
+import type { RecordKind, SyncedRecord } from '../sync/records.ts';
+import type { Rating } from './score.ts';
+import type { TestId, TestResult } from './tests.ts';
+
+/** An unfinished combine takes new results on this many calendar days, its first included. */
+export const OPEN_DAYS = 7;
+
+export interface RunResult extends TestResult {
+  /** When it was measured, if that was after the run began. A correction keeps it. */
+  takenAt?: string;
+  /** When the server first received this value. Only the server sets it. */
+  receivedAt?: string;
+}
+
+export interface CombineRun extends SyncedRecord {
+  /** The local calendar date on which it began. */
+  date: string;
+  /** When it began. Runs are ordered by this, and no edit changes it. */
+  takenAt: string;
+  /** The player's level at the time. */
+  level: Level;
+  /** Only the tests entered, each at most once. */
+  results: RunResult[];
+  /** True until the player finishes it. */
+  open?: boolean;
+}
+
+/** A run as the API answers: rated from its own results, at its own level. */
+export type RatedRun = CombineRun & Rating;
+
+export const COMBINE_RUNS: RecordKind<CombineRun> = { name: 'combineRun', path: (id) => `/combine-runs/${id}` };
+
+export function oldestFirst<Run extends CombineRun>(runs: readonly Run[]): Run[] {
+  return [...runs].sort((a, b) => Date.parse(a.takenAt) - Date.parse(b.takenAt) || (a.id < b.id ? -1 : 1));
+}
+
+/** The run that a result entered today goes into. Only the newest can be open, so results stay in order. */
+export function resumableRun(runs: readonly CombineRun[], today: string): CombineRun | undefined {
+  const newest = oldestFirst(runs).pop();
+  return newest?.open && daysBetween(newest.date, today) < OPEN_DAYS ? newest : undefined;
+}
+
+export function resultIn(run: CombineRun | undefined, testId: TestId): RunResult | undefined {
+  return run?.results.find((result) => result.testId === testId);
+}
+
+export function withoutResult(run: CombineRun, testId: TestId): CombineRun {
+  return { ...run, results: run.results.filter((result) => result.testId !== testId) };
+}
+
+export function withResult(run: CombineRun, result: RunResult): CombineRun {
+  return { ...run, results: [...withoutResult(run, result.testId).results, result] };
+}

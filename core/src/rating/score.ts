@@ -1,0 +1,37 @@
+import { CATEGORIES, type Level, type Ratings } from '../player/terms.ts';
+import { BENCHMARKS } from './benchmarks.ts';
+import { measureOf, TESTS, type TestResult } from './tests.ts';
+
+export const TOP_SCORE = 99;
+
+export interface Rating {
+  ratings: Ratings;
+  /** The mean of the rated categories, null when there is none. */
+  overall: number | null;
+}
+
+/** Halves round up, also where binary fractions leave one a hair short (49.49999999999999). */
+export function roundScore(score: number): number {
+  return Math.round(score + 1e-9);
+}
+
+function roundedMean(scores: number[]): number | null {
+  return scores.length > 0 ? roundScore(scores.reduce((sum, score) => sum + score, 0) / scores.length) : null;
+}
+
+/** 0-99, unrounded. */
+export function scoreOf(result: TestResult, level: Level): number {
+  const [floor, ceiling] = BENCHMARKS[result.testId][level];
+  return Math.max(0, Math.min(TOP_SCORE, (TOP_SCORE * (measureOf(result) - floor)) / (ceiling - floor)));
+}
+
+/** Takes at most one result per test. A category without any is blank, never zero. */
+export function rateResults(results: readonly TestResult[], level: Level): Rating {
+  const ratings = Object.fromEntries(
+    CATEGORIES.map((category) => {
+      const entered = results.filter(({ testId }) => TESTS[testId].category === category);
+      return [category, roundedMean(entered.map((result) => scoreOf(result, level)))];
+    }),
+  ) as Ratings;
+  return { ratings, overall: roundedMean(Object.values(ratings).filter((rating) => rating !== null)) };
+}
