@@ -1,0 +1,127 @@
+import type { Measure, Phase } from '../catalog/drill.ts';
+import type { Category, Gear, Level, Skill } from '../player/terms.ts';
+import type { RecordKind, SyncedRecord } from '../sync/records.ts';
+
+export const SESSIONS_PER_WEEK = 4;
+
+export const SESSION_STATUSES = ['planned', 'in_progress', 'done', 'skipped'] as const;
+export type SessionStatus = (typeof SESSION_STATUSES)[number];
+
+/** Why a drill is in a session. `chosen` is the player's own pick: a swap, or a drill run on its own. */
+export const REASONS = ['warmUp', 'yardstick', 'focus', 'weakness', 'favorite', 'balance', 'chosen'] as const;
+export type Reason = (typeof REASONS)[number];
+
+/** It repeats what the rules need of its drill, so that history stays readable when the catalogue changes. */
+export interface SessionItem {
+  drillId: string;
+  skill: Skill;
+  phase: Phase;
+  measure: Measure;
+  minutes: number;
+  jumps: number;
+  reason: Reason;
+  /** Makes or repetitions to aim for. A timed drill asks for one best run, in `targetSeconds`. */
+  targetReps: number;
+  madeReps?: number;
+  /** Shots to take, and once done, shots taken. */
+  attempts?: number;
+  targetSeconds?: number;
+  seconds?: number;
+  /** How the target moved since the drill was last done. */
+  step?: 'up' | 'down';
+  /** Absent while the drill is still to come. A done drill has no result if the player did not count. */
+  outcome?: 'done' | 'skipped';
+}
+
+export interface Session extends SyncedRecord {
+  /** Null for a drill run on its own. */
+  planId: string | null;
+  /** The suggested day: 1 is Monday. */
+  day: number;
+  items: SessionItem[];
+  status: SessionStatus;
+  /** Cut down for a tired day. Its results move neither targets nor verdicts. */
+  lighter?: boolean;
+  completedAt?: string;
+  /** The player's calendar date at `completedAt`. */
+  completedOn?: string;
+  /** How far the player's clock was ahead of UTC at `completedAt`. */
+  utcOffsetMin?: number;
+}
+
+export type DoneSession = Session & { status: 'done'; completedAt: string; completedOn: string };
+
+/** What a plan aims at, and what a verdict is about. */
+export type Topic = Skill | Category;
+
+/** What follows from a verdict. */
+export type NextStep = 'stepUp' | 'addVolume' | 'doItFirst' | 'easeOff' | 'keepGoing';
+
+export type PlanNote =
+  | { kind: 'ruledOut'; topic: Topic; missing: Gear[] }
+  | { kind: 'adjusted'; topic: Topic; step: Exclude<NextStep, 'keepGoing'> }
+  | { kind: 'shorter' };
+
+/** One a week, made by the server. Generating again in that week edits it. */
+export interface Plan extends SyncedRecord {
+  userId: string;
+  weekStart: string;
+  generatedAt: string;
+  /** In the order of their days. A replaced session is no longer listed. */
+  sessionIds: string[];
+  seed: number;
+  level: Level;
+  focusSkills: Skill[];
+  weakCategories: Category[];
+  /** For each focus skill, the drill that comes back every week to measure it. */
+  yardsticks: Partial<Record<Skill, string>>;
+  notes: PlanNote[];
+}
+
+/** What `POST /plans` answers. */
+export interface PlanWithSessions extends Plan {
+  sessions: Session[];
+}
+
+export type PlanErrorCode = 'profileIncomplete' | 'nothingToReplace';
+
+export const sessions: RecordKind<Session> = { name: 'session', path: (id) => `/sessions/${id}` };
+
+/** Only comes down: the phone never uploads a plan. */
+export const plans: RecordKind<Plan> = { name: 'plan', path: (id) => `/plans/${id}` };
+
+export function isDone(session: Session): session is DoneSession {
+  return session.status === 'done' && session.completedAt !== undefined && session.completedOn !== undefined;
+}
+
+/** Oldest first. */
+export function doneSessions(all: readonly Session[]): DoneSession[] {
+  return all.filter(isDone).sort((a, b) => (a.completedAt < b.completedAt ? -1 : 1));
+}
+
+export function isStarted(session: Session): boolean {
+  return session.status === 'done' || session.status === 'in_progress';
+}
+
+export function minutesOf(items: readonly SessionItem[]): number {
+  return items.reduce((total, item) => total + item.minutes, 0);
+}
+
+export function trainedMinutes(session: Session): number {
+  return minutesOf(session.items.filter((item) => item.outcome === 'done'));
+}
+
+/** In the drill's own measure. */
+export function targetOf(item: SessionItem): number {
+  return item.targetSeconds ?? item.targetReps;
+}
+
+export function resultOf(item: SessionItem): number | undefined {
+  return item.measure === 'seconds' ? item.seconds : item.madeReps;
+}
+
+export function metTarget(item: SessionItem): boolean {
+  const result = resultOf(item);
+  if (result === undefined) return false;
+  return item.measure === 'seconds' ? result <= targetOf(item) : result >= targetOf(item);
+}
