@@ -1,0 +1,61 @@
+import { POSITIONS } from '../player/terms.ts';
+import type { RecordKind, SyncedRecord } from '../sync/records.ts';
+
+/** Five roster entry ids, PG to C, with null for an open spot. */
+export type Lineup = readonly (string | null)[];
+
+/** An index into a lineup, or off the court. */
+export type Place = number | 'bench';
+
+export const EMPTY_LINEUP: Lineup = POSITIONS.map(() => null);
+
+/** Its id is the team's. */
+export interface SavedLineup extends SyncedRecord {
+  lineup: Lineup;
+}
+
+export const lineups: RecordKind<SavedLineup> = { name: 'lineup', path: (teamId) => `/teams/${teamId}/lineup` };
+
+export type Roster = readonly { id: string }[];
+
+/** Whoever stood on the spot goes to where the moved player came from: another spot, or the bench. */
+export function movePlayer(lineup: Lineup, entryId: string, to: Place): Lineup {
+  const displaced = to === 'bench' ? null : (lineup[to] ?? null);
+  return lineup.map((starter, spot) => {
+    if (spot === to) return entryId;
+    return starter === entryId ? displaced : starter;
+  });
+}
+
+export function sameLineup(a: Lineup, b: Lineup): boolean {
+  return a.every((starter, spot) => starter === b[spot]);
+}
+
+/** Opens the spots of players who have left the roster. */
+export function keepToRoster(lineup: Lineup, roster: Roster): Lineup {
+  return lineup.map((starter) => (roster.some(({ id }) => id === starter) ? starter : null));
+}
+
+export function lineupProblem(lineup: Lineup, roster: Roster): 'startsTwice' | 'notOnRoster' | undefined {
+  const starters = lineup.filter((starter) => starter !== null);
+  if (new Set(starters).size < starters.length) return 'startsTwice';
+  return sameLineup(lineup, keepToRoster(lineup, roster)) ? undefined : 'notOnRoster';
+}
+
+export function startersOf<Entry extends { id: string }>(lineup: Lineup, roster: readonly Entry[]): (Entry | null)[] {
+  return lineup.map((starter) => roster.find(({ id }) => id === starter) ?? null);
+}
+
+export interface Undone {
+  lineup: Lineup;
+  past: readonly Lineup[];
+}
+
+/** The latest earlier lineup that still differs from this one once departed players are left out, if there is one. */
+export function undoLineup(lineup: Lineup, past: readonly Lineup[], roster: Roster): Undone | null {
+  for (let step = past.length - 1; step >= 0; step--) {
+    const earlier = keepToRoster(past[step] ?? lineup, roster);
+    if (!sameLineup(earlier, lineup)) return { lineup: earlier, past: past.slice(0, step) };
+  }
+  return null;
+}

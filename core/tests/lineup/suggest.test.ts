@@ -1,0 +1,83 @@
+import fc from 'fast-check';
+import { describe, expect, it } from 'vitest';
+import { lineupProblem } from '../../src/lineup/lineup.ts';
+import { fitOf, STYLES, suggestFive } from '../../src/lineup/suggest.ts';
+import { LEVELS, POSITIONS } from '../../src/player/terms.ts';
+import { allAt, anyRoster, entry } from './rosters.ts';
+
+const balanced = { style: 'balanced', teamLevel: 'intermediate' } as const;
+const anyAim = fc.record({ style: fc.constantFrom(...STYLES), teamLevel: fc.constantFrom(...LEVELS) });
+
+function bruteForce(players, spots, aim) {
+  if (!players.length || !spots.length) return 0;
+  const [spot, ...later] = spots;
+  const totals = players.map(
+    (player) =>
+      fitOf(player, spot, aim) +
+      bruteForce(
+        players.filter((other) => other !== player),
+        later,
+        aim,
+      ),
+  );
+  if (players.length < spots.length) totals.push(bruteForce(players, later, aim));
+  return Math.max(...totals);
+}
+
+describe('suggestFive', () => {
+  it('equals brute force on small rosters', () => {
+    fc.assert(
+      fc.property(anyRoster(8), anyAim, (roster, aim) => {
+        const available = roster.filter((player) => player.available);
+        const { lineup, choices } = suggestFive(roster, aim);
+        const total = choices.reduce((sum, choice) => sum + fitOf(choice.entry, choice.spot, aim), 0);
+        expect(lineupProblem(lineup, available)).toBeUndefined();
+        expect(choices).toHaveLength(Math.min(5, available.length));
+        expect(total).toBeCloseTo(bruteForce(available, POSITIONS, aim), 9);
+      }),
+      { numRuns: 200 },
+    );
+  });
+
+  it('weighs ratings by spot and style, and charges for each position away', () => {
+    const guard = entry('g', 'PG', { ...allAt(60), playmaking: 90 });
+    expect(fitOf(guard, 'PG', balanced)).toBe(70);
+    expect(fitOf(guard, 'SF', balanced)).toBe(65 - 16);
+    expect(fitOf(guard, 'PG', { ...balanced, style: 'shooting' })).toBe(65);
+  });
+
+  it.each([
+    ['balanced', 'steady'],
+    ['shooting', 'shooter'],
+    ['speed', 'sprinter'],
+    ['inside', 'leaper'],
+  ])('picks for the %s style the %s forward', (style, expected) => {
+    const roster = [
+      ...['PG', 'SG', 'PF', 'C'].map((position) => entry(position, position, allAt(95))),
+      entry('steady', 'SF', allAt(62)),
+      entry('shooter', 'SF', { ...allAt(50), perimeter: 90 }),
+      entry('sprinter', 'SF', { ...allAt(50), pace: 90 }),
+      entry('leaper', 'SF', { ...allAt(50), paint: 90 }),
+    ];
+    expect(suggestFive(roster, { ...balanced, style }).lineup).toEqual(['PG', 'SG', expected, 'PF', 'C']);
+  });
+
+  it('ranks unrated players by position and level', () => {
+    const roster = [entry('junior', 'C', {}, { level: 'beginner' }), entry('senior', 'C', {}, { level: 'advanced' })];
+    const others = ['PG', 'SG', 'SF', 'PF'].map((position) => entry(position, position));
+    expect(suggestFive([...roster, ...others], balanced).lineup).toEqual(['PG', 'SG', 'SF', 'PF', 'senior']);
+  });
+
+  it('says who was left out and what each starter brings', () => {
+    const injured = entry('injured', 'PG', allAt(99), { available: false });
+    const roster = [injured, entry('passer', 'PG', { playmaking: 70, stamina: 80 }), entry('new', 'C')];
+    expect(suggestFive(roster, balanced)).toMatchObject({
+      lineup: ['passer', null, null, null, 'new'],
+      choices: [
+        { spot: 'PG', asset: { category: 'playmaking', rating: 70 } },
+        { spot: 'C', asset: null },
+      ],
+      unavailable: [injured],
+    });
+  });
+});
