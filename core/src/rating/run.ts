@@ -2,7 +2,7 @@ import { daysBetween } from '../dates.ts';
 import type { Level } from '../player/terms.ts';
 import type { RecordKind, SyncedRecord } from '../sync/records.ts';
 import type { Rating } from './score.ts';
-import type { TestId, TestResult } from './tests.ts';
+import { TEST_IDS, type TestId, type TestResult } from './tests.ts';
 
 /** An unfinished combine takes new results on this many calendar days, its first included. */
 export const OPEN_DAYS = 7;
@@ -52,4 +52,11 @@ export function withoutResult(run: CombineRun, testId: TestId): CombineRun {
 
 export function withResult(run: CombineRun, result: RunResult): CombineRun {
   return { ...run, results: [...withoutResult(run, result.testId).results, result] };
+}
+
+/** The next test to take after `current`, wrapping round to any that were skipped. */
+export function nextTest(run: CombineRun | undefined, current?: TestId): TestId | undefined {
+  const start = current ? TEST_IDS.indexOf(current) + 1 : 0;
+  const order = [...TEST_IDS.slice(start), ...TEST_IDS.slice(0, start)];
+  return order.find((testId) => testId !== current && !resultIn(run, testId));
 }

@@ -1,0 +1,117 @@
+import { hasProblems } from '../api/errors.ts';
+import { fromCentimetres, readLength } from '../input/length.ts';
+import { readSeconds, readWholeNumber, roundTo, type NumberProblem, type Reading } from '../input/number.ts';
+import type { LengthUnit } from '../player/terms.ts';
+import { PROTOCOLS } from './protocols.ts';
+import { TESTS, type TestId, type TestResult, type TestUnit } from './tests.ts';
+import { SHUTTLE_METRES, YO_YO_MAX_METRES } from './yoYo.ts';
+
+export const MAX_ATTEMPTS = 200;
+/** With fewer shots than this, a score is mostly luck. */
+export const FEW_ATTEMPTS = 10;
+
+export const VALUE_RANGE: Record<TestUnit, readonly [min: number, max: number]> = {
+  makes: [0, MAX_ATTEMPTS],
+  s: [1, 120],
+  cm: [10, 150],
+  m: [0, YO_YO_MAX_METRES],
+  count: [0, 80],
+};
+
+export type EntryProblem =
+  NumberProblem | 'outOfRange' | 'makesAboveAttempts' | 'attemptsRange' | 'notAShuttle' | 'touchBelowReach';
+
+export type EntryProblems = Partial<Record<'value' | 'attempts' | 'unit', EntryProblem>>;
+
+/** A test's form as typed. Only shooting tests use `attempts`. */
+export interface TypedEntry {
+  value: string;
+  attempts: string;
+}
+
+function attemptsProblem(attempts: number | undefined): EntryProblem | undefined {
+  if (attempts === undefined) return 'required';
+  if (!Number.isInteger(attempts)) return 'notWhole';
+  return attempts >= 1 && attempts <= MAX_ATTEMPTS ? undefined : 'attemptsRange';
+}
+
+function valueProblem({ testId, value, attempts }: TestResult): EntryProblem | undefined {
+  const { unit } = TESTS[testId];
+  const [min, max] = VALUE_RANGE[unit];
+  if (unit === 'makes' && attempts && value > attempts) return 'makesAboveAttempts';
+  if (!(value >= min && value <= max)) return 'outOfRange';
+  if (unit !== 's' && unit !== 'cm' && !Number.isInteger(value)) return 'notWhole';
+  return unit === 'm' && value % SHUTTLE_METRES !== 0 ? 'notAShuttle' : undefined;
+}
+
+/** The one rule for a result, in the form and on the server. */
+export function resultProblems(result: TestResult): EntryProblems {
+  const { unit } = TESTS[result.testId];
+  if (result.unit !== unit) return { unit: 'wrongUnit' };
+  return { value: valueProblem(result), attempts: unit === 'makes' ? attemptsProblem(result.attempts) : undefined };
+}
+
+function readValue(typed: string, unit: TestUnit, lengthUnit: LengthUnit): Reading {
+  if (unit === 's') return readSeconds(typed);
+  if (unit === 'cm') return readLength(typed, lengthUnit);
+  return readWholeNumber(typed, unit === 'm' ? ['m'] : ['x']);
+}
+
+/** Gives the result, or else a problem for each field that has one. */
+export function readEntry(
+  testId: TestId,
+  typed: TypedEntry,
+  lengthUnit: LengthUnit,
+): { result?: TestResult; problems: EntryProblems } {
+  const { unit } = TESTS[testId];
+  const value = readValue(typed.value, unit, lengthUnit);
+  const attempts = unit === 'makes' ? readWholeNumber(typed.attempts) : undefined;
+  const result = { testId, unit, value: value.value ?? 0, ...(attempts && { attempts: attempts.value }) };
+  const broken = resultProblems(result);
+  const problems = { value: value.problem ?? broken.value, attempts: attempts?.problem ?? broken.attempts };
+  return hasProblems(problems) ? { problems } : { result, problems: {} };
+}
+
+/** The number that a player sees and types for a stored value. */
+export function shownValue({ value, unit }: Pick<TestResult, 'value' | 'unit'>, lengthUnit: LengthUnit): number {
+  return unit === 'cm' ? fromCentimetres(value, lengthUnit) : value;
+}
+
+/** The range in the player's unit, rounded inwards so that both ends are accepted. */
+export function shownRange(unit: TestUnit, lengthUnit: LengthUnit): readonly [min: number, max: number] {
+  return unit === 'cm' && lengthUnit === 'in' ? [4, 59] : VALUE_RANGE[unit];
+}
+
+/** Why a valid result deserves a second look before it is saved. */
+export function doubtAbout({ testId, value, attempts }: TestResult): 'low' | 'high' | 'fewAttempts' | undefined {
+  if (attempts !== undefined) return attempts < FEW_ATTEMPTS ? 'fewAttempts' : undefined;
+  const [min, max] = PROTOCOLS[testId].plausible ?? [0, Infinity];
+  if (value < min) return 'low';
+  return value > max ? 'high' : undefined;
+}
+
+export interface JumpReading {
+  /** The best touch minus the reach, in cm, once every filled field can be read. */
+  jump?: number;
+  reach?: EntryProblem;
+  touches: (EntryProblem | undefined)[];
+}
+
+/** Works out a vertical from the standing reach and each try's touch height. Tries may be left empty. */
+export function readJump(typedReach: string, typedTouches: readonly string[], lengthUnit: LengthUnit): JumpReading {
+  const reach = readLength(typedReach, lengthUnit);
+  const [min, max] = VALUE_RANGE.cm;
+  const anyTyped = typedTouches.some((typed) => typed.trim());
+  const jumps = typedTouches.map((typed, index): Reading<EntryProblem> | undefined => {
+    if (!typed.trim() && (anyTyped || index > 0)) return undefined;
+    const touch = readLength(typed, lengthUnit);
+    if (touch.problem) return touch;
+    if (reach.problem) return undefined;
+    const jump = roundTo(touch.value - reach.value, 6);
+    if (jump <= 0) return { problem: 'touchBelowReach' };
+    return jump < min || jump > max ? { problem: 'outOfRange' } : { value: jump };
+  });
+  const touches = jumps.map((jump) => jump?.problem);
+  if (reach.problem || touches.some(Boolean)) return { reach: reach.problem, touches };
+  return { jump: Math.max(...jumps.map((jump) => jump?.value ?? 0)), touches };
+}
