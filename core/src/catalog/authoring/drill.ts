@@ -1,0 +1,32 @@
+import type { DiagramFrame } from '../../court/diagram.ts';
+import { POSITIONS, SKILL_CATEGORY, type Language, type Localized } from '../../player/terms.ts';
+import type { Drill, DrillSummary, DrillText } from '../drill.ts';
+
+type Defaulted = 'positions' | 'minLevel' | 'phase' | 'jumps' | 'players';
+
+export interface DrillSource
+  extends Omit<DrillSummary, 'names' | 'category' | Defaulted>, Partial<Pick<DrillSummary, Defaulted>> {
+  /** Without `steps`, the diagram's captions are the steps. */
+  text: Localized<Omit<DrillText, 'steps'> & { steps?: string[] }>;
+  diagram: DiagramFrame[];
+}
+
+export function drill({ text, ...source }: DrillSource): Drill {
+  const textIn = (language: Language): DrillText => ({
+    steps: source.diagram.flatMap(({ caption }) => (typeof caption === 'object' ? [caption[language]] : [])),
+    ...text[language],
+  });
+  return {
+    positions: [...POSITIONS],
+    minLevel: 'beginner',
+    phase: 'skill',
+    jumps: 0,
+    players: 1,
+    ...source,
+    category: SKILL_CATEGORY[source.skill],
+    name: text.en.name,
+    names: { en: text.en.name, de: text.de.name },
+    description: text.en.description,
+    text: { en: textIn('en'), de: textIn('de') },
+  };
+}
