@@ -1,0 +1,50 @@
+import jwt from '@fastify/jwt';
+import { MINUTE_MS, SECOND_MS } from '@hoops/core/dates.ts';
+import type { FastifyRequest } from 'fastify';
+import type { Api } from '../http/api.ts';
+import { unauthorized } from '../http/refusal.ts';
+import type { Services } from '../services.ts';
+import { keptSecret } from './secret.ts';
+
+export const ACCESS_LIFETIME_MS = 15 * MINUTE_MS;
+
+interface Access {
+  userId: string;
+  expiresAt: number;
+}
+
+export function issueAccessToken(api: Api, userId: string, now: Date): string {
+  return api.jwt.sign({ sub: userId, exp: Math.floor((now.getTime() + ACCESS_LIFETIME_MS) / SECOND_MS) });
+}
+
+export function readAccessToken(api: Api, token: string | undefined, now: Date): Access | undefined {
+  if (!token) return undefined;
+  try {
+    const { sub, exp } = api.jwt.verify<{ sub: string; exp: number }>(token);
+    const expiresAt = exp * SECOND_MS;
+    return expiresAt > now.getTime() ? { userId: sub, expiresAt } : undefined;
+  } catch {
+    return undefined;
+  }
+}
+
+export function bearerToken(request: FastifyRequest): string | undefined {
+  return request.headers.authorization?.match(/^Bearer +(\S+)$/i)?.[1];
+}
+
+/** Closes every route that is not marked public. The token alone decides, so a read costs no extra query. */
+export async function requireAccessTokens(api: Api, { db, clock }: Services): Promise<void> {
+  await api.register(jwt, {
+    secret: await keptSecret(db, 'accessTokens'),
+    // Expiry is checked above, against the clock that the app was given.
+    verify: { algorithms: ['HS256'], ignoreExpiration: true },
+  });
+  api.decorateRequest('userId', '');
+  api.addHook('onRequest', (request, _reply, done) => {
+    if (request.routeOptions.config.public) return done();
+    const access = readAccessToken(api, bearerToken(request), clock.now());
+    if (!access) return done(unauthorized());
+    request.userId = access.userId;
+    done();
+  });
+}

@@ -1,0 +1,43 @@
+import { MINUTE_MS } from '@hoops/core/dates.ts';
+import { passwordProblem } from '@hoops/core/player/credentials.ts';
+import bcrypt from 'bcrypt';
+import { eq } from 'drizzle-orm';
+import type { Db } from '../db/database.ts';
+import { Refusal } from '../http/refusal.ts';
+import { users, type User } from '../me/tables.ts';
+import type { Services } from '../services.ts';
+import type { Settings } from '../settings.ts';
+import { endAllSignIns } from './refreshTokens.ts';
+import { forgetAttempts, throttle, type Rate } from './throttle.ts';
+
+export const WRONG_PASSWORDS: Rate = { attempts: 10, windowMs: 15 * MINUTE_MS };
+
+export function hashPassword(password: string, { bcryptCost }: Settings): Promise<string> {
+  return bcrypt.hash(password, bcryptCost);
+}
+
+/** Guesses are counted by email and address together, so that nobody can lock a player out from elsewhere. */
+export async function userWithPassword(
+  services: Services,
+  { email, password, address }: { email: string; password: string; address: string },
+): Promise<User> {
+  const guesses = `password ${address} ${email}`;
+  await throttle(services, guesses, WRONG_PASSWORDS);
+  const [user] = await services.db.select().from(users).where(eq(users.email, email));
+  // An unknown email takes as long to refuse as a wrong password.
+  const hash = user?.passwordHash ?? `${bcrypt.genSaltSync(services.settings.bcryptCost)}${'.'.repeat(31)}`;
+  const matches = await bcrypt.compare(password, hash);
+  if (!user || !matches || passwordProblem(password)) {
+    throw new Refusal(401, 'wrongCredentials', 'The email or the password is wrong.');
+  }
+  await forgetAttempts(services, guesses);
+  return user;
+}
+
+/** Also signs every device out. */
+export async function replacePassword(db: Db, userId: string, passwordHash: string): Promise<void> {
+  await db.transaction(async (tx) => {
+    await tx.update(users).set({ passwordHash }).where(eq(users.id, userId));
+    await endAllSignIns(tx, userId);
+  });
+}

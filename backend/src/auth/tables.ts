@@ -1,0 +1,30 @@
+import { index, integer, pgTable, text, uuid } from 'drizzle-orm/pg-core';
+import { instantColumn } from '../db/columns.ts';
+import { users } from '../me/tables.ts';
+
+/** One row for each signed-in device. */
+export const signIns = pgTable(
+  'sign_ins',
+  {
+    id: uuid().primaryKey().defaultRandom(),
+    userId: uuid()
+      .notNull()
+      .references(() => users.id, { onDelete: 'cascade' }),
+    tokenHash: text().notNull().unique('sign_ins_token'),
+    /** The token before, which stays good until its successor is used. */
+    previousHash: text().unique('sign_ins_previous_token'),
+    expiresAt: instantColumn().notNull(),
+  },
+  (table) => [index('sign_ins_user').on(table.userId)],
+);
+
+export const throttles = pgTable('throttles', {
+  key: text().primaryKey(),
+  attempts: integer().notNull(),
+  endsAt: instantColumn().notNull(),
+});
+
+export const secrets = pgTable('secrets', {
+  name: text().primaryKey(),
+  value: text().notNull(),
+});

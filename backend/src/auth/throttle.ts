@@ -1,0 +1,40 @@
+import { createHash } from 'node:crypto';
+import { eq, sql } from 'drizzle-orm';
+import { notBefore } from '../http/refusal.ts';
+import type { Services } from '../services.ts';
+import { throttles } from './tables.ts';
+
+export interface Rate {
+  attempts: number;
+  windowMs: number;
+}
+
+/** Keys hold emails and addresses, which have no business in this table. */
+const hashed = (key: string): string => createHash('sha256').update(key).digest('base64url');
+
+/**
+ * Counts an attempt, and refuses it once the window's are used up. The count is in the database, so it holds across
+ * API processes. Call it outside any transaction, or a refusal would roll the count back.
+ */
+export async function throttle({ db, clock }: Services, key: string, rate: Rate): Promise<void> {
+  const now = clock.now();
+  const isOver = sql`${throttles.endsAt} <= ${now.toISOString()}`;
+  const [window] = await db
+    .insert(throttles)
+    .values({ key: hashed(key), attempts: 1, endsAt: new Date(now.getTime() + rate.windowMs) })
+    .onConflictDoUpdate({
+      target: throttles.key,
+      set: {
+        attempts: sql`case when ${isOver} then 1 else ${throttles.attempts} + 1 end`,
+        endsAt: sql`case when ${isOver} then excluded.ends_at else ${throttles.endsAt} end`,
+      },
+    })
+    .returning();
+  if (window!.attempts > rate.attempts) {
+    throw notBefore('rateLimited', 'Too many tries. Wait a little.', window!.endsAt, now);
+  }
+}
+
+export async function forgetAttempts({ db }: Services, key: string): Promise<void> {
+  await db.delete(throttles).where(eq(throttles.key, hashed(key)));
+}

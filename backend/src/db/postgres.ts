@@ -1,0 +1,38 @@
+import { SECOND_MS } from '@hoops/core/dates.ts';
+import { drizzle } from 'drizzle-orm/node-postgres';
+import { migrate } from 'drizzle-orm/node-postgres/migrator';
+import pg from 'pg';
+import { openPostgresBus } from '../live/postgresBus.ts';
+import { MIGRATIONS_DIR } from '../paths.ts';
+import type { OpenDatabase } from './database.ts';
+
+const POOL_SIZE = 10;
+
+export async function openPostgres(connectionString: string): Promise<OpenDatabase> {
+  await migrateAlone(connectionString);
+  const pool = new pg.Pool({ connectionString, max: POOL_SIZE, connectionTimeoutMillis: 10 * SECOND_MS });
+  // A lost connection fails its query and is replaced. Unheard, its error event would end the process.
+  pool.on('error', () => {});
+  pool.on('connect', (client) => client.on('error', () => {}));
+  const bus = await openPostgresBus(connectionString, pool);
+  return {
+    db: drizzle(pool, { casing: 'snake_case' }),
+    events: bus,
+    async close() {
+      await bus.close();
+      await pool.end();
+    },
+  };
+}
+
+/** Processes that start together take turns. The lock ends with the connection. */
+async function migrateAlone(connectionString: string): Promise<void> {
+  const client = new pg.Client({ connectionString, connectionTimeoutMillis: 10 * SECOND_MS });
+  await client.connect();
+  try {
+    await client.query(`select pg_advisory_lock(hashtext('migrations'))`);
+    await migrate(drizzle(client), { migrationsFolder: MIGRATIONS_DIR });
+  } finally {
+    await client.end();
+  }
+}

@@ -1,0 +1,48 @@
+import type { Account } from '@hoops/core/player/account.ts';
+import { eq } from 'drizzle-orm';
+import type { Db } from '../db/database.ts';
+import { unauthorized } from '../http/refusal.ts';
+import { users, type User } from './tables.ts';
+
+/** For an account's Pro or a team's. */
+export function isProAt(proUntil: Date | null, now: Date): boolean {
+  return proUntil !== null && proUntil > now;
+}
+
+/** What its holder sees of an account. It has the email, so it is for nobody else. */
+export function accountOf(user: User, now: Date): Account {
+  return {
+    id: user.id,
+    email: user.email,
+    handle: user.handle,
+    under16: user.under16,
+    isPro: isProAt(user.proUntil, now),
+    createdAt: user.createdAt.toISOString(),
+    displayName: user.displayName,
+    position: user.position,
+    level: user.level,
+    focusSkills: user.focusSkills,
+    coachModeOn: user.coachModeOn,
+    locale: user.locale,
+    units: user.units,
+    timeZone: user.timeZone,
+    gear: user.gear,
+    trainingDays: user.trainingDays,
+    arenaVisible: user.arenaVisible,
+    avatarUrl: user.avatarUrl,
+  };
+}
+
+/** The caller's row. A token that outlived its account is refused. */
+export async function loadUser(db: Db, userId: string): Promise<User> {
+  const [user] = await db.select().from(users).where(eq(users.id, userId));
+  if (!user) throw unauthorized();
+  return user;
+}
+
+/** As `loadUser`, and the account's other writers wait until this transaction ends. */
+export async function lockUser(tx: Db, userId: string): Promise<User> {
+  const [user] = await tx.select().from(users).where(eq(users.id, userId)).for('no key update');
+  if (!user) throw unauthorized();
+  return user;
+}

@@ -1,0 +1,32 @@
+import { date, integer, jsonb, pgTable, primaryKey, text, uuid } from 'drizzle-orm/pg-core';
+import { instantColumn } from '../db/columns.ts';
+import { users } from '../me/tables.ts';
+
+/** The week in which the account last generated something. */
+export const quotas = pgTable('quotas', {
+  userId: uuid()
+    .primaryKey()
+    .references(() => users.id, { onDelete: 'cascade' }),
+  weekStart: date().notNull(),
+  resetsAt: instantColumn().notNull(),
+  planGens: integer().notNull(),
+  coachSessions: integer().notNull(),
+  lastPlanAt: instantColumn(),
+  lastPracticeAt: instantColumn(),
+});
+
+export type Quota = typeof quotas.$inferSelect;
+
+/** What a request with an Idempotency-Key was answered. */
+export const generationReceipts = pgTable(
+  'generation_receipts',
+  {
+    userId: uuid()
+      .notNull()
+      .references(() => users.id, { onDelete: 'cascade' }),
+    key: text().notNull(),
+    result: jsonb().notNull(),
+    createdAt: instantColumn().notNull(),
+  },
+  (table) => [primaryKey({ name: 'generation_receipts_key', columns: [table.userId, table.key] })],
+);

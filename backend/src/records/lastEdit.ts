@@ -1,0 +1,39 @@
+import { createHash } from 'node:crypto';
+import type { RecordRow } from './tables.ts';
+
+const CLAMPED_UPLOADS_KEPT = 20;
+
+export interface Upload {
+  updatedAt: string;
+  deleted?: true;
+}
+
+/** How an upload that won is to be stored. */
+export interface Stamp {
+  updatedAt: string;
+  fingerprint: string;
+  clampedUploads?: string[];
+}
+
+/** Undefined if what is stored stays: the upload is older, or a repeat. */
+export function stampIfLatest(upload: Upload, stored: RecordRow | undefined, now: Date): Stamp | undefined {
+  const fingerprint = createHash('sha256').update(JSON.stringify(upload)).digest('base64url').slice(0, 16);
+  const clampedBefore = stored?.clampedUploads ?? [];
+  if (clampedBefore.includes(fingerprint)) return undefined;
+
+  const claimedAt = Date.parse(upload.updatedAt);
+  const storedAt = stored?.updatedAt.getTime() ?? -Infinity;
+  if (claimedAt > now.getTime()) {
+    // A clock that runs ahead must not win for ever, so the edit counts as made on arrival.
+    return {
+      updatedAt: new Date(Math.max(now.getTime(), storedAt + 1)).toISOString(),
+      fingerprint,
+      clampedUploads: [...clampedBefore, fingerprint].slice(-CLAMPED_UPLOADS_KEPT),
+    };
+  }
+
+  // A tie comes out the same in either order of arrival: a deletion wins it, and otherwise the higher fingerprint.
+  const winsTie = !stored?.deleted && (upload.deleted || fingerprint > (stored?.fingerprint ?? ''));
+  const wins = claimedAt === storedAt ? winsTie : claimedAt > storedAt;
+  return wins ? { updatedAt: upload.updatedAt, fingerprint } : undefined;
+}

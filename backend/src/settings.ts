@@ -1,0 +1,55 @@
+import { resolve } from 'node:path';
+import { z } from 'zod';
+import { WEB_DIR } from './paths.ts';
+
+export type Environment = Record<string, string | undefined>;
+
+export interface Settings {
+  port: number;
+  host: string;
+  dataDir: string;
+  databaseUrl: string | undefined;
+  webDir: string;
+  /** Where the web build calls the API, if that is not where it is served from. */
+  publicApiUrl: string | undefined;
+  /** How many reverse proxies stand in front, whose X-Forwarded-For is believed. */
+  proxies: number;
+  logLevel: string;
+  /** Whether the local Billing, which takes no payment, may grant Pro. */
+  localBilling: boolean;
+  /** Sign-ups and sign-ins together, from one address in ten minutes. */
+  signInsPerAddress: number;
+  bcryptCost: number;
+}
+
+const variables = z.object({
+  PORT: z.coerce.number().int().min(0).max(65535).default(3000),
+  HOST: z.string().default('127.0.0.1'),
+  DATA_DIR: z.string().default('data'),
+  DATABASE_URL: z.string().optional(),
+  WEB_DIR: z.string().default(WEB_DIR),
+  EXPO_PUBLIC_API_URL: z.url().optional(),
+  TRUST_PROXY: z.coerce.number().int().min(0).default(0),
+  LOG_LEVEL: z.enum(['silent', 'error', 'warn', 'info']).default('warn'),
+  LOCAL_BILLING: z.stringbool().optional(),
+  SIGN_INS_PER_ADDRESS: z.coerce.number().int().min(1).default(300),
+});
+
+export function readSettings(env: Environment): Settings {
+  const parsed = variables.safeParse(Object.fromEntries(Object.entries(env).filter(([, value]) => value)));
+  if (!parsed.success) throw new Error(`A setting is wrong:\n${z.prettifyError(parsed.error)}`);
+  const given = parsed.data;
+  return {
+    port: given.PORT,
+    host: given.HOST,
+    dataDir: resolve(given.DATA_DIR),
+    databaseUrl: given.DATABASE_URL,
+    webDir: resolve(given.WEB_DIR),
+    publicApiUrl: given.EXPO_PUBLIC_API_URL,
+    proxies: given.TRUST_PROXY,
+    logLevel: given.LOG_LEVEL,
+    localBilling: given.LOCAL_BILLING ?? env.NODE_ENV !== 'production',
+    signInsPerAddress: given.SIGN_INS_PER_ADDRESS,
+    bcryptCost: 11,
+  };
+}

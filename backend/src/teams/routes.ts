@@ -1,0 +1,4 @@
+import type { Api } from '../http/api.ts';
+import type { Services } from '../services.ts';
+
+export function teamRoutes(_api: Api, _services: Services): void {}
