@@ -1,0 +1,91 @@
+CREATE TABLE "secrets" (
+	"name" text PRIMARY KEY NOT NULL,
+	"value" text NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "sign_ins" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"user_id" uuid NOT NULL,
+	"token_hash" text NOT NULL,
+	"previous_hash" text,
+	"expires_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "sign_ins_token" UNIQUE("token_hash"),
+	CONSTRAINT "sign_ins_previous_token" UNIQUE("previous_hash")
+);
+--> statement-breakpoint
+CREATE TABLE "throttles" (
+	"key" text PRIMARY KEY NOT NULL,
+	"attempts" integer NOT NULL,
+	"ends_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "users" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"email" text NOT NULL,
+	"handle" text NOT NULL,
+	"password_hash" text NOT NULL,
+	"under16" boolean NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"pro_until" timestamp (3) with time zone,
+	"display_name" text NOT NULL,
+	"position" text,
+	"level" text,
+	"focus_skills" jsonb DEFAULT '[]'::jsonb NOT NULL,
+	"coach_mode_on" boolean DEFAULT false NOT NULL,
+	"locale" text DEFAULT 'en' NOT NULL,
+	"units" text DEFAULT 'cm' NOT NULL,
+	"time_zone" text DEFAULT 'UTC' NOT NULL,
+	"gear" jsonb DEFAULT '["hoop","wall","cones"]'::jsonb NOT NULL,
+	"training_days" jsonb DEFAULT '[1,2,4,6]'::jsonb NOT NULL,
+	"arena_visible" boolean DEFAULT true NOT NULL,
+	"avatar_url" text,
+	"settings_edited_at" jsonb DEFAULT '{}'::jsonb NOT NULL,
+	"record_version" bigint DEFAULT 0 NOT NULL,
+	CONSTRAINT "users_email_unique" UNIQUE("email"),
+	CONSTRAINT "users_handle_unique" UNIQUE("handle")
+);
+--> statement-breakpoint
+CREATE TABLE "generation_receipts" (
+	"user_id" uuid NOT NULL,
+	"key" text NOT NULL,
+	"result" jsonb NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "generation_receipts_key" PRIMARY KEY("user_id","key")
+);
+--> statement-breakpoint
+CREATE TABLE "quotas" (
+	"user_id" uuid PRIMARY KEY NOT NULL,
+	"week_start" date NOT NULL,
+	"resets_at" timestamp (3) with time zone NOT NULL,
+	"plan_gens" integer NOT NULL,
+	"coach_sessions" integer NOT NULL,
+	"last_plan_at" timestamp (3) with time zone,
+	"last_practice_at" timestamp (3) with time zone
+);
+--> statement-breakpoint
+CREATE TABLE "records" (
+	"owner_id" uuid NOT NULL,
+	"user_id" uuid,
+	"team_id" uuid,
+	"kind" text NOT NULL,
+	"id" text NOT NULL,
+	"unique_id" uuid,
+	"parent_id" text,
+	"version" bigint NOT NULL,
+	"updated_at" timestamp (3) with time zone NOT NULL,
+	"deleted" boolean NOT NULL,
+	"data" jsonb NOT NULL,
+	"fingerprint" text NOT NULL,
+	"clamped_uploads" text[],
+	CONSTRAINT "records_key" PRIMARY KEY("owner_id","kind","id")
+);
+--> statement-breakpoint
+ALTER TABLE "sign_ins" ADD CONSTRAINT "sign_ins_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "generation_receipts" ADD CONSTRAINT "generation_receipts_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "quotas" ADD CONSTRAINT "quotas_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "records" ADD CONSTRAINT "records_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+CREATE INDEX "sign_ins_user" ON "sign_ins" USING btree ("user_id");--> statement-breakpoint
+CREATE UNIQUE INDEX "records_unique_id" ON "records" USING btree ("unique_id","kind");--> statement-breakpoint
+CREATE INDEX "records_changes" ON "records" USING btree ("user_id","version");--> statement-breakpoint
+CREATE INDEX "records_team" ON "records" USING btree ("team_id") WHERE team_id is not null;--> statement-breakpoint
+CREATE INDEX "records_parent" ON "records" USING btree ("parent_id") WHERE parent_id is not null;
