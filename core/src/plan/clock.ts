@@ -1,0 +1,60 @@
+import type { Phase } from '../catalog/drill.ts';
+import { MINUTE_MS, SECOND_MS } from '../dates.ts';
+import type { SessionItem } from './session.ts';
+
+export const GET_READY_MS = 10 * SECOND_MS;
+
+/** The rest that follows a drill. */
+const REST_SECONDS: Record<Phase, number> = { warmUp: 30, fresh: 90, skill: 45, conditioning: 90 };
+
+/** `entry` waits for the result and has no time limit. */
+export type Stage = 'rest' | 'ready' | 'work' | 'entry';
+
+/** The timer of one drill. It holds deadlines and never ticks, so it is right after any time away. */
+export interface DrillClock {
+  drillId: string;
+  stage: Stage;
+  stageMs: number;
+  workMs: number;
+  endsAt: number;
+  pausedAt?: number;
+}
+
+function enter(clock: Pick<DrillClock, 'drillId' | 'workMs'>, stage: Stage, stageMs: number, at: number): DrillClock {
+  return { drillId: clock.drillId, workMs: clock.workMs, stage, stageMs, endsAt: at + stageMs };
+}
+
+/** Begins with a rest if the drill before it was done, else with the get-ready count. */
+export function startClock(item: SessionItem, before: SessionItem | undefined, now: number): DrillClock {
+  const drill = { drillId: item.drillId, workMs: item.minutes * MINUTE_MS };
+  if (before?.outcome !== 'done') return enter(drill, 'ready', GET_READY_MS, now);
+  return enter(drill, 'rest', REST_SECONDS[before.phase] * SECOND_MS, now);
+}
+
+export function nextStage(clock: DrillClock, at: number): DrillClock {
+  if (clock.stage === 'rest') return enter(clock, 'ready', GET_READY_MS, at);
+  return clock.stage === 'ready' ? enter(clock, 'work', clock.workMs, at) : enter(clock, 'entry', 0, at);
+}
+
+/** The clock as it stands at `now`. Each stage begins at the deadline of the one before, so no time is lost. */
+export function settle(clock: DrillClock, now: number): DrillClock {
+  const over = clock.stage !== 'entry' && clock.pausedAt === undefined && clock.endsAt <= now;
+  return over ? settle(nextStage(clock, clock.endsAt), now) : clock;
+}
+
+export function remainingMs(clock: DrillClock, now: number): number {
+  return Math.max(0, Math.min(clock.stageMs, clock.endsAt - (clock.pausedAt ?? now)));
+}
+
+export function pause(clock: DrillClock, now: number): DrillClock {
+  return { ...clock, pausedAt: clock.pausedAt ?? now };
+}
+
+export function resume(clock: DrillClock, now: number): DrillClock {
+  const { pausedAt: _pausedAt, ...running } = clock;
+  return { ...running, endsAt: now + remainingMs(clock, now) };
+}
+
+export function restart(clock: DrillClock, now: number): DrillClock {
+  return enter(clock, 'ready', GET_READY_MS, now);
+}
