@@ -1,4 +1,37 @@
+import type { List } from '@hoops/core/api/list.ts';
+import { COMBINE_RUNS, oldestFirst, type RatedRun } from '@hoops/core/rating/run.ts';
+import type { RecordKind } from '@hoops/core/sync/records.ts';
 import type { Api } from '../http/api.ts';
+import { idParams } from '../http/fields.ts';
+import { notFound } from '../http/refusal.ts';
+import { readRecord, readRecords } from '../records/read.ts';
+import { recordRoutes } from '../records/recordRoutes.ts';
 import type { Services } from '../services.ts';
+import { prepareRun, runBody } from './prepareRun.ts';
 
-export function combineRoutes(_api: Api, _services: Services): void {}
+/** The server's copies always have their ratings. */
+export const RATED_RUNS = COMBINE_RUNS as RecordKind<RatedRun>;
+
+export function combineRoutes(api: Api, services: Services): void {
+  const { db } = services;
+
+  recordRoutes(api, services, { kind: RATED_RUNS, body: runBody, prepare: prepareRun });
+
+  api.get(
+    '/combine-runs',
+    { schema: { summary: "One's own combines, oldest first" } },
+    async ({ userId }): Promise<List<RatedRun>> => ({
+      items: oldestFirst(await readRecords(db, { userId }, RATED_RUNS)),
+    }),
+  );
+
+  api.get(
+    '/combine-runs/:id',
+    { schema: { summary: "One of one's own combines", params: idParams } },
+    async ({ userId, params }): Promise<RatedRun> => {
+      const run = await readRecord(db, { userId }, RATED_RUNS, params.id);
+      if (!run) throw notFound();
+      return run;
+    },
+  );
+}
