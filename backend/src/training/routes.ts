@@ -1,4 +1,49 @@
+import type { List } from '@hoops/core/api/list.ts';
+import type { Allowance } from '@hoops/core/limits/limits.ts';
+import { plans, sessions, type PlanWithSessions, type Session } from '@hoops/core/plan/session.ts';
+import { latestPlan, sessionsOf } from '@hoops/core/plan/week.ts';
 import type { Api } from '../http/api.ts';
+import { notFound } from '../http/refusal.ts';
+import { loadUser } from '../me/accounts.ts';
+import { readAllowance, spendGeneration } from '../quotas/quotas.ts';
+import { readRecords } from '../records/read.ts';
+import { recordRoutes } from '../records/recordRoutes.ts';
 import type { Services } from '../services.ts';
+import { makePlan } from './makePlan.ts';
+import { checkSession, sessionBody } from './sessionUpload.ts';
 
-export function trainingRoutes(_api: Api, _services: Services): void {}
+export function trainingRoutes(api: Api, services: Services): void {
+  const { db, clock } = services;
+
+  api.post(
+    '/plans',
+    { schema: { summary: "Generate this week's plan, or replace its unstarted sessions" } },
+    (request) => spendGeneration(services, request, { kind: 'plan' }, makePlan),
+  );
+
+  api.get(
+    '/plans/allowance',
+    { schema: { summary: 'Plan generations left, and the wait for the next' } },
+    async ({ userId }): Promise<Allowance> => readAllowance(db, await loadUser(db, userId), 'plan', clock.now()),
+  );
+
+  api.get(
+    '/plans/current',
+    { schema: { summary: 'The latest plan, with its sessions' } },
+    async ({ userId }): Promise<PlanWithSessions> => {
+      const plan = latestPlan(await readRecords(db, { userId }, plans));
+      if (!plan) throw notFound('No plan has been generated yet.');
+      return { ...plan, sessions: sessionsOf(plan, await readRecords(db, { userId }, sessions)) };
+    },
+  );
+
+  api.get(
+    '/sessions',
+    { schema: { summary: 'Every session, planned or done' } },
+    async ({ userId }): Promise<List<Session>> => ({
+      items: await readRecords(db, { userId }, sessions),
+    }),
+  );
+
+  recordRoutes(api, services, { kind: sessions, body: sessionBody, prepare: checkSession });
+}

@@ -1,4 +1,5 @@
 import type { Measure, Phase } from '../catalog/drill.ts';
+import type { Allowance } from '../limits/limits.ts';
 import type { Category, Gear, Level, Skill } from '../player/terms.ts';
 import type { RecordKind, SyncedRecord } from '../sync/records.ts';
 
@@ -78,9 +79,13 @@ export interface Plan extends SyncedRecord {
   notes: PlanNote[];
 }
 
-/** What `POST /plans` answers. */
 export interface PlanWithSessions extends Plan {
   sessions: Session[];
+}
+
+/** What `POST /plans` answers. */
+export interface GeneratedPlan extends PlanWithSessions {
+  allowance: Allowance;
 }
 
 export type PlanErrorCode = 'profileIncomplete' | 'nothingToReplace';
