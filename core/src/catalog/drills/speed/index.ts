@@ -1,3 +1,32 @@
 import type { Drill } from '../../drill.ts';
+import { backpedalTurnAndSprint } from './backpedalTurnAndSprint.ts';
+import { buildUpRuns } from './buildUpRuns.ts';
+import { fallingStarts } from './fallingStarts.ts';
+import { flyingSprints } from './flyingSprints.ts';
+import { getUpSprints } from './getUpSprints.ts';
+import { looseBallChase } from './looseBallChase.ts';
+import { rimRuns } from './rimRuns.ts';
+import { speedDribbleSprints } from './speedDribbleSprints.ts';
+import { sprintAndStop } from './sprintAndStop.ts';
+import { sprintMarchAndHighKnees } from './sprintMarchAndHighKnees.ts';
+import { threePointArcSprints } from './threePointArcSprints.ts';
+import { threeQuarterCourtSprints } from './threeQuarterCourtSprints.ts';
+import { turnoverReversalSprints } from './turnoverReversalSprints.ts';
+import { wallDrives } from './wallDrives.ts';
 
-export const speedDrills: Drill[] = [];
+export const speedDrills: Drill[] = [
+  sprintMarchAndHighKnees,
+  buildUpRuns,
+  fallingStarts,
+  wallDrives,
+  threeQuarterCourtSprints,
+  getUpSprints,
+  sprintAndStop,
+  speedDribbleSprints,
+  backpedalTurnAndSprint,
+  looseBallChase,
+  rimRuns,
+  threePointArcSprints,
+  flyingSprints,
+  turnoverReversalSprints,
+];

@@ -1,0 +1,53 @@
+import { cut, drill, onCourt, step, wait } from '../../authoring/index.ts';
+
+export const runAndStrengthCircuit = drill({
+  id: 'run-and-strength-circuit',
+  skill: 'conditioning',
+  phase: 'conditioning',
+  durationMin: 7,
+  measure: 'reps',
+  reps: 6,
+  equipment: [],
+  text: {
+    en: {
+      name: 'Run and strength circuit',
+      description:
+        'Three exercises with runs in between. Do 2 blocks of 3 minutes with a minute of rest, and count the full rounds of both.',
+      setUp: 'Pick three spots in a triangle, about 10 m apart.',
+      cues: ['Form before speed.', 'Keep your trunk firm.', 'Keep breathing.'],
+      mistake: 'The hips sag in the push-ups. Go to your knees before that happens.',
+      easier: 'Halve the reps and walk between spots.',
+      harder: 'Slide between the spots in your stance.',
+    },
+    de: {
+      name: 'Lauf- und Kraftzirkel',
+      description:
+        'Drei Übungen mit Läufen dazwischen. Mach 2 Blöcke von 3 Minuten mit einer Minute Pause. Zähl die ganzen Runden aus beiden.',
+      setUp: 'Such dir drei Punkte im Dreieck, etwa 10 m auseinander.',
+      cues: ['Technik vor Tempo.', 'Halte den Rumpf fest.', 'Atme gleichmäßig.'],
+      mistake: 'Die Hüfte hängt im Liegestütz durch. Geh vorher auf die Knie.',
+      easier: 'Halbier die Wiederholungen und geh zwischen den Stationen.',
+      harder: 'Gleite in Verteidigungsstellung zwischen den Stationen.',
+    },
+  },
+  diagram: onCourt({ players: { O1: 'leftDeepWing' } }, [
+    step(
+      'Do 10 squats, then run to the second spot.',
+      'Mach 10 Kniebeugen und lauf zur zweiten Station.',
+      wait(1.5),
+      cut('O1', 'frontOfRim'),
+    ),
+    step(
+      'Do 5 push-ups, then run to the third.',
+      'Mach 5 Liegestütze und lauf zur dritten.',
+      wait(1.5),
+      cut('O1', 'rightDeepWing'),
+    ),
+    step(
+      'Do 20 mountain climbers and run to the start. That is one round.',
+      'Mach 20 Bergsteiger und lauf zum Start. Das ist eine Runde.',
+      wait(1.5),
+      cut('O1', 'leftDeepWing'),
+    ),
+  ]),
+});

@@ -1,0 +1,56 @@
+import { closeUp, drill, plant, repeat, stance, step } from '../../authoring/index.ts';
+
+export const stanceAndFootFire = drill({
+  id: 'stance-and-foot-fire',
+  skill: 'conditioning',
+  phase: 'conditioning',
+  durationMin: 5,
+  measure: 'reps',
+  reps: 20,
+  equipment: [],
+  text: {
+    en: {
+      name: 'Stance and foot fire',
+      description:
+        'Stay low for a whole possession. Do 4 sets of 24 seconds with 45 seconds of rest, and add up the rounds of taps and slides that you finish without standing up.',
+      setUp: 'Get into a wide stance with a metre free on each side.',
+      cues: ['Hips down, chest up.', 'Light, fast feet.', 'Active hands.'],
+      mistake: 'Bending the back instead of the knees as your legs burn.',
+      easier: 'Work for 14 seconds a set.',
+      harder: 'Touch the floor after each slide.',
+    },
+    de: {
+      name: 'Tappings in Verteidigungsstellung',
+      description:
+        'Bleib einen ganzen Angriff lang tief. Mach 4 Sätze von 24 Sekunden mit 45 Sekunden Pause. Zähl alle Runden aus Tappings und Gleitschritten, die du ohne Aufrichten schaffst.',
+      setUp: 'Geh in eine breite Verteidigungsstellung, mit einem Meter Platz zu jeder Seite.',
+      cues: ['Hüfte tief, Brust hoch.', 'Leichte, schnelle Füße.', 'Aktive Hände.'],
+      mistake: 'Du beugst den Rücken statt der Knie, wenn die Beine brennen.',
+      easier: 'Arbeite 14 Sekunden pro Satz.',
+      harder: 'Berühr nach jedem Gleitschritt den Boden.',
+    },
+  },
+  diagram: closeUp({ feet: stance('centre', 0.7) }, [
+    step(
+      'Tap your feet 10 times, as fast as you can.',
+      'Mach 10 Tappings, so schnell du kannst.',
+      repeat(5, plant('left', undefined, { quick: true }), plant('right', undefined, { quick: true })),
+    ),
+    step(
+      'Slide one step to the right and back.',
+      'Gleite einen Schritt nach rechts und zurück.',
+      plant('right', { right: 0.9 }),
+      plant('left', { right: 0.2 }),
+      plant('left', { left: 0.35 }),
+      plant('right', { right: 0.35 }),
+    ),
+    step(
+      'One step to the left and back ends the round.',
+      'Ein Schritt nach links und zurück beendet die Runde.',
+      plant('left', { left: 0.9 }),
+      plant('right', { left: 0.2 }),
+      plant('right', { right: 0.35 }),
+      plant('left', { left: 0.35 }),
+    ),
+  ]),
+});

@@ -1,0 +1,53 @@
+import { closeUp, drill, hop, stance, step, wait } from '../../authoring/index.ts';
+
+export const hurdleHopsToMaxJump = drill({
+  id: 'hurdle-hops-to-max-jump',
+  skill: 'jumping',
+  minLevel: 'elite',
+  phase: 'fresh',
+  durationMin: 8,
+  measure: 'reps',
+  reps: 6,
+  jumps: 32,
+  equipment: ['cones'],
+  text: {
+    en: {
+      name: 'Hurdle hops to max jump',
+      description:
+        'Three fast hops over cones, then one jump for height. Do 8 runs with 45 seconds of rest, and count the runs with no pause and no cone touched.',
+      setUp: 'Put three soft cones in a row, 80 cm apart.',
+      cues: ['Short, stiff contacts.', 'Toes up in the air.', 'Stop when the landings get loud.'],
+      mistake: 'An extra bounce between cones. Move them closer together.',
+      easier: 'Stick each landing before the next hop.',
+      harder: 'Pull your knees to hip height over each cone.',
+    },
+    de: {
+      name: 'Hürdensprünge mit Maximalsprung',
+      description:
+        'Drei schnelle Sprünge über Hütchen, dann einer in die Höhe. Mach 8 Durchgänge mit 45 Sekunden Pause. Zähl die Durchgänge ohne Stopp und ohne Hütchenkontakt.',
+      setUp: 'Stell drei weiche Hütchen in eine Reihe, je 80 cm auseinander.',
+      cues: [
+        'Kurze, feste Bodenkontakte.',
+        'Fußspitzen in der Luft anziehen.',
+        'Hör auf, wenn die Landungen laut werden.',
+      ],
+      mistake: 'Du machst Zwischenhüpfer. Stell die Hütchen enger.',
+      easier: 'Steh jede Landung vor dem nächsten Sprung.',
+      harder: 'Zieh die Knie über jedem Hütchen auf Hüfthöhe.',
+    },
+  },
+  diagram: closeUp({ feet: stance('centre'), cones: [{ up: 0.4 }, { up: 1.2 }, { up: 2 }] }, [
+    step(
+      'Hop over the three cones on both feet, without a pause.',
+      'Spring beidbeinig ohne Stopp über die drei Hütchen.',
+      [0.8, 1.6, 2.4].map((up) => hop(stance({ up }))),
+    ),
+    step(
+      'From the last landing, go straight up as high as you can.',
+      'Spring aus der letzten Landung sofort maximal hoch.',
+      hop({}, { high: true }),
+      wait(0.5),
+    ),
+    step('Stick the landing and walk back.', 'Steh die Landung und geh zurück.', wait(1.5)),
+  ]),
+});

@@ -1,0 +1,62 @@
+import { closeUp, drill, hop, repeat, stance, step, wait } from '../../authoring/index.ts';
+
+const behindLine = stance('centre', 0.24);
+const overLine = stance({ up: 0.56 }, 0.24);
+
+export const pogoLineHops = drill({
+  id: 'pogo-line-hops',
+  skill: 'jumping',
+  phase: 'fresh',
+  durationMin: 4,
+  measure: 'reps',
+  reps: 27,
+  jumps: 30,
+  equipment: [],
+  text: {
+    en: {
+      name: 'Pogo line hops',
+      description:
+        'Train springy ankles. Do 3 sets of 10 hops with a minute of rest, and count the hops that clear the line without a pause.',
+      setUp: 'Stand with your feet close together, just behind a line.',
+      cues: ['Heels stay up.', 'Knees almost straight.', 'The floor is hot.'],
+      mistake: 'Sinking into a squat on each landing. Bounce from the ankles.',
+      easier: 'Bounce on the spot, without the line.',
+      harder: 'Do the last set sideways over the line.',
+    },
+    de: {
+      name: 'Pogo-Sprünge über die Linie',
+      description:
+        'Trainier federnde Sprunggelenke. Mach 3 Sätze mit je 10 Sprüngen und einer Minute Pause. Zähl die Sprünge, die ohne Stopp über die Linie gehen.',
+      setUp: 'Stell dich mit engen Füßen direkt hinter eine Linie.',
+      cues: ['Die Fersen bleiben oben.', 'Knie fast gestreckt.', 'Der Boden ist heiß.'],
+      mistake: 'Du gehst bei jeder Landung in die Hocke. Federe aus den Sprunggelenken.',
+      easier: 'Federe auf der Stelle, ohne Linie.',
+      harder: 'Spring im letzten Satz seitlich über die Linie.',
+    },
+  },
+  diagram: closeUp(
+    {
+      feet: behindLine,
+      tapes: [
+        [
+          { left: 0.8, up: 0.28 },
+          { right: 0.8, up: 0.28 },
+        ],
+      ],
+    },
+    [
+      step(
+        'Hop over the line on both feet and straight back.',
+        'Spring beidbeinig über die Linie und sofort zurück.',
+        hop(overLine),
+        hop(behindLine),
+        wait(0.3),
+      ),
+      step(
+        'Keep the rhythm for 10 hops, on the balls of your feet.',
+        'Halte den Rhythmus für 10 Sprünge, immer auf den Fußballen.',
+        repeat(4, hop(overLine), hop(behindLine)),
+      ),
+    ],
+  ),
+});

@@ -1,0 +1,54 @@
+import { closeUp, drill, plant, stance, step, wait } from '../../authoring/index.ts';
+
+export const splitSquats = drill({
+  id: 'split-squats',
+  skill: 'jumping',
+  phase: 'fresh',
+  durationMin: 6,
+  measure: 'reps',
+  reps: 42,
+  equipment: [],
+  text: {
+    en: {
+      name: 'Split squats',
+      description:
+        'Build the strength to take off from either leg. Do 3 sets of 8 per leg with 45 seconds of rest, and count the full, steady reps.',
+      setUp: 'Stand hip-width with your hands on your hips.',
+      cues: ['Weight on the front foot.', 'Three seconds down.', 'Drive up fast.'],
+      mistake: 'The front heel lifts. Take a longer stance.',
+      easier: 'Go half way down, with a hand on something firm.',
+      harder: 'Hold the lowest position for three seconds on every rep.',
+    },
+    de: {
+      name: 'Kniebeugen in Schrittstellung',
+      description:
+        'Hol dir die Kraft für den Absprung mit jedem Bein. Mach 3 Sätze mit je 8 pro Bein und 45 Sekunden Pause. Zähl die tiefen, stabilen Wiederholungen.',
+      setUp: 'Steh hüftbreit, die Hände an der Hüfte.',
+      cues: ['Gewicht auf dem vorderen Fuß.', 'Drei Sekunden absenken.', 'Schnell hochdrücken.'],
+      mistake: 'Die vordere Ferse hebt ab. Mach den Schritt länger.',
+      easier: 'Geh nur halb so tief und halte dich fest.',
+      harder: 'Halte jedes Mal die tiefste Position drei Sekunden.',
+    },
+  },
+  diagram: closeUp({ feet: stance('centre', 0.3) }, [
+    step(
+      'Step your left foot forward and your right foot back.',
+      'Setz den linken Fuß nach vorn und den rechten nach hinten.',
+      plant('left', { left: 0.15, up: 0.45 }),
+      plant('right', { right: 0.15, down: 0.45 }),
+      wait(0.5),
+    ),
+    step(
+      'Lower your back knee almost to the floor and drive up, 8 times.',
+      'Senk das hintere Knie fast bis zum Boden und drück dich hoch, 8-mal.',
+      wait(2.5),
+    ),
+    step(
+      'Change feet and do 8 on the other leg.',
+      'Wechsle die Füße und mach 8 mit dem anderen Bein.',
+      plant('right', { right: 0.15, up: 0.45 }),
+      plant('left', { left: 0.15, down: 0.45 }),
+      wait(2),
+    ),
+  ]),
+});

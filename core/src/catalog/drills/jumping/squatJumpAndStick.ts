@@ -1,0 +1,70 @@
+import { closeUp, drill, hop, stance, step, wait } from '../../authoring/index.ts';
+
+const [frontLeft, frontRight, backRight, backLeft] = [
+  { left: 0.4, up: 0.4 },
+  { right: 0.4, up: 0.4 },
+  { right: 0.4, down: 0.4 },
+  { left: 0.4, down: 0.4 },
+];
+
+export const squatJumpAndStick = drill({
+  id: 'squat-jump-and-stick',
+  skill: 'jumping',
+  phase: 'fresh',
+  durationMin: 5,
+  measure: 'reps',
+  reps: 15,
+  jumps: 18,
+  equipment: [],
+  text: {
+    en: {
+      name: 'Squat jump and stick',
+      description:
+        'Jump as high as you can and own the landing. Do 3 sets of 6 with a minute of rest, and count the landings inside the box with no extra step.',
+      setUp: 'Mark or picture a box of 80 cm around your feet.',
+      cues: ['Swing both arms.', 'Stretch ankles, knees and hips.', 'Land quietly.'],
+      mistake: 'Landing on stiff legs. Sink into the floor as you meet it.',
+      easier: 'Jump at half height.',
+      harder: 'Hold the squat for three seconds, then jump with no dip.',
+    },
+    de: {
+      name: 'Strecksprung mit sicherer Landung',
+      description:
+        'Spring so hoch du kannst und steh die Landung. Mach 3 Sätze mit je 6 Sprüngen und einer Minute Pause. Zähl die Landungen im Feld ohne Nachstellschritt.',
+      setUp: 'Markier ein Feld von 80 cm um deine Füße oder stell es dir vor.',
+      cues: ['Schwing beide Arme mit.', 'Streck Fuß, Knie und Hüfte.', 'Lande leise.'],
+      mistake: 'Du landest mit steifen Beinen. Gib beim Aufkommen in den Knien nach.',
+      easier: 'Spring nur halb so hoch.',
+      harder: 'Halte die Hocke drei Sekunden und spring ohne Ausholen ab.',
+    },
+  },
+  diagram: closeUp(
+    {
+      feet: stance('centre'),
+      tapes: [
+        [frontLeft, frontRight],
+        [frontRight, backRight],
+        [backRight, backLeft],
+        [backLeft, frontLeft],
+      ],
+    },
+    [
+      step(
+        'Sink into a half squat with your arms back.',
+        'Geh in die halbe Hocke und nimm die Arme nach hinten.',
+        wait(1.2),
+      ),
+      step(
+        'Jump straight up and land inside the box.',
+        'Spring gerade nach oben und lande im Feld.',
+        hop({}, { high: true }),
+        wait(0.6),
+      ),
+      step(
+        'Hold the landing for two seconds, then reset.',
+        'Halte die Landung zwei Sekunden und richte dich neu aus.',
+        wait(2),
+      ),
+    ],
+  ),
+});

@@ -1,0 +1,50 @@
+import { backpedal, drill, near, onCourt, sprint, step, turn } from '../../authoring/index.ts';
+
+const start = near('leftLaneBaseline', { left: 1.5 });
+
+export const backpedalTurnAndSprint = drill({
+  id: 'backpedal-turn-and-sprint',
+  skill: 'speed',
+  minLevel: 'intermediate',
+  phase: 'fresh',
+  durationMin: 6,
+  measure: 'seconds',
+  reps: 3.8,
+  equipment: ['cones'],
+  text: {
+    en: {
+      name: 'Backpedal, turn and sprint',
+      description:
+        'Get back when the ball is thrown over your head. Do 6 runs, turning left and right in turn, with 45 seconds of rest. Record your fastest time.',
+      setUp: 'Put one cone 5 m from the baseline and one at half court. Start on the baseline with your back to them.',
+      cues: ['Nose over your toes going back.', 'Open the hip first.', 'Gain ground as you turn.'],
+      mistake: 'Stopping to turn. Keep your feet running through it.',
+      easier: 'Jog backward and sprint only after the turn.',
+      harder: 'Look back over your shoulder as you sprint.',
+    },
+    de: {
+      name: 'Rückwärts, drehen, sprinten',
+      description:
+        'Komm zurück, wenn der Ball über dich fliegt. Mach 6 Läufe, dreh abwechselnd links- und rechtsherum und mach 45 Sekunden Pause. Trag die beste Zeit ein.',
+      setUp:
+        'Stell ein Hütchen 5 m von der Grundlinie und eins an die Mittellinie. Starte an der Grundlinie mit dem Rücken dazu.',
+      cues: ['Rückwärts bleibt die Nase über den Füßen.', 'Öffne zuerst die Hüfte.', 'Gewinn beim Drehen Raum.'],
+      mistake: 'Du bleibst zum Drehen stehen. Lauf durch die Drehung weiter.',
+      easier: 'Trab rückwärts und sprinte erst nach der Drehung.',
+      harder: 'Schau beim Sprint über die Schulter zurück.',
+    },
+  },
+  diagram: onCourt({ players: { O1: start }, cones: [5, 14].map((down) => near(start, { down, left: 1.1 })) }, [
+    step(
+      'Backpedal fast to the first cone.',
+      'Lauf schnell rückwärts bis zum ersten Hütchen.',
+      backpedal('O1', near(start, { down: 5 })),
+    ),
+    step(
+      'Open your hips, turn and sprint past the second cone.',
+      'Öffne die Hüfte, dreh dich und sprinte am zweiten Hütchen vorbei.',
+      turn('O1', near(start, { down: 6 })),
+      sprint('O1', near(start, { down: 14.3 })),
+    ),
+  ]),
+});

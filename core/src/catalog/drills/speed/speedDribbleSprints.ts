@@ -1,0 +1,62 @@
+import { dribble, drill, far, near, onCourt, step, switchTo } from '../../authoring/index.ts';
+
+const start = far(near('leftLaneBaseline', { left: 1.5 }));
+const finish = near(start, { up: 22.2 });
+
+export const speedDribbleSprints = drill({
+  id: 'speed-dribble-sprints',
+  skill: 'speed',
+  phase: 'fresh',
+  durationMin: 7,
+  measure: 'seconds',
+  reps: 5.5,
+  equipment: ['ball'],
+  text: {
+    en: {
+      name: 'Speed dribble sprints',
+      description:
+        'Keep your speed with the ball. Dribble 22 m six times, changing hands each run, with 50 seconds of rest. Record your fastest time.',
+      setUp: 'Start on the baseline and finish at the far free-throw line, or mark 22 m.',
+      cues: ['Push the ball out ahead.', 'Dribble at waist height.', 'Eyes on the finish.'],
+      mistake: 'Dribbling beside your feet, which slows you down. Chase the ball.',
+      easier: 'Use your strong hand only.',
+      harder: 'Get there in four dribbles.',
+    },
+    de: {
+      name: 'Tempodribbling auf Zeit',
+      description:
+        'Halte dein Tempo mit Ball. Dribble 6-mal 22 m, wechsle nach jedem Lauf die Hand und mach 50 Sekunden Pause. Trag die beste Zeit ein.',
+      setUp: 'Starte an der Grundlinie, Ziel ist die andere Freiwurflinie. Oder markier 22 m.',
+      cues: ['Drück den Ball weit nach vorn.', 'Dribble hüfthoch.', 'Blick zum Ziel.'],
+      mistake: 'Du dribbelst neben den Füßen und bremst dich. Lauf dem Ball hinterher.',
+      easier: 'Nimm nur die starke Hand.',
+      harder: 'Schaff die Strecke mit vier Dribblings.',
+    },
+  },
+  diagram: onCourt(
+    {
+      players: { O1: start },
+      balls: ['O1'],
+      hand: 'right',
+      tapes: [[near(finish, { left: 1.2 }), near(finish, { right: 1.2 })]],
+    },
+    [
+      step(
+        'Push the first dribble far ahead and go after it.',
+        'Leg dir das erste Dribbling weit vor und geh hinterher.',
+        dribble('O1', near(start, { up: 7 }), { gait: 'sprint' }),
+      ),
+      step(
+        'Sprint through the finish, several steps to each dribble.',
+        'Sprinte durchs Ziel, mit mehreren Schritten pro Dribbling.',
+        dribble('O1', finish, { gait: 'sprint' }),
+      ),
+      step(
+        'Run out, walk back and change hands.',
+        'Lauf aus, geh zurück und wechsle die Hand.',
+        dribble('O1', near(finish, { up: 4 }), { gait: 'jog' }),
+        switchTo('O1', 'left'),
+      ),
+    ],
+  ),
+});

@@ -1,0 +1,51 @@
+import { drill, near, onCourt, sprint, step, wait } from '../../authoring/index.ts';
+
+const start = near('rightHalfCourtLane', { up: 1 });
+
+export const sprintAndStop = drill({
+  id: 'sprint-and-stop',
+  skill: 'speed',
+  phase: 'fresh',
+  durationMin: 5,
+  measure: 'reps',
+  reps: 10,
+  equipment: [],
+  text: {
+    en: {
+      name: 'Sprint and stop',
+      description:
+        'Speed is only useful if you can brake. Do 6 runs of two bursts with 30 seconds of rest, and count the stops that you hold on the mark.',
+      setUp: 'Pick three marks in a row, 6 m apart.',
+      cues: ['Drop your hips to brake.', 'Use three short steps.', 'Restart without rising.'],
+      mistake: 'Braking on one straight leg. Spread it over several steps.',
+      easier: 'Run at three-quarter speed.',
+      harder: 'Stop in two steps.',
+    },
+    de: {
+      name: 'Antritt und Stopp',
+      description:
+        'Tempo nützt nur, wenn du bremsen kannst. Mach 6 Läufe mit je zwei Antritten und 30 Sekunden Pause. Zähl die Stopps, die du an der Marke stehst.',
+      setUp: 'Such dir drei Marken in einer Reihe, je 6 m auseinander.',
+      cues: ['Senk zum Bremsen die Hüfte.', 'Nimm drei kurze Schritte.', 'Starte neu, ohne dich aufzurichten.'],
+      mistake: 'Du bremst mit einem gestreckten Bein. Verteil es auf mehrere Schritte.',
+      easier: 'Lauf mit Dreivierteltempo.',
+      harder: 'Stopp in zwei Schritten.',
+    },
+  },
+  diagram: onCourt(
+    {
+      players: { O1: start },
+      tapes: [0, 6, 12].map((up) => [near(start, { up, left: 1.2 }), near(start, { up, right: 1.2 })]),
+    },
+    [
+      step('Sprint to the middle mark.', 'Sprinte zur mittleren Marke.', sprint('O1', near(start, { up: 6 }))),
+      step('Stop low and hold still for a second.', 'Stopp tief und steh eine Sekunde still.', wait(1.2)),
+      step(
+        'Burst to the last mark and stop again.',
+        'Tritt zur letzten Marke an und stopp wieder.',
+        sprint('O1', near(start, { up: 12 })),
+        wait(1),
+      ),
+    ],
+  ),
+});

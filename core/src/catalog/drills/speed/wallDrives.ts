@@ -1,0 +1,55 @@
+import { closeUp, drill, lift, plant, repeat, stance, step, together, wait } from '../../authoring/index.ts';
+
+const leftKneeUp = together(lift('left', { left: 0.15, up: 0.45 }), plant('right', { right: 0.15 }, { quick: true }));
+const rightKneeUp = together(lift('right', { right: 0.15, up: 0.45 }), plant('left', { left: 0.15 }, { quick: true }));
+
+export const wallDrives = drill({
+  id: 'wall-drives',
+  skill: 'speed',
+  phase: 'fresh',
+  durationMin: 5,
+  measure: 'reps',
+  reps: 24,
+  equipment: ['wall'],
+  text: {
+    en: {
+      name: 'Wall drives',
+      description:
+        "Drive your knees at a sprinter's angle. Do 5 sets of 10 seconds with 45 seconds of rest, and count the foot strikes of your best set.",
+      setUp: 'Lean on a wall with straight arms, your feet about 1 m away.',
+      cues: ['One line from head to heel.', 'Knee to hip height.', 'Strike down and back.'],
+      mistake: 'The hips sag backward. Squeeze your glutes.',
+      easier: 'March, holding each knee up for a second.',
+      harder: 'Step farther back for a deeper lean.',
+    },
+    de: {
+      name: 'Kniehub an der Wand',
+      description:
+        'Zieh die Knie in Sprintvorlage hoch. Mach 5 Sätze von 10 Sekunden mit 45 Sekunden Pause. Zähl die Bodenkontakte im besten Satz.',
+      setUp: 'Stütz dich mit gestreckten Armen an die Wand, die Füße etwa 1 m entfernt.',
+      cues: ['Eine Linie von Kopf bis Ferse.', 'Knie auf Hüfthöhe.', 'Tritt nach hinten unten.'],
+      mistake: 'Die Hüfte hängt nach hinten. Spann das Gesäß an.',
+      easier: 'Marschier und halte jedes Knie eine Sekunde oben.',
+      harder: 'Geh für mehr Vorlage weiter zurück.',
+    },
+  },
+  diagram: closeUp({ wall: 1.1, feet: stance('centre', 0.3) }, [
+    step(
+      'Lean into the wall and lift your left knee.',
+      'Lehn dich gegen die Wand und heb das linke Knie.',
+      lift('left', { left: 0.15, up: 0.45 }),
+      wait(1),
+    ),
+    step(
+      'Switch: the left foot strikes as the right knee comes up.',
+      'Wechsel: Links tritt auf, während das rechte Knie hochkommt.',
+      rightKneeUp,
+      wait(1),
+    ),
+    step(
+      'Keep switching as fast as you can.',
+      'Wechsle weiter, so schnell du kannst.',
+      repeat(3, leftKneeUp, rightKneeUp),
+    ),
+  ]),
+});
