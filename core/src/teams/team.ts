@@ -69,7 +69,7 @@ interface TeamBase {
   /** Whether Pro limits apply, by the team's own subscription or its owner's. */
   isPro: boolean;
   lineup: Lineup;
-  lineupUpdatedAt: string | null;
+  lineupUpdatedAt: string;
   staff: StaffMember[];
   /** The reader's own roster entry. A coach may have one too. */
   myEntryId: string | null;

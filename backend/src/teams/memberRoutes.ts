@@ -1,0 +1,45 @@
+import { mayRemove } from '@hoops/core/teams/roles.ts';
+import { STAFF_ROLES } from '@hoops/core/teams/team.ts';
+import { z } from 'zod';
+import type { Api } from '../http/api.ts';
+import { idParams, uuidField } from '../http/fields.ts';
+import { forbidden, notFound } from '../http/refusal.ts';
+import type { Services } from '../services.ts';
+import { isMembership, requireHeadCoach, requireMember } from './access.ts';
+import { removeMember, roleOf, stepDown } from './members.ts';
+import { readTeam } from './readTeams.ts';
+import { memberships } from './tables.ts';
+
+const params = idParams.extend({ memberId: uuidField });
+
+export function memberRoutes(api: Api, { db, clock }: Services): void {
+  api.patch(
+    '/teams/:id/members/:memberId',
+    { schema: { summary: "Change a coach's role", params, body: z.object({ role: z.enum(STAFF_ROLES) }) } },
+    ({ userId, params: { id, memberId }, body: { role } }) =>
+      db.transaction(async (tx) => {
+        const { team } = await requireHeadCoach(tx, id, userId, { lock: true });
+        const before = await roleOf(tx, id, memberId);
+        if (!before || before === 'player') throw notFound('The team has no such coach.');
+        if (before === 'head' && role !== 'head') await stepDown(tx, team, memberId);
+        await tx.update(memberships).set({ role }).where(isMembership(id, memberId));
+        return readTeam(tx, id, userId, clock.now());
+      }),
+  );
+
+  api.delete(
+    '/teams/:id/members/:memberId',
+    { schema: { summary: 'Remove a member, or leave with your own id', params } },
+    async ({ userId, params: { id, memberId } }, reply) => {
+      await db.transaction(async (tx) => {
+        const access = await requireMember(tx, id, userId, { lock: true });
+        const role = await roleOf(tx, id, memberId);
+        // The right comes first, so a player cannot find out who else is a member.
+        if (!mayRemove({ userId, role: access.role }, { userId: memberId, role: role ?? 'player' })) throw forbidden();
+        if (!role) throw notFound('The team has no such member.');
+        await removeMember(tx, access.team, memberId);
+      });
+      return reply.code(204).send();
+    },
+  );
+}

@@ -1,0 +1,18 @@
+import { MAX_ROSTER, MAX_STAFF, type TeamErrorCode } from '@hoops/core/teams/team.ts';
+import { Refusal } from '../http/refusal.ts';
+
+const REFUSALS: Record<TeamErrorCode, [status: number, message: string]> = {
+  teamLimit: [403, 'You own as many teams as your plan allows.'],
+  rosterFull: [409, `A roster holds at most ${MAX_ROSTER} players.`],
+  staffFull: [409, `A team has at most ${MAX_STAFF} coaches, open invites included.`],
+  unknownInvite: [404, 'No team has this code. It may have been renewed or used.'],
+  lastHeadCoach: [409, 'A team needs a head coach. Make someone else head coach first, or delete the team.'],
+  alreadyLinked: [409, 'This roster entry already has an account.'],
+  startsTwice: [400, 'The lineup names a player twice.'],
+  notOnRoster: [400, 'The lineup names a player who is not on the roster.'],
+};
+
+export function teamRefusal(code: TeamErrorCode): Refusal {
+  const [status, message] = REFUSALS[code];
+  return new Refusal(status, code, message);
+}
