@@ -28,6 +28,9 @@ export type MarkerShape = (typeof MARKER_SHAPES)[number];
 export const HANDS = ['left', 'right', 'both'] as const;
 export type Hand = (typeof HANDS)[number];
 
+export const ANCHORS = ['spot', 'player'] as const;
+export const PACES = ['slow', 'normal', 'fast'] as const;
+
 export interface Marker extends Point {
   /** The same in every frame. */
   id: string;
@@ -43,6 +46,8 @@ export interface Marker extends Point {
   angle?: number;
   /** On a foot: it is off the floor. */
   lifted?: boolean;
+  /** Set by hand on the board: it keeps this spot, or from here on guards the player of its number. */
+  anchor?: (typeof ANCHORS)[number];
 }
 
 /** A movement from its frame into the next one. */
@@ -70,4 +75,6 @@ export interface DiagramFrame {
   caption?: string | Localized;
   /** The frame goes on with the step before it, under the same caption. */
   continues?: boolean;
+  /** How fast the board times this frame. Playback reads only `t`. */
+  pace?: (typeof PACES)[number];
 }

@@ -12,7 +12,7 @@ export const isDefender = (marker: Marker): boolean => marker.role.startsWith('X
 export const isCloseUp = (frame: DiagramFrame): boolean => frame.markers.some(isFoot);
 
 /** The ball travels the line and the player does not. A dribble that names its bounce is one of these. */
-export const isFlight = ({ kind, off }: DiagramLine): boolean =>
+export const isFlight = ({ kind, off }: Pick<DiagramLine, 'kind' | 'off'>): boolean =>
   kind === 'pass' || kind === 'shot' || kind === 'handoff' || (kind === 'dribble' && off !== undefined);
 
 export const markerIn = (frame: DiagramFrame, id: string | undefined): Marker | undefined =>

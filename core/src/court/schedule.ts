@@ -123,12 +123,16 @@ export function scheduleFrame(frame: DiagramFrame, next: DiagramFrame): Schedule
   return { moves, flights, duration };
 }
 
-/** Sets every `t` of a stored document from the distances and actions in it. */
+const TIME_BY_PACE = { slow: 1.5, normal: 1, fast: 0.75 };
+
+/** Sets every `t` of a stored document from the distances, actions and paces in it. */
 export function retime(frames: readonly DiagramFrame[]): DiagramFrame[] {
   const measured = withHolders(frames.map(frameInMetres));
   let t = 0;
   return frames.map((frame, index) => {
-    if (index > 0) t += Math.round(scheduleFrame(measured[index - 1]!, measured[index]!).duration);
+    const before = measured[index - 1];
+    if (before)
+      t += Math.round(scheduleFrame(before, measured[index]!).duration * TIME_BY_PACE[before.pace ?? 'normal']);
     return { ...frame, t };
   });
 }

@@ -1,0 +1,188 @@
+import range from 'lodash/range.js';
+import type { DiagramLine, Point } from './diagram.ts';
+import { isFlight } from './frames.ts';
+import { clamp, distance, facingOf, stepFrom } from './geometry.ts';
+import { endOf, headingAlong, pointAlong, straightPath, type Path } from './path.ts';
+import { circle, polyline, type Ink, type Shape } from './shapes.ts';
+
+/** A line as a coach draws it. */
+export interface Notation {
+  /** Evenly spaced, so that the first part of them shows a line that is still being drawn. */
+  points: Point[];
+  body: Shape;
+  /** The arrowhead or crossbar, and whatever marks the line's style. */
+  marks: Shape[];
+  /** The shares of the path at which the drawn line begins and ends. */
+  from: number;
+  to: number;
+}
+
+export interface Pen {
+  /** A player marker's radius in metres. Every size is a share of it. */
+  unit: number;
+  ink: Ink;
+  /** The room left for the markers at the two ends, in metres. */
+  startGap: number;
+  endGap: number;
+}
+
+type Styled = Pick<DiagramLine, 'kind' | 'style' | 'off' | 'times'>;
+
+const WIDTH = 0.17;
+const SPACING = 0.36;
+const HEAD = 0.62;
+
+/** Shapes for an action that goes nowhere: a pivot's circling arrow, a jump's rings, a dribble's zigzag. */
+function onTheSpot(line: Styled, at: Point, { unit, ink, startGap }: Pen): Shape[] {
+  const width = unit * WIDTH;
+  const radius = startGap + unit * 0.5;
+  const arc = (from: number, to: number, size = radius): Point[] =>
+    range(from, to + 1, 10).map((degrees) => stepFrom(at, facingOf(degrees), size));
+  const drawn = (lines: Point[][]): Shape => ({ d: lines.map(polyline).join(''), stroke: ink, width });
+  if (isFlight(line)) return line.off ? [] : [drawn([arc(-50, 50)])];
+  if (line.style === 'turn') {
+    return [drawn([arc(-150, 110)]), arrowhead(stepFrom(at, facingOf(132), radius), facingOf(210), unit, ink)];
+  }
+  if (line.style === 'jump' || line.style === 'high') {
+    return [
+      drawn([90, 270].flatMap((side) => [arc(side - 40, side + 40), arc(side - 20, side + 20, radius + unit * 0.42)])),
+    ];
+  }
+  if (line.kind === 'dribble') {
+    return [
+      drawn([
+        range(6).map((index) => ({
+          x: at.x + (index - 2.5) * unit * SPACING,
+          y: at.y + radius + (index % 2) * unit * 0.45,
+        })),
+      ]),
+    ];
+  }
+  return [
+    drawn([
+      line.kind === 'screen' ? [-1, 1].map((side) => stepFrom(at, facingOf(0), radius, side * unit)) : arc(-40, 40),
+    ]),
+  ];
+}
+
+function arrowhead(tip: Point, facing: Point, unit: number, ink: Ink): Shape {
+  const corners = [-1, 1].map((side) => stepFrom(tip, facing, -HEAD * unit, side * unit * 0.33));
+  return { d: `${polyline([tip, ...corners])}Z`, fill: ink, stroke: ink, width: unit * 0.08 };
+}
+
+/** Signs along a line that tell a slide, a backpedal or a handoff from a plain cut. */
+function styleMarks({ kind, style }: Styled, path: Path, from: number, to: number, { unit, ink }: Pen): Shape[] {
+  const width = unit * WIDTH * 0.85;
+  const around = (at: number, offsets: [ahead: number, right: number][]): Point[] =>
+    offsets.map(([ahead, right]) => stepFrom(pointAlong(path, at), headingAlong(path, at), ahead * unit, right * unit));
+  const count = Math.max(1, Math.floor((to - from - unit) / (unit * 1.7)));
+  const stations = range(count).map((index) => from + ((index + 0.5) / count) * (to - from - unit * HEAD));
+
+  if (kind === 'handoff' && style !== 'carry') {
+    const bars = [-0.17, 0.17].map((ahead) =>
+      polyline(
+        around(path.length / 2, [
+          [ahead, -0.55],
+          [ahead, 0.55],
+        ]),
+      ),
+    );
+    return [{ d: bars.join(''), stroke: ink, width }];
+  }
+  if (kind !== 'cut') return [];
+  if (style === 'slide') {
+    return [
+      {
+        d: stations.map((at) => circle(pointAlong(path, at), unit * 0.22)).join(''),
+        fill: 'floor',
+        stroke: ink,
+        width,
+      },
+    ];
+  }
+  if (style === 'backpedal') {
+    const chevrons = stations.map((at) =>
+      polyline(
+        around(at, [
+          [0.2, -0.34],
+          [-0.16, 0],
+          [0.2, 0.34],
+        ]),
+      ),
+    );
+    return [{ d: chevrons.join(''), stroke: ink, width }];
+  }
+  const second = to - unit * HEAD * 0.8;
+  return style === 'sprint' && second - from > unit
+    ? [arrowhead(pointAlong(path, second), headingAlong(path, second), unit, ink)]
+    : [];
+}
+
+/** How far to the side of its path a line runs: a dribble zigzags, and jumps go in arches. */
+function swing(line: Styled, index: number, count: number, unit: number): number {
+  if (line.kind === 'dribble' && !line.off)
+    return index === 0 || index > count - 2 ? 0 : (index % 2 ? 0.27 : -0.27) * unit;
+  if (line.style !== 'jump' && line.style !== 'high') return 0;
+  return Math.abs(Math.sin((index / count) * Math.PI * (line.times ?? 1))) * Math.min(0.6, count * 0.07) * unit;
+}
+
+function dashOf({ kind, style }: Styled, unit: number): number[] | undefined {
+  if (kind === 'shot') return [0.001, unit * 0.4];
+  return kind === 'pass' ? [unit * (style === 'lob' ? 0.9 : 0.42), unit * 0.42] : undefined;
+}
+
+/** A ball that comes straight back would hide its own way out, so the two ends are drawn a little apart. */
+function spread(line: Styled, path: Path, unit: number): Path {
+  const [start, end] = [path.points[0]!, endOf(path)];
+  if (!line.off || path.length < unit * 3 || distance(start, end) > unit) return path;
+  const out = headingAlong(path, 0);
+  return straightPath([stepFrom(start, out, 0, -unit * 0.6), line.off, stepFrom(end, out, 0, unit * 0.6)]);
+}
+
+/** Draws a line along a path in metres. */
+export function notate(line: Styled, route: Path, pen: Pen): Notation {
+  const { unit, ink } = pen;
+  const path = spread(line, route, unit);
+  const width = unit * WIDTH * (line.kind === 'shot' ? 1.25 : 1);
+  const floorSpot =
+    line.kind === 'dribble'
+      ? line.off
+      : line.style === 'bounce' && !line.off
+        ? pointAlong(path, path.length * 0.62)
+        : undefined;
+  const bounce: Shape[] = floorSpot
+    ? [{ d: circle(floorSpot, unit * (line.off ? 0.5 : 0.24)), fill: 'floor', stroke: ink, width }]
+    : [];
+  if (path.length < unit * 0.6) {
+    return { points: [], body: { d: '' }, marks: [...onTheSpot(line, endOf(path), pen), ...bounce], from: 0, to: 0.3 };
+  }
+
+  // A short line gives up some of its room at the ends, or nothing of it would be left.
+  const squeeze = clamp((path.length - unit * 0.75) / (pen.startGap + pen.endGap || 1), 0, 1);
+  const from = pen.startGap * squeeze;
+  const to = path.length - pen.endGap * squeeze;
+  const headless = line.kind === 'screen' || (line.kind === 'handoff' && line.style !== 'carry');
+  const bodyEnd = headless ? to : Math.max(from, to - unit * HEAD * 0.7);
+  const count = clamp(Math.round((bodyEnd - from) / (unit * SPACING)), 1, 400);
+  const corner = line.off && path.distances.length === 3 ? path.distances[1]! : Infinity;
+  const points = range(count + 1).map((index) => {
+    const even = from + ((bodyEnd - from) * index) / count;
+    const at = Math.abs(even - corner) <= (bodyEnd - from) / count / 2 ? corner : even;
+    return stepFrom(pointAlong(path, at), headingAlong(path, at), 0, swing(line, index, count, unit));
+  });
+
+  const [tip, facing] = [pointAlong(path, to), headingAlong(path, to - unit * HEAD * 0.4)];
+  const crossbar: Shape = {
+    d: polyline([-1, 1].map((side) => stepFrom(tip, facing, 0, side * unit * 0.75))),
+    stroke: ink,
+    width: width * 1.35,
+  };
+  const ending = line.kind === 'screen' ? [crossbar] : headless ? [] : [arrowhead(tip, facing, unit, ink)];
+  return {
+    points,
+    body: { d: polyline(points), stroke: ink, width, dash: dashOf(line, unit) },
+    marks: [...ending, ...styleMarks(line, path, from, to, pen), ...bounce],
+    from: from / path.length,
+    to: to / path.length,
+  };
+}
