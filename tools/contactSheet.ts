@@ -41,7 +41,7 @@ function spriteAt(sprite: Sprite, time: number, opacity: number): string {
   const text = label
     ? `<text transform="translate(0 ${label.y + label.size * 0.36}) scale(${label.size / 20})" font-size="20" font-weight="bold" text-anchor="middle" fill="${inks[label.ink]}">${labelOf(sprite.look, sprite.role)}</text>`
     : '';
-  return `<g opacity="${opacity}" transform="translate(${x} ${y}) rotate(${angle}) scale(${scale! * sprite.radius || 1e-6})">${shapes.map(path).join('')}${text}</g>`;
+  return `<g opacity="${opacity * valueAt(sprite.opacity, time)}" transform="translate(${x} ${y}) rotate(${angle}) scale(${scale! * sprite.radius || 1e-6})">${shapes.map(path).join('')}${text}</g>`;
 }
 
 /** One panel a step: its lines, the markers where it leaves them, and faintly where it found them. */

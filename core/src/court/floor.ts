@@ -86,7 +86,7 @@ export function propShapes(markers: readonly Marker[], view: CourtView): Shape[]
   const unit = markerRadius(view);
   return markers.flatMap(({ shape, x, y, end }): Shape[] => {
     if (shape === 'tape' && end)
-      return [{ d: polyline([{ x, y }, end]), stroke: 'courtLine', width: Math.max(0.04, unit * 0.2) }];
+      return [{ d: polyline([{ x, y }, end]), stroke: 'cone', width: Math.max(0.04, unit * 0.2) }];
     if (shape !== 'wall') return [];
     const [left, right] = [view.x - view.width, view.x + view.width * 2];
     const brick = unit * 0.7;

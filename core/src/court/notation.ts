@@ -48,6 +48,11 @@ function onTheSpot(line: Styled, at: Point, { unit, ink, startGap }: Pen): Shape
       drawn([90, 270].flatMap((side) => [arc(side - 40, side + 40), arc(side - 20, side + 20, radius + unit * 0.42)])),
     ];
   }
+  if (line.kind === 'cut' && line.style === 'low') {
+    const below = (ahead: number, right: number): Point =>
+      stepFrom(at, facingOf(180), radius + ahead * unit, right * unit);
+    return [drawn([0, 0.5].map((drop) => [below(drop, -0.5), below(drop + 0.4, 0), below(drop, 0.5)]))];
+  }
   if (line.kind === 'dribble') {
     return [
       drawn([

@@ -31,7 +31,7 @@ function travelMs({ kind, style }: Pick<DiagramLine, 'kind' | 'style'>, metres: 
 export function moveMs(line: DiagramLine | undefined, metres: number, isFootstep: boolean): number {
   const running = travelMs(line ?? { kind: 'cut' }, metres);
   if (line?.style === 'jump') return Math.max(running, JUMP_MS * (line.times ?? 1));
-  if (line?.style === 'high') return Math.max(running, JUMP_MS * 1.4);
+  if (line?.style === 'high' || line?.style === 'low') return Math.max(running, JUMP_MS * 1.4);
   if (line?.style === 'turn' || line?.style === 'fake') return Math.max(running, ON_THE_SPOT_MS);
   if (isFootstep) return line?.style === 'sprint' ? running : running - GETTING_GOING_MS + FOOTSTEP_MS;
   return metres < 0.05 ? ON_THE_SPOT_MS : running;

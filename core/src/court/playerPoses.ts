@@ -11,6 +11,8 @@ export interface Pose extends Point {
   scale: number;
   /** Degrees clockwise from up the court. */
   angle: number;
+  /** 1 if left out. A foot that is held in the air is faint. */
+  opacity?: number;
 }
 
 /** A sampled time, and the index of the beat that it falls in. */
@@ -25,7 +27,7 @@ export const shareOf = ({ start, end }: { start: number; end: number }, time: nu
 /** Up from 0 to 1 and down again, as a thrown thing goes. */
 export const arch = (share: number): number => 4 * share * (1 - share);
 
-const LIFTED_SCALE = 1.2;
+const LIFTED = { scale: 1.12, opacity: 0.32 };
 const SHOT_RISE_MS = 260;
 /** The share of the way to a new direction that a player turns in each sample. */
 const TURNING = 0.28;
@@ -42,6 +44,7 @@ function riseOf(stride: Stride | undefined, beat: Beat, marker: Marker, time: nu
   const share = shareOf(stride, time);
   const { style, times = 1 } = stride.line ?? {};
   if (style === 'jump' || style === 'high') return arch((share * times) % 1) * (style === 'high' ? 0.55 : 0.34);
+  if (style === 'low') return -arch(share) * 0.3;
   if (style === 'fake' && stride.path.length === 0) return arch(share) * 0.12;
   return isFoot(marker) && style !== 'turn' ? arch(share) * 0.14 : jumpShot * 0.16;
 }
@@ -69,9 +72,12 @@ export function playerPoses(beats: readonly Beat[], moments: readonly Moment[], 
 
     const share = shareOf(stride ?? beat, time);
     const at = stride ? pointAlong(stride.path, covered(stride, time)) : mixPoints(from, to, share);
-    const sizeOf = (marker?: Marker): number => (marker ? (marker.lifted ? LIFTED_SCALE : 1) : 0);
+    const sizeOf = (marker?: Marker): number => (marker ? (marker.lifted ? LIFTED.scale : 1) : 0);
     const scale = mix(sizeOf(before), sizeOf(after), share) + riseOf(stride, beat, from, time);
-    if (isFoot(from)) return { ...at, scale, angle: mix(from.angle ?? 0, to.angle ?? 0, share) };
+    if (isFoot(from)) {
+      const opacity = mix(from.lifted ? LIFTED.opacity : 1, to.lifted ? LIFTED.opacity : 1, share);
+      return { ...at, scale, opacity, angle: mix(from.angle ?? 0, to.angle ?? 0, share) };
+    }
 
     const wanted = wantedFacing(stride, beat, at, time);
     facing = facing === undefined ? wanted : facing + shortestTurn(facing, wanted) * TURNING;

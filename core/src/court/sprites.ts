@@ -24,6 +24,7 @@ export interface Sprite {
   y: number[];
   scale: number[];
   angle: number[];
+  opacity: number[];
 }
 
 /** A track's value between its samples. This is all that runs on each frame of an animation. */
@@ -59,17 +60,17 @@ function momentsOf({ beats, duration }: Timeline, until: number): Moment[] {
 }
 
 function trackOf(poses: readonly Pose[], key: keyof Pose): number[] {
-  const values = poses.map((pose) => Math.round(pose[key] * 1000) / 1000);
+  const values = poses.map((pose) => Math.round((pose[key] ?? 1) * 1000) / 1000);
   return values.every((value) => value === values[0]) ? values.slice(0, 1) : values;
 }
 
 /** The body stays over the feet and turns with them. */
-function bodyPoses(left: Pose[], right: Pose[]): Pose[] {
+function bodyPoses(own: Pose[], left: Pose[], right: Pose[]): Pose[] {
   return left.map((foot, index) => {
     const other = right[index]!;
     return {
       ...mixPoints(foot, other, 0.5),
-      scale: Math.min(foot.scale, other.scale),
+      scale: Math.min(foot.scale, other.scale) * own[index]!.scale,
       angle: mix(foot.angle, other.angle, 0.5),
     };
   });
@@ -100,6 +101,7 @@ export function spritesOf(timeline: Timeline, view: CourtView, until = timeline.
     x: trackOf(track, 'x'),
     y: trackOf(track, 'y'),
     scale: trackOf(track, 'scale'),
+    opacity: trackOf(track, 'opacity'),
     // A player's facing places the ball, but the number stays upright.
     angle: look === 'offence' || look === 'defence' || look === 'cone' ? [0] : trackOf(track, 'angle'),
   });
@@ -134,7 +136,7 @@ export function spritesOf(timeline: Timeline, view: CourtView, until = timeline.
         marker.id,
         marker.role,
         look,
-        look === 'body' && left && right ? bodyPoses(left, right) : poses.get(marker.id)!,
+        look === 'body' && left && right ? bodyPoses(poses.get(marker.id)!, left, right) : poses.get(marker.id)!,
       ),
     ];
   });

@@ -50,6 +50,9 @@ export const jab =
 
 export const shotFake = (who: Player): Action => move(who, undefined, { kind: 'cut', style: 'fake' });
 
+/** Down and up again: a squat, a dip or a touch of the floor. */
+export const crouch = (who: Player): Action => move(who, undefined, { kind: 'cut', style: 'low' });
+
 /** Alone it is a crossover on the spot. */
 export const switchTo =
   (who: Player, hand: Hand): Action =>
