@@ -1,0 +1,23 @@
+import { useEffect, useState, type ReactElement } from 'react';
+import { lazyPart, preloadParts } from '@/components/ui/lazyPart';
+import { LAST_SPACE, type TabName } from '@/context/spaces';
+import { useAccount } from '@/hooks/useAccount';
+import { useBackgroundWork } from '@/hooks/useBackgroundWork';
+import { useWorkspace } from '@/hooks/useWorkspace';
+import { AppNavigator } from './navigation/AppNavigator';
+
+const Onboarding = lazyPart(async () => (await import('./auth/Onboarding')).Onboarding);
+
+export function SignedInApp(): ReactElement {
+  const { position, level, coachModeOn } = useAccount();
+  const { values } = useWorkspace();
+  const [firstTab, setFirstTab] = useState<TabName | null>(() => {
+    if (!position || !level) return null;
+    return coachModeOn && values.get(LAST_SPACE) === 'coach' ? 'Team' : 'Train';
+  });
+
+  useBackgroundWork();
+  useEffect(() => void preloadParts(), []);
+
+  return firstTab ? <AppNavigator firstTab={firstTab} /> : <Onboarding onDone={setFirstTab} />;
+}

@@ -1,0 +1,34 @@
+import type { ReactElement } from 'react';
+import { StepHeading } from '@/components/auth/StepHeading';
+import { GameChoices, type GameSettings } from '@/components/settings/GameChoices';
+import { Button } from '@/components/ui/Button';
+import { Frame } from '@/components/ui/Page';
+import { Txt } from '@/components/ui/Txt';
+import { useChangeSettings } from '@/hooks/useAccount';
+import { useProblemForm } from '@/hooks/useProblemForm';
+import { onboardingStrings } from '@/i18n/onboarding';
+import { useStrings } from '@/i18n/strings';
+
+export function YourGameScreen(): ReactElement {
+  const t = useStrings(onboardingStrings);
+  const form = useProblemForm<GameSettings>({
+    initialValues: { focusSkills: [], position: null, level: null },
+    problemsOf: ({ position, level, focusSkills }) => ({
+      position: position ? undefined : 'required',
+      level: level ? undefined : 'required',
+      focusSkills: focusSkills.length > 0 ? undefined : 'required',
+    }),
+    submit: useChangeSettings(),
+  });
+  return (
+    <Frame footer={<Button label={t('continue')} onPress={() => void form.submitForm()} />}>
+      <StepHeading step={1} title={t('title')} />
+      <Txt tone="muted">{t('intro')}</Txt>
+      <GameChoices
+        value={form.values}
+        onChange={(change) => void form.setValues({ ...form.values, ...change })}
+        missing={form.submitCount > 0 ? form.errors : undefined}
+      />
+    </Frame>
+  );
+}

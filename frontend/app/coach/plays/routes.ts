@@ -1,0 +1,5 @@
+import type { Area } from '../../navigation/screenTable';
+
+export type PlayRoutes = { SharedPlay: { teamId: string; playId: string } };
+
+export const playArea: Area<PlayRoutes> = { screens: {} };

@@ -1,0 +1,5 @@
+import type { Area } from '../../navigation/screenTable';
+
+export type CombineRoutes = { RatingCard: undefined };
+
+export const combineArea: Area<CombineRoutes> = { screens: {} };

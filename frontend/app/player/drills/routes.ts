@@ -1,0 +1,5 @@
+import type { Area } from '../../navigation/screenTable';
+
+export type DrillRoutes = { DrillLibrary: undefined; DrillDetail: { drillId: string } };
+
+export const drillArea: Area<DrillRoutes> = { screens: {} };

@@ -1,0 +1,5 @@
+import type { Area } from '../../navigation/screenTable';
+
+export type GameRoutes = { Badges: undefined };
+
+export const gameArea: Area<GameRoutes> = { screens: {} };

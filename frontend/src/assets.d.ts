@@ -1,0 +1,10 @@
+// Metro gives an asset's number on a phone and its address on the web.
+declare module '*.woff2' {
+  const asset: number | string;
+  export default asset;
+}
+
+declare module '*.wav' {
+  const asset: number | string;
+  export default asset;
+}

@@ -1,0 +1,5 @@
+import type { ReactElement } from 'react';
+
+export function TeamInsights(_props: { teamId: string }): ReactElement | null {
+  return null;
+}

@@ -1,0 +1,5 @@
+import type { ReactElement } from 'react';
+
+export function EndorsedDrills(_props: { teamId: string }): ReactElement | null {
+  return null;
+}

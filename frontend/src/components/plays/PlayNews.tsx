@@ -1,0 +1,5 @@
+import type { ReactElement } from 'react';
+
+export function PlayNews(): ReactElement | null {
+  return null;
+}

@@ -1,0 +1,37 @@
+import Ionicons from '@expo/vector-icons/Ionicons';
+import type { ComponentProps, ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import type { Accent } from '@/theme/palette';
+import { usePalette } from '@/theme/usePalette';
+import type { Tone } from './Txt';
+
+export type IconName = ComponentProps<typeof Ionicons>['name'];
+
+/** Decoration: the control or text beside it carries the meaning. */
+export function Icon({ name, size = 22, tone = 'text' }: { name: IconName; size?: number; tone?: Tone }): ReactElement {
+  // The box holds the place while the font loads.
+  return (
+    <View aria-hidden style={[styles.box, { width: size, height: size }]}>
+      <Ionicons name={name} size={size} color={usePalette()[tone]} />
+    </View>
+  );
+}
+
+export function IconTile({
+  name,
+  accent = 'blue',
+  size = 46,
+}: {
+  name: IconName;
+  accent?: Accent;
+  size?: number;
+}): ReactElement {
+  const backgroundColor = usePalette()[`${accent}Tint`];
+  return (
+    <View style={[styles.box, { width: size, height: size, borderRadius: size / 3, backgroundColor }]}>
+      <Icon name={name} size={Math.round(size / 2)} tone={`${accent}Text`} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ box: { alignItems: 'center', justifyContent: 'center' } });

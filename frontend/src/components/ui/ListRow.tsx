@@ -1,0 +1,122 @@
+import type { ReactElement, ReactNode } from 'react';
+import { View } from 'react-native';
+import type { Accent } from '@/theme/palette';
+import { themedStyles } from '@/theme/usePalette';
+import { Icon, IconTile, type IconName } from './Icon';
+import { Column } from './Stack';
+import { Tap } from './Tap';
+import { Txt } from './Txt';
+
+interface RowText {
+  title: string;
+  caption?: string;
+  icon?: IconName;
+  accent?: Accent;
+}
+
+interface ListRowProps extends RowText {
+  /** Takes the icon's place: an avatar, a thumbnail. */
+  leading?: ReactNode;
+  /** Inside the row's own target: a pill or a figure, never a control. */
+  trailing?: ReactNode;
+  /** Beside the row's target: a control of its own. */
+  action?: ReactNode;
+  onPress?: () => void;
+  /** For a row that opens in place. `children` show while it is true. */
+  expanded?: boolean;
+  children?: ReactNode;
+  /** What a screen reader says, if title and caption are not enough. */
+  label?: string;
+  testID?: string;
+}
+
+function Words({ title, caption }: RowText): ReactElement {
+  return (
+    <Column grow gap={2}>
+      <Txt kind="rowTitle">{title}</Txt>
+      {caption ? <Txt kind="caption">{caption}</Txt> : null}
+    </Column>
+  );
+}
+
+export function ListRow({
+  leading,
+  trailing,
+  action,
+  onPress,
+  expanded,
+  children,
+  label,
+  testID,
+  ...text
+}: ListRowProps): ReactElement {
+  const styles = useStyles();
+  const chevron = expanded ? 'chevron-up' : 'chevron-down';
+  const content = (
+    <>
+      {leading ?? (text.icon && <IconTile name={text.icon} accent={text.accent} />)}
+      <Words {...text} />
+      {trailing}
+      {onPress && !action && (
+        <Icon name={expanded === undefined ? 'chevron-forward' : chevron} size={18} tone="muted" />
+      )}
+    </>
+  );
+  return (
+    <View style={styles.card} testID={testID}>
+      <View style={[styles.line, !!action && styles.withAction]}>
+        {onPress ? (
+          <Tap
+            label={label ?? [text.title, text.caption].filter(Boolean).join(', ')}
+            aria-expanded={expanded}
+            onPress={onPress}
+            style={styles.row}
+          >
+            {content}
+          </Tap>
+        ) : (
+          <View style={styles.row}>{content}</View>
+        )}
+        {action}
+      </View>
+      {expanded && <Column style={styles.opened}>{children}</Column>}
+    </View>
+  );
+}
+
+/** The whole row is the switch, so its target is large. */
+export function SwitchRow({
+  value,
+  onChange,
+  ...text
+}: RowText & { value: boolean; onChange: (value: boolean) => void }): ReactElement {
+  const styles = useStyles();
+  return (
+    <Tap
+      role="switch"
+      label={text.title}
+      accessibilityHint={text.caption}
+      aria-checked={value}
+      onPress={() => onChange(!value)}
+      style={[styles.card, styles.switchRow]}
+    >
+      {text.icon && <IconTile name={text.icon} accent={text.accent} size={38} />}
+      <Words {...text} />
+      <View style={[styles.track, value && styles.trackOn]}>
+        <View style={styles.thumb} />
+      </View>
+    </Tap>
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  card: { backgroundColor: colors.card, borderRadius: 22 },
+  line: { flexDirection: 'row', alignItems: 'center' },
+  withAction: { paddingRight: 10 },
+  row: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: 12, padding: 14 },
+  opened: { paddingHorizontal: 14, paddingBottom: 14 },
+  switchRow: { flexDirection: 'row', alignItems: 'center', gap: 12, padding: 14 },
+  track: { width: 48, height: 28, borderRadius: 14, padding: 3, backgroundColor: colors.muted },
+  trackOn: { backgroundColor: colors.blue, alignItems: 'flex-end' },
+  thumb: { width: 22, height: 22, borderRadius: 11, backgroundColor: colors.onBlue },
+}));

@@ -1,0 +1,37 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, Text, type TextProps } from 'react-native';
+import type { Palette } from '@/theme/palette';
+import { TYPE, type TextKind } from '@/theme/type';
+import { usePalette } from '@/theme/usePalette';
+
+export type Tone = Exclude<keyof Palette, 'scheme'>;
+
+const MUTED_KINDS: TextKind[] = ['caption', 'section', 'label'];
+/** Large type is already legible, and doubling it would push it out of its ring or tile. */
+const MAX_SCALE: Partial<Record<TextKind, number>> = {
+  timer: 1,
+  reps: 1.1,
+  result: 1.2,
+  figure: 1.3,
+  title: 1.3,
+  tab: 1.2,
+};
+
+interface TxtProps extends TextProps {
+  kind?: TextKind;
+  tone?: Tone;
+  centered?: boolean;
+}
+
+export function Txt({ kind = 'body', tone, centered, style, ...rest }: TxtProps): ReactElement {
+  const color = usePalette()[tone ?? (MUTED_KINDS.includes(kind) ? 'muted' : 'text')];
+  return (
+    <Text
+      maxFontSizeMultiplier={MAX_SCALE[kind] ?? 2}
+      {...rest}
+      style={[TYPE[kind], { color }, centered && styles.centered, style]}
+    />
+  );
+}
+
+const styles = StyleSheet.create({ centered: { textAlign: 'center' } });

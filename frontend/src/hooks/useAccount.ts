@@ -1,0 +1,31 @@
+import type { Account, AccountSettings } from '@hoops/core/player/account.ts';
+import { useCallback, useContext } from 'react';
+import { AccountContext } from '@/context/WorkspaceContext';
+import { settingEdits } from '@/offline/accountRecords';
+import { reportingFailure, useWorkspace } from './useWorkspace';
+
+export function useAccount(): Account {
+  const account = useContext(AccountContext);
+  if (!account) throw new Error('This part needs a signed-in account.');
+  return account;
+}
+
+export type Player = Account & { [Field in 'position' | 'level']: NonNullable<Account[Field]> };
+
+/** The account on any screen past onboarding, where position and level are set. */
+export function usePlayer(): Player {
+  return useAccount() as Player;
+}
+
+/** Settings apply at once and sync later. */
+export function useChangeSettings(): (change: Partial<AccountSettings>) => void {
+  const { records } = useWorkspace();
+  return useCallback(
+    (change) => {
+      for (const id of Object.keys(change) as (keyof AccountSettings)[]) {
+        void reportingFailure(records.save(settingEdits, { id, value: change[id] }));
+      }
+    },
+    [records],
+  );
+}

@@ -1,0 +1,20 @@
+import { restorePreferences } from '@/context/preferences';
+import { observable } from '@/observable';
+import { activeWorkspace, resumeSignIn } from '@/offline/signedIn';
+import type { Workspace } from '@/offline/workspace';
+import { loadFonts } from '@/platform/fonts';
+import { useObserved } from './useObserved';
+
+const phase = observable<'opening' | 'ready' | 'failed'>('opening');
+
+export function launch(): void {
+  phase.set('opening');
+  Promise.all([resumeSignIn(), restorePreferences(), loadFonts()]).then(
+    () => phase.set('ready'),
+    () => phase.set('failed'),
+  );
+}
+
+export function useLaunch(): { phase: ReturnType<typeof phase.get>; workspace: Workspace | null } {
+  return { phase: useObserved(phase), workspace: useObserved(activeWorkspace) };
+}

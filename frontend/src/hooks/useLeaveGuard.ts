@@ -1,0 +1,26 @@
+import { useNavigation, usePreventRemove } from '@react-navigation/native';
+import { useCallback, useRef } from 'react';
+import { ask } from '@/context/overlays';
+import { commonStrings } from '@/i18n/common';
+import { translate } from '@/i18n/strings';
+
+export function askToDiscard(): Promise<boolean> {
+  return ask({
+    title: translate(commonStrings, 'discardTitle'),
+    confirmLabel: translate(commonStrings, 'discard'),
+    cancelLabel: translate(commonStrings, 'keepEditing'),
+    destructive: true,
+  });
+}
+
+/** Asks before a screen with unsaved typing is left. Call the returned function after saving, before leaving. */
+export function useLeaveGuard(unsaved: boolean): () => void {
+  const navigation = useNavigation();
+  const released = useRef(false);
+  usePreventRemove(unsaved, async ({ data }) => {
+    if (released.current || (await askToDiscard())) navigation.dispatch(data.action);
+  });
+  return useCallback(() => {
+    released.current = true;
+  }, []);
+}

@@ -1,0 +1,12 @@
+import type { Account } from '@hoops/core/player/account.ts';
+import { useMemo, useSyncExternalStore } from 'react';
+import { currentAccount } from '@/offline/accountRecords';
+import type { Workspace } from '@/offline/workspace';
+
+export type { Workspace };
+
+/** Compared as text, so that the app does not render again when a setting goes from pending to synced. */
+export function useLiveAccount({ records }: Workspace): Account {
+  const json = useSyncExternalStore(records.subscribe, () => JSON.stringify(currentAccount(records)));
+  return useMemo(() => JSON.parse(json) as Account, [json]);
+}

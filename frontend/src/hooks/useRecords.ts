@@ -1,0 +1,46 @@
+import type { RecordKind, SyncedRecord } from '@hoops/core/sync/records.ts';
+import { useMemo, useSyncExternalStore } from 'react';
+import type { PendingEdit, Unstamped } from '@/offline/recordStore';
+import { reportingFailure, useWorkspace } from './useWorkspace';
+
+/** All records of a kind, unsent edits included, in no particular order. */
+export function useRecords<Value extends SyncedRecord>(kind: RecordKind<Value>): Value[] {
+  const { records } = useWorkspace();
+  return useSyncExternalStore(records.subscribe, () => records.list(kind));
+}
+
+export function useRecord<Value extends SyncedRecord>(
+  kind: RecordKind<Value>,
+  id: string | undefined,
+): Value | undefined {
+  const { records } = useWorkspace();
+  return useSyncExternalStore(records.subscribe, () => (id === undefined ? undefined : records.get(kind, id)));
+}
+
+/** The edit of a record that the server has not accepted yet, with its refusal if it has one. */
+export function usePendingEdit(kind: RecordKind<SyncedRecord>, id: string): PendingEdit | null {
+  const { records } = useWorkspace();
+  return useSyncExternalStore(records.subscribe, () => records.pendingEdit(kind.name, id));
+}
+
+export function usePendingEdits(): PendingEdit[] {
+  const { records } = useWorkspace();
+  return useSyncExternalStore(records.subscribe, () => records.pendingEdits());
+}
+
+export interface RecordWriter<Value extends SyncedRecord> {
+  /** Shows at once; resolves when it is on disk. `updatedAt` is set here. */
+  save: (value: Unstamped<Value>) => Promise<void>;
+  remove: (id: string) => Promise<void>;
+}
+
+export function useRecordWriter<Value extends SyncedRecord>(kind: RecordKind<Value>): RecordWriter<Value> {
+  const { records } = useWorkspace();
+  return useMemo(
+    () => ({
+      save: (value) => reportingFailure(records.save(kind, value)),
+      remove: (id) => reportingFailure(records.remove(kind, id)),
+    }),
+    [records, kind],
+  );
+}

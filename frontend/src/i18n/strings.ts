@@ -1,0 +1,67 @@
+import type { Language } from '@hoops/core/player/terms.ts';
+import { createInstance } from 'i18next';
+import { useCallback } from 'react';
+import { initReactI18next, useTranslation } from 'react-i18next';
+import { preferences } from '@/context/preferences';
+import { announceLanguage } from '@/platform/locale';
+
+const i18n = createInstance();
+void i18n.use(initReactI18next).init({
+  lng: preferences.get().language,
+  resources: {},
+  initAsync: false,
+  keySeparator: false,
+  nsSeparator: false,
+  // React shows text as text. Users' text must not be read as further placeholders either, which is the default.
+  interpolation: { escapeValue: false },
+  react: { useSuspense: false },
+});
+
+preferences.subscribe(() => {
+  const { language } = preferences.get();
+  announceLanguage(language);
+  if (language !== i18n.language) void i18n.changeLanguage(language);
+});
+
+type WithoutPlural<Key> = Key extends `${infer Stem}_${'one' | 'other'}` ? Stem : Key;
+
+export interface Strings<Key extends string = string> {
+  namespace: string;
+  /** Carries the type only. */
+  key?: Key;
+}
+
+export type Translate<Key extends string> = (key: Key, values?: Record<string, string | number>) => string;
+export type TranslateOf<Bundle> = Bundle extends Strings<infer Key> ? Translate<Key> : never;
+
+/** A feature's strings load with its code. The German must have exactly the English keys, or it does not compile. */
+export function defineStrings<Key extends string>(
+  namespace: string,
+  text: { en: Record<Key, string>; de: Record<NoInfer<Key>, string> },
+): Strings<WithoutPlural<Key>> {
+  i18n.addResourceBundle('en', namespace, text.en);
+  i18n.addResourceBundle('de', namespace, text.de);
+  return { namespace };
+}
+
+export function useStrings<Key extends string>({ namespace }: Strings<Key>): Translate<Key> {
+  const { t } = useTranslation(namespace);
+  return useCallback((key, values) => t(key, { count: values?.count as number | undefined, replace: values }), [t]);
+}
+
+/** For text made outside a component, such as a notification's. */
+export function translate<Key extends string>(
+  { namespace }: Strings<Key>,
+  key: Key,
+  values?: Record<string, string | number>,
+): string {
+  return i18n.t(key, { ns: namespace, count: values?.count as number | undefined, replace: values });
+}
+
+export function hasString({ namespace }: Strings, key: string): boolean {
+  return i18n.exists(key, { ns: namespace });
+}
+
+export function useLanguage(): Language {
+  return useTranslation().i18n.language as Language;
+}

@@ -1,0 +1,31 @@
+import type { Account, AccountSettings } from '@hoops/core/player/account.ts';
+import type { Change, RecordKind, SyncedRecord } from '@hoops/core/sync/records.ts';
+import type { RecordStore } from './recordStore';
+
+interface AccountCopy extends SyncedRecord {
+  account: Account;
+}
+
+/** One record for each field, named by its id, so that two phones can change different settings. */
+export interface SettingEdit extends SyncedRecord {
+  id: keyof AccountSettings;
+  value: unknown;
+}
+
+export const accountCopies: RecordKind<AccountCopy> = { name: 'account', path: () => '/me' };
+export const settingEdits: RecordKind<SettingEdit> = { name: 'setting', path: () => '/me' };
+
+/** The server's account as a change for the store, or nothing if the store has just that. */
+export function accountChanges(records: RecordStore, account: Account): Change[] {
+  if (JSON.stringify(records.get(accountCopies, account.id)?.account) === JSON.stringify(account)) return [];
+  const record: AccountCopy = { id: account.id, updatedAt: account.createdAt, account };
+  return [{ kind: accountCopies.name, record }];
+}
+
+/** The server's account with the unsent settings laid over it. */
+export function currentAccount(records: RecordStore): Account | undefined {
+  const account = records.list(accountCopies)[0]?.account;
+  return (
+    account && { ...account, ...Object.fromEntries(records.list(settingEdits).map(({ id, value }) => [id, value])) }
+  );
+}

@@ -1,0 +1,12 @@
+import { getCalendars, getLocales } from 'expo-localization';
+
+export function phoneLanguages(): (string | null)[] {
+  return getLocales().map((locale) => locale.languageCode);
+}
+
+export function phoneTimeZone(): string {
+  return getCalendars()[0]?.timeZone ?? 'UTC';
+}
+
+/** A phone's screen reader takes its language from the system. */
+export function announceLanguage(_language: string): void {}

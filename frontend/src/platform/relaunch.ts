@@ -1,0 +1,3 @@
+export function relaunch(launch: () => void): void {
+  launch();
+}

@@ -1,0 +1,1 @@
+export const SERVER_URL: string = (process.env.EXPO_PUBLIC_API_URL ?? location.origin).replace(/\/+$/, '');

@@ -1,0 +1,2 @@
+/** The page's own ground stands in for the splash screen, and the app covers it. */
+export function hideSplash(): void {}
