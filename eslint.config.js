@@ -40,6 +40,7 @@ export default defineConfig([
     ignores: tests,
     rules: { '@typescript-eslint/explicit-function-return-type': ['error', { allowExpressions: true }] },
   },
+  { files: ['frontend/*.js'], languageOptions: { globals: { __dirname: 'readonly' } } },
   // Playwright's fixtures call a function named `use`, which is no React hook.
   { files: ['e2e/**', 'backend/**', 'bench/**'], rules: { 'react-hooks/rules-of-hooks': 'off' } },
   mayNotImport(['core/src/**'], ['react*', 'expo*', 'node:*', '**/frontend/**', ...server]),
