@@ -11,6 +11,7 @@ import { useMemo, type ReactElement } from 'react';
 import { BadgeNews } from '@/components/badges/BadgeNews';
 import { CrashGuard } from '@/components/shell/CrashGuard';
 import { TabBar } from '@/components/shell/TabBar';
+import { Reminders } from '@/components/training/Reminders';
 import { SPACE_TABS, type TabName } from '@/context/spaces';
 import { useAccount } from '@/hooks/useAccount';
 import { commonStrings } from '@/i18n/common';
@@ -94,6 +95,7 @@ export function AppNavigator({ firstTab }: { firstTab: TabName }): ReactElement 
         ))}
       </Stack.Navigator>
       <BadgeNews />
+      <Reminders />
     </NavigationContainer>
   );
 }
