@@ -1,0 +1,76 @@
+import type { DiagramFrame, Marker, Point } from '../court/diagram.ts';
+import { frameFromMetres, frameInMetres, isBall, isPlayer, markerIn } from '../court/frames.ts';
+import { pointOf } from '../court/geometry.ts';
+import { flightsIn } from '../court/possession.ts';
+import { retime } from '../court/schedule.ts';
+import { moveBy, opponentOf } from './cast.ts';
+import { goalSideOf, SHOULDER_TO_SHOULDER, spotBeside } from './spacing.ts';
+
+const BALL_OFFSET = 0.45;
+
+function moverAfter(frame: DiagramFrame, mover: Marker): Marker {
+  const line = moveBy(frame, mover.id);
+  if (!line) return mover;
+  if (typeof line.to !== 'string') return { ...mover, ...line.to };
+  const target = markerIn(frame, line.to) ?? mover;
+  const others = frame.markers.filter((marker) => isPlayer(marker) && marker !== mover);
+  return { ...mover, ...spotBeside(target, line.via?.at(-1) ?? mover, SHOULDER_TO_SHOULDER, others) };
+}
+
+function ballAfter(frame: DiagramFrame, ball: Marker): Marker {
+  const flight = flightsIn(frame)
+    .filter((candidate) => candidate.ball === ball)
+    .at(-1);
+  if (!flight) return ball;
+  if (flight.receiver) return { ...ball, holder: flight.receiver };
+  const { holder: _thrower, ...loose } = ball;
+  const { to } = flight.line;
+  return { ...loose, ...pointOf(typeof to === 'string' ? (markerIn(frame, to) ?? ball) : to) };
+}
+
+/** Where a frame's lines leave everyone, before the defence follows. In metres. */
+export function markersAfter(frame: DiagramFrame): Marker[] {
+  return frame.markers.map((marker) => {
+    const { anchor: _spent, ...after } = isBall(marker) ? ballAfter(frame, marker) : moverAfter(frame, marker);
+    return after;
+  });
+}
+
+function withFollowers(markers: readonly Marker[], following: ReadonlySet<string>): Marker[] {
+  const find = (id?: string): Marker | undefined => markers.find((marker) => marker.id === id);
+  const ball = markers.find(isBall);
+  const ballSpot = find(ball?.holder) ?? ball;
+  const taken: Point[] = markers.filter((marker) => isPlayer(marker) && !following.has(marker.id));
+  return markers.map((marker) => {
+    const holder = find(marker.holder);
+    if (holder) return { ...marker, x: holder.x + BALL_OFFSET, y: holder.y + BALL_OFFSET };
+    const guarded = following.has(marker.id) && opponentOf(markers, marker);
+    if (!guarded) return marker;
+    const spot = goalSideOf(guarded, ballSpot, taken);
+    taken.push(spot);
+    return { ...marker, ...spot };
+  });
+}
+
+/**
+ * Works out every frame from the first one, the lines and the markers that were set by hand.
+ * Each edit ends here, which is how a change to an early frame reaches the later ones.
+ */
+export function carryThrough(frames: readonly DiagramFrame[]): DiagramFrame[] {
+  const following = new Set<string>();
+  let before: DiagramFrame | undefined;
+  const carried = frames.map((stored) => {
+    const frame = frameInMetres(stored);
+    const anchored = new Map(frame.markers.filter((marker) => marker.anchor).map((marker) => [marker.id, marker]));
+    const markers = before ? markersAfter(before).map((marker) => anchored.get(marker.id) ?? marker) : frame.markers;
+    for (const { id, anchor } of markers) {
+      if (anchor === 'player') following.add(id);
+      else if (anchor || (before && moveBy(before, id))) following.delete(id);
+    }
+    const settled = frameFromMetres({ ...frame, markers: withFollowers(markers, following) });
+    // Going on from the rounded figures makes a second pass, or a saved copy, come out the same.
+    before = frameInMetres(settled);
+    return settled;
+  });
+  return retime(carried);
+}
