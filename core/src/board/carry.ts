@@ -1,12 +1,19 @@
+import { ballBeside } from '../court/ballPoses.ts';
 import type { DiagramFrame, Marker, Point } from '../court/diagram.ts';
 import { frameFromMetres, frameInMetres, isBall, isPlayer, markerIn } from '../court/frames.ts';
-import { pointOf } from '../court/geometry.ts';
+import { heading, pointOf } from '../court/geometry.ts';
 import { flightsIn } from '../court/possession.ts';
 import { retime } from '../court/schedule.ts';
+import { SPOTS } from '../court/spots.ts';
+import { FULL_VIEW, markerRadius } from '../court/view.ts';
 import { moveBy, opponentOf } from './cast.ts';
-import { goalSideOf, SHOULDER_TO_SHOULDER, spotBeside } from './spacing.ts';
+import { goalSideOf, onFloor, SHOULDER_TO_SHOULDER, spotBeside } from './spacing.ts';
 
-const BALL_OFFSET = 0.45;
+/** Where the diagram player shows the ball when its holder stands and faces the basket. */
+export function inHandsOf(holder: Point): Point {
+  const facing = heading(holder, SPOTS.rim);
+  return onFloor(ballBeside(holder, (Math.atan2(facing.x, -facing.y) * 180) / Math.PI, markerRadius(FULL_VIEW)));
+}
 
 function moverAfter(frame: DiagramFrame, mover: Marker): Marker {
   const line = moveBy(frame, mover.id);
@@ -43,7 +50,7 @@ function withFollowers(markers: readonly Marker[], following: ReadonlySet<string
   const taken: Point[] = markers.filter((marker) => isPlayer(marker) && !following.has(marker.id));
   return markers.map((marker) => {
     const holder = find(marker.holder);
-    if (holder) return { ...marker, x: holder.x + BALL_OFFSET, y: holder.y + BALL_OFFSET };
+    if (holder) return { ...marker, ...inHandsOf(holder) };
     const guarded = following.has(marker.id) && opponentOf(markers, marker);
     if (!guarded) return marker;
     const spot = goalSideOf(guarded, ballSpot, taken);

@@ -1,4 +1,5 @@
-import type { DiagramFrame, Marker } from '../court/diagram.ts';
+import uniqBy from 'lodash/uniqBy.js';
+import type { DiagramFrame, Marker, PACES } from '../court/diagram.ts';
 import {
   frameFromMetres,
   frameInMetres,
@@ -83,7 +84,7 @@ export function setNote(frames: Frames, at: number, note: string): Frames {
   return editFrame(frames, at, ({ caption: _old, ...frame }) => (caption ? { ...frame, caption } : frame));
 }
 
-export function setPace(frames: Frames, at: number, pace: NonNullable<DiagramFrame['pace']>): Frames {
+export function setPace(frames: Frames, at: number, pace: (typeof PACES)[number]): Frames {
   return editFrame(frames, at, ({ pace: _old, ...frame }) => (pace === 'normal' ? frame : { ...frame, pace }));
 }
 
@@ -94,7 +95,11 @@ const SAME_SPOT = 0.02;
 
 /** Readies any valid document for the board: a marker that stands where no line put it counts as set by hand. */
 export function openOnBoard(stored: Frames): Frames {
-  const measured = withHolders(stored.map(frameInMetres));
+  const everyMarker = stored.flatMap((frame) => frame.markers);
+  // The board carries one cast through a play, so whoever comes on later is there from the start.
+  const cast = [{ ...stored[0]!, markers: uniqBy(everyMarker, 'id') }, ...stored.slice(1)].map(frameInMetres);
+  // Anchors come from the board, where a ball without a holder is loose on purpose.
+  const measured = everyMarker.some((marker) => marker.anchor) ? cast : withHolders(cast);
   const following = new Set<string>();
   const anchored = measured.map((frame, index) => {
     const before = measured[index - 1];

@@ -1,10 +1,9 @@
-import type { FieldProblems } from '../api/errors.ts';
+import { DIAGRAM_LIMITS, findDamage, type Damage } from '../court/damage.ts';
 import type { DiagramFrame } from '../court/diagram.ts';
 
 /** As the coach counts them. A stored play has one more, which holds the final positions. */
-export const MAX_PLAY_FRAMES = 80;
-export const MAX_PLAY_NAME = 60;
-export const MAX_FRAME_NOTE = 280;
+export const MAX_PLAY_FRAMES = 100;
+export const MAX_FRAME_NOTE = DIAGRAM_LIMITS.captionLength;
 
 export type PlayErrorCode = 'playLimit';
 
@@ -26,9 +25,14 @@ export interface PlayEdit extends Pick<Play, 'teamId' | 'name' | 'frames' | 'upd
   baseUpdatedAt?: string;
 }
 
-export const tidyPlayName = (name: string): string => name.trim().replace(/\s+/g, ' ');
+/** A play that was lately shared with one of the reader's teams. */
+export interface PlayNotice extends Pick<Play, 'id' | 'teamId' | 'name'> {
+  teamName: string;
+  sharedAt: string;
+}
 
-export function checkPlayName(name: string): FieldProblems {
-  const { length } = tidyPlayName(name);
-  return { name: length === 0 ? 'required' : length > MAX_PLAY_NAME ? 'tooLong' : undefined };
+/** An action that makes no sense is no damage: it is saved, and marked on the board. */
+export function playDamage(frames: unknown): Damage | undefined {
+  const isTooLong = Array.isArray(frames) && frames.length > MAX_PLAY_FRAMES + 1;
+  return isTooLong ? { code: 'tooManyFrames', frame: MAX_PLAY_FRAMES } : findDamage(frames);
 }

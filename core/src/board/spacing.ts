@@ -4,7 +4,7 @@ import { clamp, distance, heading, stepFrom } from '../court/geometry.ts';
 import { SPOTS } from '../court/spots.ts';
 
 /** Metres between two markers that touch. */
-export const SHOULDER_TO_SHOULDER = 1.35;
+export const SHOULDER_TO_SHOULDER = 1.45;
 
 const HELP_SAG_PER_METRE = 0.07;
 const MOST_SAG = 0.7;

@@ -1,0 +1,24 @@
+import type { DiagramFrame } from '@hoops/core/court/diagram.ts';
+import { index, jsonb, pgTable, text, uuid } from 'drizzle-orm/pg-core';
+import { instantColumn } from '../db/columns.ts';
+import { users } from '../me/tables.ts';
+import { teams } from '../teams/tables.ts';
+
+export const plays = pgTable(
+  'plays',
+  {
+    id: uuid().primaryKey(),
+    teamId: uuid()
+      .notNull()
+      .references(() => teams.id, { onDelete: 'cascade' }),
+    name: text().notNull(),
+    frames: jsonb().$type<DiagramFrame[]>().notNull(),
+    sharedAt: instantColumn(),
+    updatedAt: instantColumn().notNull(),
+    // A play is the team's, so it outlives the account that drew it.
+    editorId: uuid().references(() => users.id, { onDelete: 'set null' }),
+  },
+  (table) => [index('plays_team').on(table.teamId)],
+);
+
+export type PlayRow = typeof plays.$inferSelect;
