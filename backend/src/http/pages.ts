@@ -7,7 +7,7 @@ import type { FastifyInstance } from 'fastify';
 import type { Settings } from '../settings.ts';
 import { notFound } from './refusal.ts';
 
-export const CACHE_FOR_EVER = 'public, max-age=31536000, immutable';
+const CACHE_FOR_EVER = 'public, max-age=31536000, immutable';
 const CONTENT_HASH = /[.-][0-9a-f]{32}[.@]/;
 
 function contentPolicy(publicApiUrl: string | undefined): Record<string, string[]> {

@@ -1,6 +1,7 @@
 import type { AccountSettings } from '@hoops/core/player/account.ts';
 import { eq } from 'drizzle-orm';
 import type { Api } from '../http/api.ts';
+import { changeAvatar } from '../media/images.ts';
 import type { Services } from '../services.ts';
 import { accountOf, loadUser, lockUser } from './accounts.ts';
 import { settingsEdit } from './schemas.ts';
@@ -30,6 +31,7 @@ export function meRoutes(api: Api, { db, clock }: Services): void {
       const user = await lockUser(tx, userId);
       const now = clock.now();
       const changes = winningFields(user, edit, updatedAt ? Date.parse(updatedAt) : Infinity, now.getTime());
+      if (changes.avatarUrl !== undefined) await changeAvatar(tx, user, changes.avatarUrl);
       await tx.update(users).set(changes).where(eq(users.id, userId));
       return accountOf({ ...user, ...changes }, now);
     }),

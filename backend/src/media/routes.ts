@@ -1,4 +1,61 @@
+import multipart from '@fastify/multipart';
+import { MAX_UPLOAD_BYTES, type UploadedImage } from '@hoops/core/api/media.ts';
+import { DAY_MS } from '@hoops/core/dates.ts';
+import { eq } from 'drizzle-orm';
+import type { FastifyError, FastifyRequest } from 'fastify';
+import { z } from 'zod';
+import { throttle, type Rate } from '../auth/throttle.ts';
 import type { Api } from '../http/api.ts';
+import { notFound, Refusal } from '../http/refusal.ts';
 import type { Services } from '../services.ts';
+import { storeImage } from './images.ts';
+import { notAnImage, reencode } from './reencode.ts';
+import { images } from './tables.ts';
 
-export function mediaRoutes(_api: Api, _services: Services): void {}
+export const UPLOADS: Rate = { attempts: 100, windowMs: DAY_MS };
+
+async function readUpload(request: FastifyRequest): Promise<Buffer> {
+  try {
+    const file = await request.file();
+    if (file) return await file.toBuffer();
+  } catch (error) {
+    if ((error as FastifyError).code === 'FST_REQ_FILE_TOO_LARGE') {
+      throw new Refusal(413, 'tooLarge', `An image can be ${MAX_UPLOAD_BYTES / 1024 / 1024} MB at most.`);
+    }
+  }
+  throw notAnImage();
+}
+
+export async function mediaRoutes(api: Api, services: Services): Promise<void> {
+  const { db, clock } = services;
+  await api.register(multipart, { limits: { fileSize: MAX_UPLOAD_BYTES, files: 1, fields: 10, fieldSize: 1024 } });
+
+  api.post(
+    '/media',
+    { schema: { summary: 'Upload an image in the form field "file"', consumes: ['multipart/form-data'] } },
+    async (request): Promise<UploadedImage> => {
+      await throttle(services, `uploads ${request.userId}`, UPLOADS);
+      const { content, width, height } = await reencode(await readUpload(request));
+      const url = await db.transaction((tx) => storeImage(tx, request.userId, content, clock.now()));
+      return { url, width, height };
+    },
+  );
+
+  // Open to all, since an image tag sends no token. The name is 128 random bits.
+  api.get(
+    '/media/:name',
+    { config: { public: true }, schema: { summary: 'An uploaded image', params: z.object({ name: z.string() }) } },
+    async ({ params }, reply) => {
+      const [image] = await db
+        .select({ content: images.content })
+        .from(images)
+        .where(eq(images.url, `/media/${params.name}`));
+      if (!image) throw notFound();
+      // Private, so that no shared cache outlives a deleted account.
+      return reply
+        .type('image/webp')
+        .header('cache-control', 'private, max-age=31536000, immutable')
+        .send(image.content);
+    },
+  );
+}

@@ -42,3 +42,8 @@ export function useApi(...extraFeatures: Feature[]) {
   });
   return api;
 }
+
+/** The instant that many milliseconds after `TEST_START`, or before it if negative. */
+export function afterStart(ms: number) {
+  return new Date(Date.parse(TEST_START) + ms).toISOString();
+}
