@@ -1,4 +1,4 @@
-import { cut, drill, onCourt, step, wait } from '../../authoring/index.ts';
+import { crouch, cut, drill, onCourt, repeat, step } from '../../authoring/index.ts';
 
 export const runAndStrengthCircuit = drill({
   id: 'run-and-strength-circuit',
@@ -34,19 +34,19 @@ export const runAndStrengthCircuit = drill({
     step(
       'Do 10 squats, then run to the second spot.',
       'Mach 10 Kniebeugen und lauf zur zweiten Station.',
-      wait(1.5),
+      repeat(2, crouch('O1')),
       cut('O1', 'frontOfRim'),
     ),
     step(
       'Do 5 push-ups, then run to the third.',
       'Mach 5 Liegestütze und lauf zur dritten.',
-      wait(1.5),
+      repeat(2, crouch('O1')),
       cut('O1', 'rightDeepWing'),
     ),
     step(
       'Do 20 mountain climbers and run to the start. That is one round.',
       'Mach 20 Bergsteiger und lauf zum Start. Das ist eine Runde.',
-      wait(1.5),
+      repeat(2, crouch('O1')),
       cut('O1', 'leftDeepWing'),
     ),
   ]),

@@ -1,4 +1,4 @@
-import { closeUp, drill, hop, stance, step, wait } from '../../authoring/index.ts';
+import { closeUp, crouch, drill, hop, stance, step, together, wait } from '../../authoring/index.ts';
 
 export const broadJumpAndStick = drill({
   id: 'broad-jump-and-stick',
@@ -43,7 +43,7 @@ export const broadJumpAndStick = drill({
       step(
         'Toes behind the line. Load your hips and swing your arms back.',
         'Fußspitzen hinter die Linie. Geh tief und hol mit den Armen aus.',
-        wait(1.3),
+        together(crouch('O1'), wait(1.3)),
       ),
       step(
         'Jump off both feet, past the mark.',
@@ -54,7 +54,7 @@ export const broadJumpAndStick = drill({
       step(
         'Hold the landing for two seconds, then walk back.',
         'Halte die Landung zwei Sekunden und geh zurück.',
-        wait(2),
+        together(crouch('O1'), wait(2)),
       ),
     ],
   ),

@@ -1,4 +1,4 @@
-import { closeUp, drill, hop, stance, step, wait } from '../../authoring/index.ts';
+import { closeUp, crouch, drill, hop, stance, step, together, wait } from '../../authoring/index.ts';
 
 export const hurdleHopsToMaxJump = drill({
   id: 'hurdle-hops-to-max-jump',
@@ -48,6 +48,6 @@ export const hurdleHopsToMaxJump = drill({
       hop({}, { high: true }),
       wait(0.5),
     ),
-    step('Stick the landing and walk back.', 'Steh die Landung und geh zurück.', wait(1.5)),
+    step('Stick the landing and walk back.', 'Steh die Landung und geh zurück.', together(crouch('O1'), wait(1.5))),
   ]),
 });

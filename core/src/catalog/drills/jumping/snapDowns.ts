@@ -1,4 +1,4 @@
-import { closeUp, drill, plant, stance, step, together, wait } from '../../authoring/index.ts';
+import { closeUp, crouch, drill, plant, stance, step, together, wait } from '../../authoring/index.ts';
 
 export const snapDowns = drill({
   id: 'snap-downs',
@@ -43,7 +43,7 @@ export const snapDowns = drill({
         plant('left', { left: 0.38 }, { quick: true, angle: -10 }),
         plant('right', { right: 0.38 }, { quick: true, angle: 10 }),
       ),
-      wait(2),
+      together(crouch('O1'), wait(2)),
     ),
     step(
       'Stand up and step your feet together.',

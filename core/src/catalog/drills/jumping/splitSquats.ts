@@ -1,4 +1,4 @@
-import { closeUp, drill, plant, stance, step, wait } from '../../authoring/index.ts';
+import { closeUp, crouch, drill, plant, repeat, stance, step, wait } from '../../authoring/index.ts';
 
 export const splitSquats = drill({
   id: 'split-squats',
@@ -41,14 +41,14 @@ export const splitSquats = drill({
     step(
       'Lower your back knee almost to the floor and drive up, 8 times.',
       'Senk das hintere Knie fast bis zum Boden und drück dich hoch, 8-mal.',
-      wait(2.5),
+      repeat(2, crouch('O1')),
     ),
     step(
       'Change feet and do 8 on the other leg.',
       'Wechsle die Füße und mach 8 mit dem anderen Bein.',
       plant('right', { right: 0.15, up: 0.45 }),
       plant('left', { left: 0.15, down: 0.45 }),
-      wait(2),
+      repeat(2, crouch('O1')),
     ),
   ]),
 });

@@ -1,4 +1,4 @@
-import { closeUp, drill, hop, stance, step, wait } from '../../authoring/index.ts';
+import { closeUp, crouch, drill, hop, stance, step, together, wait } from '../../authoring/index.ts';
 
 const [frontLeft, frontRight, backRight, backLeft] = [
   { left: 0.4, up: 0.4 },
@@ -52,7 +52,7 @@ export const squatJumpAndStick = drill({
       step(
         'Sink into a half squat with your arms back.',
         'Geh in die halbe Hocke und nimm die Arme nach hinten.',
-        wait(1.2),
+        together(crouch('O1'), wait(1.2)),
       ),
       step(
         'Jump straight up and land inside the box.',
@@ -63,7 +63,7 @@ export const squatJumpAndStick = drill({
       step(
         'Hold the landing for two seconds, then reset.',
         'Halte die Landung zwei Sekunden und richte dich neu aus.',
-        wait(2),
+        together(crouch('O1'), wait(2)),
       ),
     ],
   ),

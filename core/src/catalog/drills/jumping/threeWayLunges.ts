@@ -1,4 +1,4 @@
-import { closeUp, drill, plant, stance, step, wait } from '../../authoring/index.ts';
+import { closeUp, crouch, drill, plant, stance, step } from '../../authoring/index.ts';
 
 export const threeWayLunges = drill({
   id: 'three-way-lunges',
@@ -35,21 +35,21 @@ export const threeWayLunges = drill({
       'Lunge forward with your right leg, then push back.',
       'Ausfallschritt mit rechts nach vorn, dann drück dich zurück.',
       plant('right', { right: 0.2, up: 0.8 }),
-      wait(0.8),
+      crouch('O1'),
       plant('right', { right: 0.2 }),
     ),
     step(
       'Lunge out to the right with your left leg straight.',
       'Ausfallschritt nach rechts, das linke Bein bleibt gestreckt.',
       plant('right', { right: 0.95 }),
-      wait(0.8),
+      crouch('O1'),
       plant('right', { right: 0.2 }),
     ),
     step(
       'Lunge back, with your knee just above the floor.',
       'Ausfallschritt nach hinten, das Knie bis knapp über den Boden.',
       plant('right', { right: 0.2, down: 0.8 }),
-      wait(0.8),
+      crouch('O1'),
       plant('right', { right: 0.2 }),
     ),
     step(
@@ -57,7 +57,7 @@ export const threeWayLunges = drill({
       'Mach dieselben drei Schritte mit links.',
       [{ left: 0.2, up: 0.8 }, { left: 0.95 }, { left: 0.2, down: 0.8 }].map((out) => [
         plant('left', out),
-        wait(0.5),
+        crouch('O1'),
         plant('left', { left: 0.2 }),
       ]),
     ),

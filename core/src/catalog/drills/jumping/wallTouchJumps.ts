@@ -1,4 +1,4 @@
-import { closeUp, drill, hop, plant, stance, step, wait } from '../../authoring/index.ts';
+import { closeUp, crouch, drill, hop, plant, stance, step, wait } from '../../authoring/index.ts';
 
 export const wallTouchJumps = drill({
   id: 'wall-touch-jumps',
@@ -42,13 +42,15 @@ export const wallTouchJumps = drill({
     step(
       'Dip, jump with no step and touch the mark.',
       'Hol aus, spring ohne Schritt ab und berühr die Marke.',
+      crouch('O1'),
       hop({}, { high: true }),
       wait(0.8),
     ),
     step(
       'Land softly, reset and go again.',
       'Lande weich, sammle dich und spring wieder.',
-      wait(0.8),
+      wait(0.5),
+      crouch('O1'),
       hop({}, { high: true }),
     ),
   ]),

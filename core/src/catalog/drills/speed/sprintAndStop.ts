@@ -1,4 +1,4 @@
-import { drill, near, onCourt, sprint, step, wait } from '../../authoring/index.ts';
+import { crouch, drill, near, onCourt, sprint, step, together, wait } from '../../authoring/index.ts';
 
 const start = near('rightHalfCourtLane', { up: 1 });
 
@@ -39,12 +39,16 @@ export const sprintAndStop = drill({
     },
     [
       step('Sprint to the middle mark.', 'Sprinte zur mittleren Marke.', sprint('O1', near(start, { up: 6 }))),
-      step('Stop low and hold still for a second.', 'Stopp tief und steh eine Sekunde still.', wait(1.2)),
+      step(
+        'Stop low and hold still for a second.',
+        'Stopp tief und steh eine Sekunde still.',
+        together(crouch('O1'), wait(1.2)),
+      ),
       step(
         'Burst to the last mark and stop again.',
         'Tritt zur letzten Marke an und stopp wieder.',
         sprint('O1', near(start, { up: 12 })),
-        wait(1),
+        crouch('O1'),
       ),
     ],
   ),

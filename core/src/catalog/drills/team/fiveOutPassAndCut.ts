@@ -1,0 +1,64 @@
+import { cut, drill, near, onCourt, pass, shoot, step, together } from '../../authoring/index.ts';
+
+export const fiveOutPassAndCut = drill({
+  id: 'five-out-pass-and-cut',
+  skill: 'passing',
+  durationMin: 10,
+  measure: 'makes',
+  reps: 12,
+  equipment: ['ball', 'hoop', 'partner'],
+  players: 5,
+  topic: 'offence',
+  text: {
+    en: {
+      name: 'Five-out pass and cut',
+      description:
+        'Learn spacing with three rules: pass, cut, fill. Run 12 possessions with at least three passes before a lay-up, and count the baskets.',
+      setUp: 'Fill the top, both wings and both corners, behind the arc.',
+      cues: ['Cut all the way to the rim.', 'Fill toward the ball.', 'Face the basket on each catch.'],
+      mistake: 'Creeping inside the arc, which closes the cutting lanes.',
+      easier: 'Mark the five spots with cones.',
+      harder: 'Add five defenders.',
+    },
+    de: {
+      name: 'Five-out: passen und schneiden',
+      description:
+        'Lernt Spacing mit drei Regeln: passen, schneiden, auffüllen. Spielt 12 Angriffe mit mindestens drei Pässen vor dem Korbleger und zählt die Körbe.',
+      setUp: 'Besetzt die Spitze, beide Flügel und beide Ecken hinter der Dreierlinie.',
+      cues: ['Schneide bis zum Ring durch.', 'Füllt zum Ball hin auf.', 'Schau nach jedem Fangen zum Korb.'],
+      mistake: 'Ihr rutscht in die Dreierlinie hinein und macht die Wege zu.',
+      easier: 'Markiert die fünf Positionen mit Hütchen.',
+      harder: 'Spielt gegen fünf Verteidiger.',
+    },
+  },
+  diagram: onCourt(
+    { players: { O1: 'top', O2: 'rightWing', O3: 'leftWing', O4: 'rightCorner', O5: 'leftCorner' }, balls: ['O1'] },
+    [
+      step(
+        '1 passes to the wing and cuts to the rim.',
+        '1 passt zum Flügel und schneidet zum Korb.',
+        pass('O1', 'O2'),
+        cut('O1', 'frontOfRim', { via: [near('freeThrowLine', { right: 0.8 })] }),
+      ),
+      step(
+        '3 and 5 fill toward the ball. 1 goes out to the empty corner.',
+        '3 und 5 füllen zum Ball auf. 1 geht in die freie Ecke.',
+        together(cut('O3', 'top', { via: ['leftSlot'] }), cut('O5', 'leftWing'), cut('O1', 'leftCorner')),
+      ),
+      step(
+        '2 passes and cuts. 4 fills the wing and 2 the corner.',
+        '2 passt und schneidet. 4 füllt den Flügel auf, 2 die Ecke.',
+        pass('O2', 'O3'),
+        cut('O2', 'rightLayUp'),
+        together(cut('O4', 'rightWing'), cut('O2', 'rightCorner')),
+      ),
+      step(
+        '3 passes, cuts and gets it back for the lay-up.',
+        '3 passt, schneidet und bekommt den Ball zum Korbleger zurück.',
+        pass('O3', 'O5'),
+        together(cut('O3', 'leftLayUp'), pass('O5', 'O3', { style: 'bounce' })),
+        shoot('O3', { bank: true }),
+      ),
+    ],
+  ),
+});

@@ -1,0 +1,86 @@
+import {
+  backpedal,
+  cut,
+  dribble,
+  drill,
+  guarding,
+  near,
+  onCourt,
+  pass,
+  shoot,
+  slide,
+  sprint,
+  step,
+  together,
+  wait,
+} from '../../authoring/index.ts';
+
+export const twoOnOneBreak = drill({
+  id: 'two-on-one-break',
+  skill: 'speed',
+  phase: 'fresh',
+  durationMin: 8,
+  measure: 'makes',
+  reps: 12,
+  equipment: ['ball', 'hoop', 'partner'],
+  players: 3,
+  topic: 'transition',
+  text: {
+    en: {
+      name: 'Two-on-one break',
+      description: 'Make one defender choose. Play 12 breaks, with the shooter defending next, and count the baskets.',
+      setUp: 'Two attackers start wide at half court. The defender waits in the lane.',
+      cues: ['Stay wider than the lane.', 'Attack to score.', 'Pass only when you are stopped.'],
+      mistake: 'Passing too early, so that one defender can guard both.',
+      easier: 'The defender must always step to the ball.',
+      harder: 'A second defender chases from half court.',
+    },
+    de: {
+      name: 'Schnellangriff 2 gegen 1',
+      description:
+        'Zwingt einen Verteidiger zur Entscheidung. Spielt 12 Angriffe, wer abschließt, verteidigt danach. Zählt die Körbe.',
+      setUp: 'Zwei Angreifer starten breit an der Mittellinie. Der Verteidiger wartet in der Zone.',
+      cues: ['Bleibt breiter als die Zone.', 'Greif an, um zu punkten.', 'Pass erst, wenn du gestoppt wirst.'],
+      mistake: 'Der Pass kommt zu früh, und ein Verteidiger kann beide decken.',
+      easier: 'Der Verteidiger muss immer zum Ball gehen.',
+      harder: 'Ein zweiter Verteidiger verfolgt ab der Mittellinie.',
+    },
+  },
+  diagram: onCourt(
+    {
+      players: {
+        O1: near('rightHalfCourtLane', { left: 1, up: 0.5 }),
+        O2: near('leftHalfCourtLane', { right: 1, up: 0.5 }),
+        X1: 'freeThrowLine',
+      },
+      balls: ['O1'],
+    },
+    [
+      step(
+        '1 attacks at full speed, and 2 runs the other lane.',
+        '1 greift mit vollem Tempo an, 2 läuft auf der anderen Spur mit.',
+        together(
+          dribble('O1', near('rightSlot', { right: 0.5, up: 1 })),
+          sprint('O2', near('leftSlot', { left: 1.2, up: 0.5 })),
+          backpedal('X1', 'midLane'),
+        ),
+      ),
+      step(
+        'X1 steps over to stop the ball.',
+        'X1 kommt herüber und stoppt den Ball.',
+        together(
+          dribble('O1', near('rightElbow', { up: 0.8 })),
+          slide('X1', guarding(near('rightElbow', { up: 0.8 }))),
+          cut('O2', 'leftMidWing'),
+        ),
+        wait(0.3),
+      ),
+      step(
+        '1 bounces it across for the lay-up.',
+        '1 spielt den Bodenpass zum Korbleger.',
+        together(cut('O2', 'leftLayUp'), pass('O1', 'O2', { style: 'bounce' })),
+        shoot('O2', { bank: true }),
+      ),
+    ],
+  ),
+});
