@@ -17,7 +17,7 @@ export const blockToHalfCourtFinishes = drill({
       name: 'Run the floor and finish',
       description:
         "A big's shift: run back, run in, score. Do 3 sets of 6 finishes with a minute of rest, and count your makes.",
-      setUp: 'Put the ball on the right block and start beside it.',
+      setUp: 'Put the ball on the right block and start in front of the rim.',
       cues: ['Bend your knees to pick it up.', 'Ball at your chin.', 'Go up off both feet.'],
       mistake: 'Taking a dribble to rest. Go straight up.',
       easier: 'Turn at the three-point line.',
@@ -27,7 +27,7 @@ export const blockToHalfCourtFinishes = drill({
       name: 'Laufen und am Brett abschließen',
       description:
         'Arbeit für die Großen: zurücklaufen, nach vorn laufen, punkten. Mach 3 Sätze mit je 6 Abschlüssen und einer Minute Pause. Zähl die Treffer.',
-      setUp: 'Leg den Ball auf den rechten Block und starte daneben.',
+      setUp: 'Leg den Ball auf den rechten Block und starte vor dem Ring.',
       cues: ['Geh zum Aufnehmen in die Knie.', 'Ball ans Kinn.', 'Spring beidbeinig ab.'],
       mistake: 'Du dribbelst zum Verschnaufen. Geh direkt hoch.',
       easier: 'Wende an der Dreierlinie.',

@@ -2,7 +2,7 @@ import type { Point } from '../../../court/diagram.ts';
 import { drill, far, near, onCourt, sprint, step } from '../../authoring/index.ts';
 
 // Each leg is drawn beside the one before, so that they can be told apart.
-const at = (leg: number, metres: number): Point => near(far('baseline'), { right: 1.4 * (leg - 4), up: metres });
+const at = (leg: number, metres: number): Point => near(far('baseline'), { right: 0.9 * (leg - 3), up: metres });
 
 export const lineRuns = drill({
   id: 'line-runs',

@@ -1,4 +1,6 @@
-import { crouch, cut, drill, onCourt, repeat, step } from '../../authoring/index.ts';
+import { crouch, cut, drill, near, onCourt, repeat, step } from '../../authoring/index.ts';
+
+const spots = ['leftDeepWing', 'frontOfRim', 'rightDeepWing'] as const;
 
 export const runAndStrengthCircuit = drill({
   id: 'run-and-strength-circuit',
@@ -30,24 +32,30 @@ export const runAndStrengthCircuit = drill({
       harder: 'Gleite in Verteidigungsstellung zwischen den Stationen.',
     },
   },
-  diagram: onCourt({ players: { O1: 'leftDeepWing' } }, [
-    step(
-      'Do 10 squats, then run to the second spot.',
-      'Mach 10 Kniebeugen und lauf zur zweiten Station.',
-      repeat(2, crouch('O1')),
-      cut('O1', 'frontOfRim'),
-    ),
-    step(
-      'Do 5 push-ups, then run to the third.',
-      'Mach 5 Liegestütze und lauf zur dritten.',
-      repeat(2, crouch('O1')),
-      cut('O1', 'rightDeepWing'),
-    ),
-    step(
-      'Do 20 mountain climbers and run to the start. That is one round.',
-      'Mach 20 Bergsteiger und lauf zum Start. Das ist eine Runde.',
-      repeat(2, crouch('O1')),
-      cut('O1', 'leftDeepWing'),
-    ),
-  ]),
+  diagram: onCourt(
+    {
+      players: { O1: 'leftDeepWing' },
+      tapes: spots.map((spot) => [near(spot, { left: 1.1 }), near(spot, { right: 1.1 })]),
+    },
+    [
+      step(
+        'Do 10 squats, then run to the second spot.',
+        'Mach 10 Kniebeugen und lauf zur zweiten Station.',
+        repeat(2, crouch('O1')),
+        cut('O1', 'frontOfRim'),
+      ),
+      step(
+        'Do 5 push-ups, then run to the third.',
+        'Mach 5 Liegestütze und lauf zur dritten.',
+        repeat(2, crouch('O1')),
+        cut('O1', 'rightDeepWing'),
+      ),
+      step(
+        'Do 20 mountain climbers and run to the start. That is one round.',
+        'Mach 20 Bergsteiger und lauf zum Start. Das ist eine Runde.',
+        repeat(2, crouch('O1')),
+        cut('O1', 'leftDeepWing'),
+      ),
+    ],
+  ),
 });

@@ -1,6 +1,6 @@
 import { cut, drill, far, near, onCourt, step, walk } from '../../authoring/index.ts';
 
-const start = near(far('baseline'), { up: 5.8 });
+const start = near(far('baseline'), { up: 5.8, left: 5.5 });
 
 export const shuttlesWithWalkBack = drill({
   id: 'shuttles-with-walk-back',

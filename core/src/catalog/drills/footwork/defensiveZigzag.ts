@@ -47,8 +47,8 @@ export const defensiveZigzag = drill({
         slide('O1', first),
       ),
       step(
-        'Drop your inside foot back and slide the other way.',
-        'Setz den inneren Fuß nach hinten und gleite in die andere Richtung.',
+        'Drop your trailing foot back and slide the other way.',
+        'Zieh den nachgesetzten Fuß zurück und gleite in die andere Richtung.',
         slide('O1', second),
       ),
       step(

@@ -1,4 +1,4 @@
-import { closeUp, crouch, drill, hop, stance, step, together, wait } from '../../authoring/index.ts';
+import { closeUp, crouch, drill, hop, near, stance, step, together, wait } from '../../authoring/index.ts';
 
 export const hurdleHopsToMaxJump = drill({
   id: 'hurdle-hops-to-max-jump',
@@ -36,18 +36,25 @@ export const hurdleHopsToMaxJump = drill({
       harder: 'Zieh die Knie über jedem Hütchen auf Hüfthöhe.',
     },
   },
-  diagram: closeUp({ feet: stance('centre'), cones: [{ up: 0.4 }, { up: 1.2 }, { up: 2 }] }, [
-    step(
-      'Hop over the three cones on both feet, without a pause.',
-      'Spring beidbeinig ohne Stopp über die drei Hütchen.',
-      [0.8, 1.6, 2.4].map((up) => hop(stance({ up }))),
-    ),
-    step(
-      'From the last landing, go straight up as high as you can.',
-      'Spring aus der letzten Landung sofort maximal hoch.',
-      hop({}, { high: true }),
-      wait(0.5),
-    ),
-    step('Stick the landing and walk back.', 'Steh die Landung und geh zurück.', together(crouch('O1'), wait(1.5))),
-  ]),
+  diagram: closeUp(
+    {
+      at: near('leftDeepWing', { right: 1.2, down: 2.2 }),
+      feet: stance('centre'),
+      cones: [{ up: 0.4 }, { up: 1.2 }, { up: 2 }],
+    },
+    [
+      step(
+        'Hop over the three cones on both feet, without a pause.',
+        'Spring beidbeinig ohne Stopp über die drei Hütchen.',
+        [0.8, 1.6, 2.4].map((up) => hop(stance({ up }))),
+      ),
+      step(
+        'From the last landing, go straight up as high as you can.',
+        'Spring aus der letzten Landung sofort maximal hoch.',
+        hop({}, { high: true }),
+        wait(0.5),
+      ),
+      step('Stick the landing and walk back.', 'Steh die Landung und geh zurück.', together(crouch('O1'), wait(1.5))),
+    ],
+  ),
 });

@@ -48,7 +48,7 @@ export const twoStepApproachJumps = drill({
     step(
       'Swing your arms up, jump and land where you took off.',
       'Schwing die Arme hoch, spring und lande am Absprungpunkt.',
-      hop(stance({ up: 1.8 }), { high: true }),
+      hop({}, { high: true }),
       wait(1),
     ),
   ]),

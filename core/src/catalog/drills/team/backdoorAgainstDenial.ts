@@ -51,13 +51,13 @@ export const backdoorAgainstDenial = drill({
     { players: { O1: 'top', O2: 'rightBlock', X2: near('rightBlock', { left: 1, down: 1 }) }, balls: ['O1'] },
     [
       step(
-        '2 comes out to the wing. X2 denies the pass.',
-        '2 löst sich zum Flügel. X2 macht den Passweg zu.',
+        'Player 2 comes out to the wing. X2 denies the pass.',
+        'Spieler 2 löst sich zum Flügel. X2 macht den Passweg zu.',
         together(cut('O2', outside), slide('X2', near(outside, { left: 1.5, down: 0.2 }))),
       ),
       step(
-        '1 fakes the pass. 2 plants and cuts behind X2.',
-        '1 täuscht den Pass an. 2 stemmt ein und schneidet hinter X2 zum Korb.',
+        'Player 1 fakes the pass. 2 plants and cuts behind X2.',
+        'Spieler 1 täuscht den Pass an. 2 stemmt ein und schneidet hinter X2 zum Korb.',
         shotFake('O1'),
         together(
           sprint('O2', 'rightLayUp', { via: [near('rightMidWing', { right: 0.6, up: 1 })] }),
@@ -65,7 +65,12 @@ export const backdoorAgainstDenial = drill({
           cut('X2', 'rightMidWing'),
         ),
       ),
-      step('2 scores off the bounce pass.', '2 punktet nach dem Bodenpass.', shoot('O2', { bank: true }), wait(0.4)),
+      step(
+        'Player 2 scores off the bounce pass.',
+        'Spieler 2 punktet nach dem Bodenpass.',
+        shoot('O2', { bank: true }),
+        wait(0.4),
+      ),
     ],
   ),
 });

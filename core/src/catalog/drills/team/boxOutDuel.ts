@@ -48,13 +48,13 @@ export const boxOutDuel = drill({
   },
   diagram: onCourt({ players: { O1: 'rightElbow', X1: guarding('rightElbow') }, balls: ['O1'] }, [
     step(
-      "1 shoots over X1's raised hand. Every shot is played as a miss.",
-      '1 wirft über die Hand von X1. Jeder Wurf gilt als Fehlwurf.',
+      "Player 1 shoots over X1's raised hand. Every shot is played as a miss.",
+      'Spieler 1 wirft über die Hand von X1. Jeder Wurf gilt als Fehlwurf.',
       shoot('O1'),
     ),
     step(
-      '1 goes for the ball. X1 steps into the path, pivots and holds.',
-      '1 geht zum Ball. X1 stellt sich in den Weg, dreht ein und hält.',
+      'Player 1 goes for the ball. X1 steps into the path, pivots and holds.',
+      'Spieler 1 geht zum Ball. X1 stellt sich in den Weg, dreht ein und hält.',
       together(
         cut('O1', near('rightElbow', { left: 1.6, up: 0.3 })),
         slide('X1', near('midLane', { right: 0.6, down: 0.1 })),

@@ -36,8 +36,8 @@ export const dribbleHandoffShots = drill({
   },
   diagram: onCourt({ players: { O1: 'top', O2: 'rightCorner' }, balls: ['O1'] }, [
     step(
-      '1 dribbles at the wing. 2 sprints up on the outside and takes the ball.',
-      '1 dribbelt zum Flügel. 2 sprintet außen hoch und übernimmt den Ball.',
+      'Player 1 dribbles at the wing. 2 sprints up on the outside and takes the ball.',
+      'Spieler 1 dribbelt zum Flügel. 2 sprintet außen hoch und übernimmt den Ball.',
       together(
         dribble('O1', exchange),
         cut('O2', near(exchange, { right: 1, down: 1 }), { via: [near('rightSideline', { left: 0.6, up: 1 })] }),
@@ -45,8 +45,8 @@ export const dribbleHandoffShots = drill({
       ),
     ),
     step(
-      '2 turns the corner to the elbow while 1 rolls to the rim.',
-      '2 zieht zum Elbow, 1 rollt zum Korb ab.',
+      'Player 2 turns the corner to the elbow while 1 rolls to the rim.',
+      'Spieler 2 zieht zum Elbow, 1 rollt zum Korb ab.',
       together(
         dribble('O2', near('rightElbow', { left: 0.8, down: 0.5 }), {
           via: [near(exchange, { left: 0.8, down: 1.6 })],
@@ -56,8 +56,8 @@ export const dribbleHandoffShots = drill({
       ),
     ),
     step(
-      '2 pulls up, and 1 rebounds.',
-      '2 wirft aus dem Dribbling, 1 holt den Rebound.',
+      'Player 2 pulls up, and 1 rebounds.',
+      'Spieler 2 wirft aus dem Dribbling, 1 holt den Rebound.',
       shoot('O2'),
       rebound('O1', 'rightLayUp'),
     ),

@@ -61,8 +61,8 @@ export const fullCourtThreeOnThree = drill({
     },
     [
       step(
-        '3 passes out to 1. Everyone runs.',
-        '3 spielt den Outlet zu 1. Alle laufen.',
+        'Player 3 passes out to 1. Everyone runs.',
+        'Spieler 3 spielt den Outlet zu 1. Alle laufen.',
         pass('O3', 'O1'),
         together(
           dribble('O1', near('rightDeepWing', { left: 1.5 })),
@@ -74,8 +74,8 @@ export const fullCourtThreeOnThree = drill({
         ),
       ),
       step(
-        '1 passes ahead to 2, who scores before the defence is set.',
-        '1 passt nach vorn zu 2 für den Korb, bevor die Verteidigung steht.',
+        'Player 1 passes ahead to 2, who scores before the defence is set.',
+        'Spieler 1 passt nach vorn zu 2 für den Korb, bevor die Verteidigung steht.',
         pass('O1', 'O2'),
         together(
           layUp('O2', 'leftLayUp', { hand: 'left' }),

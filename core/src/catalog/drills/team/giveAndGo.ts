@@ -46,22 +46,22 @@ export const giveAndGo = drill({
   },
   diagram: onCourt({ players: { O1: 'top', O2: 'rightWing' }, balls: ['O1'] }, [
     step(
-      '1 passes to the wing and takes a step away.',
-      '1 passt zum Flügel und macht einen Schritt vom Ball weg.',
+      'Player 1 passes to the wing and takes a step away.',
+      'Spieler 1 passt zum Flügel und macht einen Schritt vom Ball weg.',
       pass('O1', 'O2'),
       walk('O1', near('top', { left: 1.2, up: 0.6 })),
     ),
     step(
-      '1 cuts hard to the basket, and 2 bounces it back.',
-      '1 schneidet hart zum Korb, 2 spielt den Bodenpass zurück.',
+      'Player 1 cuts hard to the basket, and 2 bounces it back.',
+      'Spieler 1 schneidet hart zum Korb, 2 spielt den Bodenpass zurück.',
       together(
         cut('O1', 'rightLayUp', { via: [near('freeThrowLine', { right: 0.6 })] }),
         pass('O2', 'O1', { style: 'bounce' }),
       ),
     ),
     step(
-      '1 lays it in. 2 rebounds.',
-      '1 macht den Korbleger, 2 holt den Ball.',
+      'Player 1 lays it in. 2 rebounds.',
+      'Spieler 1 macht den Korbleger, 2 holt den Ball.',
       shoot('O1', { bank: true }),
       together(
         jog('O1', 'rightWing', { via: ['rightShortCorner'] }),
@@ -69,8 +69,8 @@ export const giveAndGo = drill({
       ),
     ),
     step(
-      '2 dribbles to the top, and the roles are swapped.',
-      '2 dribbelt zur Spitze, die Rollen sind getauscht.',
+      'Player 2 dribbles to the top, and the roles are swapped.',
+      'Spieler 2 dribbelt zur Spitze, die Rollen sind getauscht.',
       dribble('O2', 'top', { via: ['leftElbow'] }),
     ),
   ]),

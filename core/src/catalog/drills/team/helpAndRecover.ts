@@ -57,8 +57,8 @@ export const helpAndRecover = drill({
     },
     [
       step(
-        '1 drives the gap. X2 slides over and stops the ball.',
-        '1 zieht in die Lücke. X2 gleitet hinüber und stoppt den Ball.',
+        'Player 1 drives the gap. X2 slides over and stops the ball.',
+        'Spieler 1 zieht in die Lücke. X2 gleitet hinüber und stoppt den Ball.',
         together(
           dribble('O1', near('topOfKey', { up: 0.6, right: 0.2 }), {
             via: [near('topOfKey', { left: 1.2, down: 0.6 })],
@@ -68,18 +68,19 @@ export const helpAndRecover = drill({
         ),
       ),
       step(
-        '1 passes out. X2 sprints back and closes out.',
-        '1 passt nach außen. X2 sprintet zurück ins Closeout.',
+        'Player 1 passes out. X2 sprints back and closes out.',
+        'Spieler 1 passt nach außen. X2 sprintet zurück ins Closeout.',
         together(pass('O1', 'O2'), sprint('X2', guarding('rightWing'))),
+        wait(0.6),
       ),
       step(
-        '1 spaces out again. X1 is now the helper in the gap.',
-        '1 geht wieder nach außen. Jetzt hilft X1 in der Lücke.',
+        'Player 1 spaces out again. X1 is now the helper in the gap.',
+        'Spieler 1 geht wieder nach außen. Jetzt hilft X1 in der Lücke.',
         together(backpedal('O1', 'leftSlot'), slide('X1', 'freeThrowLine')),
       ),
       step(
-        '2 drives, X1 helps, and play is live until a stop or a score.',
-        '2 zieht, X1 hilft, und ihr spielt bis zum Stopp oder Korb.',
+        'Player 2 drives, X1 helps, and play is live until a stop or a score.',
+        'Spieler 2 zieht, X1 hilft, und ihr spielt bis zum Stopp oder Korb.',
         together(
           dribble('O2', near('rightElbow', { right: 0.3, down: 0.8 }), { hand: 'left' }),
           slide('X2', near('rightElbow', { right: 0.5, up: 0.7 })),

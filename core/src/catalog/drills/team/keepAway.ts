@@ -54,8 +54,8 @@ export const keepAway = drill({
         wait(0.5),
       ),
       step(
-        '1 fakes high, steps to the side and bounces it past.',
-        '1 täuscht hoch an, macht einen Schritt zur Seite und passt über den Boden.',
+        'Player 1 fakes high, steps to the side and bounces it past.',
+        'Spieler 1 täuscht hoch an, macht einen Schritt zur Seite und passt über den Boden.',
         shotFake('O1'),
         turn('O1', near('leftElbow', { down: 1 })),
         pass('O1', 'O2', { style: 'bounce' }),

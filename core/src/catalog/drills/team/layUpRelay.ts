@@ -49,8 +49,8 @@ export const layUpRelay = drill({
   },
   diagram: onCourt({ players: { O1: queue(0), O2: queue(1), O3: queue(2), O4: queue(3) }, balls: ['O1'] }, [
     step(
-      '1 dribbles in at full speed and scores. The line moves up.',
-      '1 dribbelt mit vollem Tempo zum Korb und trifft. Die Reihe rückt auf.',
+      'Player 1 dribbles in at full speed and scores. The line moves up.',
+      'Spieler 1 dribbelt mit vollem Tempo zum Korb und trifft. Die Reihe rückt auf.',
       together(
         layUp('O1', 'rightLayUp', { hand: 'right' }),
         walk('O2', queue(0)),
@@ -59,14 +59,14 @@ export const layUpRelay = drill({
       ),
     ),
     step(
-      '1 rebounds, dribbles out to the arc and passes to 2.',
-      '1 holt den Ball, dribbelt zur Dreierlinie und passt zu 2.',
+      'Player 1 rebounds, dribbles out to the arc and passes to 2.',
+      'Spieler 1 holt den Ball, dribbelt zur Dreierlinie und passt zu 2.',
       rebound('O1', 'leftLayUp'),
       together(dribble('O1', near('top', { left: 1 })), pass('O1', 'O2')),
     ),
     step(
-      '2 goes at once, while 1 sprints to the end of the line.',
-      '2 startet sofort, 1 sprintet ans Ende der Reihe.',
+      'Player 2 goes at once, while 1 sprints to the end of the line.',
+      'Spieler 2 startet sofort, 1 sprintet ans Ende der Reihe.',
       together(layUp('O2', 'rightLayUp', { hand: 'right' }), sprint('O1', queue(3))),
     ),
   ]),

@@ -41,12 +41,17 @@ export const mirrorSlides = drill({
   },
   diagram: onCourt({ players: { O1: near('midLane', { down: 1 }), X1: near('midLane', { up: 0.6 }) } }, [
     step(
-      '1 breaks to one side. X1 slides and stays chest to chest.',
-      '1 startet zu einer Seite. X1 gleitet mit und bleibt Brust an Brust.',
+      'Player 1 breaks to one side. X1 slides and stays chest to chest.',
+      'Spieler 1 startet zu einer Seite. X1 gleitet mit und bleibt Brust an Brust.',
       shift(1.8),
       wait(0.4),
     ),
-    step('1 changes direction without warning.', '1 wechselt ohne Ansage die Richtung.', shift(-0.8), shift(0.6)),
+    step(
+      'Player 1 changes direction without warning.',
+      'Spieler 1 wechselt ohne Ansage die Richtung.',
+      shift(-0.8),
+      shift(0.6),
+    ),
     step(
       'X1 must reach the lane line no later than 1.',
       'X1 muss spätestens mit 1 an der Zonenlinie sein.',

@@ -52,14 +52,14 @@ export const pickAndRollReads = drill({
     { players: { O1: 'top', O5: 'rightElbow', X1: guarding('top'), X5: guarding('rightElbow') }, balls: ['O1'] },
     [
       step(
-        '5 comes up and screens X1.',
-        '5 kommt hoch und blockt X1.',
+        'Player 5 comes up and screens X1.',
+        'Spieler 5 kommt hoch und blockt X1.',
         together(screen('O5', pick), cut('X5', near('rightElbow', { left: 0.3 }))),
         wait(0.4),
       ),
       step(
-        '1 dribbles off the screen, and X5 steps up to the ball.',
-        '1 dribbelt am Block vorbei, X5 tritt zum Ball heraus.',
+        'Player 1 dribbles off the screen, and X5 steps up to the ball.',
+        'Spieler 1 dribbelt am Block vorbei, X5 tritt zum Ball heraus.',
         together(
           dribble('O1', near('rightSlot', { right: 1.2, up: 1.2 }), {
             via: [near(pick, { right: 0.7, down: 1.3 })],
@@ -70,13 +70,13 @@ export const pickAndRollReads = drill({
         ),
       ),
       step(
-        '5 rolls into the open lane and takes the pocket pass.',
-        '5 rollt in die freie Zone ab und bekommt den Bodenpass.',
+        'Player 5 rolls into the open lane and takes the pocket pass.',
+        'Spieler 5 rollt in die freie Zone ab und bekommt den Bodenpass.',
         together(cut('O5', near('frontOfRim', { right: 0.5 })), pass('O1', 'O5', { style: 'bounce' })),
       ),
       step(
-        '5 finishes. Had X5 dropped, 1 would have pulled up.',
-        '5 schließt ab. Wäre X5 abgesunken, hätte 1 geworfen.',
+        'Player 5 finishes. Had X5 dropped, 1 would have pulled up.',
+        'Spieler 5 schließt ab. Wäre X5 abgesunken, hätte 1 geworfen.',
         shoot('O5', { bank: true }),
         wait(0.6),
       ),

@@ -46,18 +46,18 @@ export const pinDownShooting = drill({
   },
   diagram: onCourt({ players: { O1: 'top', O2: 'leftBlock', O3: 'leftWing' }, balls: ['O1'] }, [
     step(
-      '3 screens down while 2 takes a step toward the rim.',
-      '3 stellt den Block nach unten, 2 geht einen Schritt zum Korb.',
+      'Player 3 screens down while 2 takes a step toward the rim.',
+      'Spieler 3 stellt den Block nach unten, 2 geht einen Schritt zum Korb.',
       together(screen('O3', near('leftMidPost', { up: 0.2 })), walk('O2', 'leftLayUp')),
     ),
     step(
-      '2 comes off the screen and catches on the wing.',
-      '2 nutzt den Block und fängt am Flügel.',
+      'Player 2 comes off the screen and catches on the wing.',
+      'Spieler 2 nutzt den Block und fängt am Flügel.',
       together(cut('O2', 'leftWing', { via: [near('leftMidPost', { left: 1.1, up: 1 })] }), pass('O1', 'O2')),
     ),
     step(
-      '2 shoots, and 3 turns to rebound.',
-      '2 wirft, 3 dreht sich zum Rebound.',
+      'Player 2 shoots, and 3 turns to rebound.',
+      'Spieler 2 wirft, 3 dreht sich zum Rebound.',
       shoot('O2'),
       rebound('O3', 'frontOfRim'),
     ),

@@ -14,6 +14,7 @@ import {
   sprint,
   step,
   together,
+  wait,
 } from '../../authoring/index.ts';
 
 const at = (right: number, up: number): Point => near(far('baseline'), { right, up });
@@ -70,8 +71,8 @@ export const pressBreak = drill({
     },
     [
       step(
-        '4 inbounds to 1, and X1 and X4 trap.',
-        '4 wirft zu 1 ein, X1 und X4 doppeln.',
+        'Player 4 inbounds to 1, and X1 and X4 trap.',
+        'Spieler 4 wirft zu 1 ein, X1 und X4 doppeln.',
         together(cut('O1', at(5.3, 3.8)), pass('O4', 'O1')),
         together(
           cut('X4', at(3.9, 4.2)),
@@ -83,19 +84,20 @@ export const pressBreak = drill({
         ),
       ),
       step(
-        '1 passes back to 4, who swings it to 2.',
-        '1 passt zurück zu 4, der Ball geht weiter zu 2.',
+        'Player 1 passes back to 4, who swings it to 2.',
+        'Spieler 1 passt zurück zu 4, der Ball geht weiter zu 2.',
         pass('O1', 'O4'),
         together(pass('O4', 'O2'), cut('X2', at(-4, 6.3)), cut('X4', at(0, 4)), cut('X3', at(2.5, 11))),
       ),
       step(
-        '5 flashes to the middle and catches behind the first line.',
-        '5 kommt in die Mitte und fängt hinter der ersten Reihe.',
+        'Player 5 flashes to the middle and catches behind the first line.',
+        'Spieler 5 kommt in die Mitte und fängt hinter der ersten Reihe.',
         together(cut('O5', at(-1.5, 11)), pass('O2', 'O5'), cut('X1', at(4, 7.5))),
+        wait(0.5),
       ),
       step(
-        '5 turns and attacks, with 2 and 3 running the lanes.',
-        '5 dreht auf und greift an, 2 und 3 laufen die Spuren.',
+        'Player 5 turns and attacks, with 2 and 3 running the lanes.',
+        'Spieler 5 dreht auf und greift an, 2 und 3 laufen die Spuren.',
         together(
           dribble('O5', 'topOfKey'),
           sprint('O2', 'leftWing'),

@@ -47,22 +47,22 @@ export const reboundOutletAndRun = drill({
   },
   diagram: onCourt({ players: { O1: far('leftElbow'), O2: far('leftLayUp') }, balls: ['O2'] }, [
     step(
-      '2 rebounds a toss off the board and passes out to 1 on the wing.',
-      '2 fängt den Ball vom Brett und spielt den Outlet zu 1 auf den Flügel.',
+      'Player 2 rebounds a toss off the board and passes out to 1 on the wing.',
+      'Spieler 2 fängt den Ball vom Brett und spielt den Outlet zu 1 auf den Flügel.',
       offTheBoard('O2'),
       together(cut('O1', far('leftWing')), pass('O2', 'O1')),
     ),
     step(
-      '1 dribbles to the middle. 2 sprints behind into the outside lane.',
-      '1 dribbelt in die Mitte. 2 sprintet dahinter auf die Außenspur.',
+      'Player 1 dribbles to the middle. 2 sprints behind into the outside lane.',
+      'Spieler 1 dribbelt in die Mitte. 2 sprintet dahinter auf die Außenspur.',
       together(
         dribble('O1', 'topOfKey', { via: [near('halfCourt', { right: 1 })] }),
         sprint('O2', 'rightWing', { via: [far('leftWing'), near('rightHalfCourt', { left: 1.2 })] }),
       ),
     ),
     step(
-      '2 cuts in, takes the bounce pass and scores.',
-      '2 schneidet zum Korb, bekommt den Bodenpass und punktet.',
+      'Player 2 cuts in, takes the bounce pass and scores.',
+      'Spieler 2 schneidet zum Korb, bekommt den Bodenpass und punktet.',
       together(cut('O2', 'rightLayUp'), pass('O1', 'O2', { style: 'bounce' })),
       shoot('O2', { bank: true }),
     ),

@@ -82,15 +82,15 @@ export const scoreStopScore = drill({
         pass('X5', 'X1'),
         together(
           dribble('X1', far('top')),
-          cut('X2', far('leftWing')),
-          cut('X3', far('rightWing')),
-          sprint('X4', far('rightCorner'), { via: [near('leftHalfCourt', { right: 0.5 })] }),
+          cut('X2', far('leftWing'), { via: [near('rightHalfCourt', { left: 0.6 })] }),
+          cut('X3', far('rightSlot')),
+          cut('X4', far('rightMidPost'), { via: [near('halfCourt', { left: 1.8 })] }),
           cut('X5', far('leftMidPost'), { via: [near('halfCourt', { right: 1.8 })] }),
           cut('O1', guarding(far('top'))),
           cut('O2', guarding(far('leftWing'))),
-          cut('O3', guarding(far('rightWing'))),
-          sprint('O4', guarding(far('rightCorner'), 3)),
-          sprint('O5', guarding(far('leftMidPost'))),
+          cut('O3', far('rightElbow'), { via: [near('leftHalfCourtLane', { up: 2 })] }),
+          sprint('O4', far('rightBlock'), { via: [near('leftHalfCourt', { right: 0.6 })] }),
+          sprint('O5', far('leftBlock'), { via: [near('halfCourt', { right: 3.2 })] }),
         ),
       ),
       step(
@@ -102,10 +102,13 @@ export const scoreStopScore = drill({
       step(
         'Score again for the point. If the chain breaks, start over.',
         'Noch ein Korb bringt den Punkt. Reißt die Kette, beginnt ihr neu.',
-        together(sprint('O3', 'leftHalfCourtLane', { via: [far('rightSlot')] }), pass('O5', 'O3', { style: 'lob' })),
+        together(
+          sprint('O3', 'leftHalfCourtLane', { via: [near(far('rightSlot'), { left: 1.8 })] }),
+          pass('O5', 'O3', { style: 'lob' }),
+        ),
         together(
           layUp('O3', 'leftLayUp', { hand: 'left' }),
-          cut('X3', 'leftDeepWing'),
+          cut('X3', near('leftSlot', { down: 1 })),
           cut('X1', 'top'),
           cut('O2', 'rightDeepWing'),
           cut('O1', near('halfCourt', { right: 1.5 })),

@@ -42,20 +42,20 @@ export const starPassing = drill({
   },
   diagram: onCourt({ players: { O1: first, O2: second, O3: third, O4: fourth, O5: fifth }, balls: ['O1'] }, [
     step(
-      '1 skips a neighbour, passes to 2 and backpedals 2 m.',
-      '1 lässt einen Nachbarn aus, passt zu 2 und läuft 2 m rückwärts.',
+      'Player 1 skips a neighbour, passes to 2 and backpedals 2 m.',
+      'Spieler 1 lässt einen Nachbarn aus, passt zu 2 und läuft 2 m rückwärts.',
       pass('O1', 'O2'),
       backpedal('O1', outside(first)),
     ),
     step(
-      '2 to 3, and 3 to 4. Every passer backs out and runs in again.',
-      '2 zu 3, 3 zu 4. Jeder Passgeber läuft zurück und wieder vor.',
+      'Player 2 to 3, and 3 to 4. Every passer backs out and runs in again.',
+      'Spieler 2 zu 3, 3 zu 4. Jeder Passgeber läuft zurück und wieder vor.',
       together(pass('O2', 'O3'), backpedal('O2', outside(second)), jog('O1', first)),
       together(pass('O3', 'O4'), backpedal('O3', outside(third)), jog('O2', second)),
     ),
     step(
-      '4 to 5 and back to 1 completes the star.',
-      '4 zu 5 und zurück zu 1: Der Stern ist komplett.',
+      'Player 4 to 5 and back to 1 completes the star.',
+      'Spieler 4 zu 5 und zurück zu 1: Der Stern ist komplett.',
       together(pass('O4', 'O5'), backpedal('O4', outside(fourth)), jog('O3', third)),
       together(pass('O5', 'O1'), backpedal('O5', outside(fifth)), jog('O4', fourth)),
       jog('O5', fifth),

@@ -1,7 +1,7 @@
 import { cut, drill, near, onCourt, pass, rebound, shoot, sprint, step, together } from '../../authoring/index.ts';
 
 const leftLow = near('leftBlock', { left: 0.2 });
-const leftHigh = near('leftMidPost', { left: 1.5, down: 0.3 });
+const leftHigh = near('leftMidPost', { left: 0.1, down: 0.4 });
 
 export const teamFreeThrowPressure = drill({
   id: 'team-free-throw-pressure',
@@ -36,8 +36,8 @@ export const teamFreeThrowPressure = drill({
   },
   diagram: onCourt({ players: { O1: 'freeThrowLine', O2: 'rightBlock', O3: leftLow, O4: leftHigh }, balls: ['O1'] }, [
     step(
-      '1 shoots two free throws, and 2 rebounds.',
-      '1 wirft zwei Freiwürfe, 2 holt den Ball.',
+      'Player 1 shoots two free throws, and 2 rebounds.',
+      'Spieler 1 wirft zwei Freiwürfe, 2 holt den Ball.',
       shoot('O1'),
       rebound('O2', 'rightLayUp'),
       pass('O2', 'O1', { style: 'bounce' }),

@@ -67,8 +67,8 @@ export const threeOnThreeRebounding = drill({
     },
     [
       step(
-        '2 shoots. Every defender calls it and finds a player.',
-        '2 wirft. Alle Verteidiger rufen „Wurf!“ und suchen ihren Gegner.',
+        'Player 2 shoots. Every defender calls it and finds a player.',
+        'Spieler 2 wirft. Alle Verteidiger rufen „Wurf!“ und suchen ihren Gegner.',
         together(shoot('O2'), cut('X3', guarding('leftWing', 2.8)), cut('X1', 'freeThrowLine')),
       ),
       step(

@@ -63,8 +63,8 @@ export const threeOnTwoBreak = drill({
     },
     [
       step(
-        '1 pushes up the middle with the wings wide. X1 stops the ball.',
-        '1 treibt den Ball durch die Mitte, die Flügel laufen breit. X1 stoppt den Ball.',
+        'Player 1 pushes up the middle with the wings wide. X1 stops the ball.',
+        'Spieler 1 treibt den Ball durch die Mitte, die Flügel laufen breit. X1 stoppt den Ball.',
         together(
           dribble('O1', 'topOfKey'),
           sprint('O2', 'rightWing'),
@@ -73,8 +73,8 @@ export const threeOnTwoBreak = drill({
         ),
       ),
       step(
-        '1 passes to 2. X2 takes the ball, and X1 drops to cover 3.',
-        '1 passt zu 2. X2 geht zum Ball, X1 sinkt zu 3 ab.',
+        'Player 1 passes to 2. X2 takes the ball, and X1 drops to cover 3.',
+        'Spieler 1 passt zu 2. X2 geht zum Ball, X1 sinkt zu 3 ab.',
         together(
           pass('O1', 'O2'),
           sprint('X2', guarding('rightWing')),

@@ -36,13 +36,13 @@ export const threePlayerWeave = drill({
   },
   diagram: onCourt({ players: { O1: at(0, 0), O2: at(5, 0), O3: at(-5, 0) }, balls: ['O1'] }, [
     step(
-      '1 passes to 2, who runs in to meet the ball.',
-      '1 passt zu 2, der Fänger läuft dem Ball entgegen.',
+      'Player 1 passes to 2, who runs in to meet the ball.',
+      'Spieler 1 passt zu 2, der Fänger läuft dem Ball entgegen.',
       together(cut('O2', at(1.5, 5)), pass('O1', 'O2'), cut('O3', at(-4.5, 4)), cut('O1', at(2.5, 2))),
     ),
     step(
-      '1 goes behind 2, who passes on to 3.',
-      '1 läuft hinter 2 herum, 2 passt weiter zu 3.',
+      'Player 1 goes behind 2, who passes on to 3.',
+      'Spieler 1 läuft hinter 2 herum, 2 passt weiter zu 3.',
       together(
         cut('O3', at(-1.5, 10)),
         pass('O2', 'O3'),

@@ -41,8 +41,8 @@ export const twoLineLayUps = drill({
   },
   diagram: onCourt({ players: { O1: 'rightWing', O2: 'leftWing', O3: rightQueue, O4: leftQueue }, balls: ['O1'] }, [
     step(
-      '1 drives for a lay-up. 2 runs in from the other line.',
-      '1 zieht zum Korbleger. 2 läuft aus der anderen Reihe ein.',
+      'Player 1 drives for a lay-up. 2 runs in from the other line.',
+      'Spieler 1 zieht zum Korbleger. 2 läuft aus der anderen Reihe ein.',
       together(
         layUp('O1', 'rightLayUp', { hand: 'right' }),
         jog('O2', near('leftLayUp', { down: 0.7 })),
@@ -51,8 +51,8 @@ export const twoLineLayUps = drill({
       ),
     ),
     step(
-      '2 rebounds and passes to the next shooter.',
-      '2 holt den Ball und passt zum nächsten Werfer.',
+      'Player 2 rebounds and passes to the next shooter.',
+      'Spieler 2 holt den Ball und passt zum nächsten Werfer.',
       rebound('O2', near('frontOfRim', { down: 0.7 })),
       pass('O2', 'O3'),
     ),

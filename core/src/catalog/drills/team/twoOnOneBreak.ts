@@ -3,7 +3,6 @@ import {
   cut,
   dribble,
   drill,
-  guarding,
   near,
   onCourt,
   pass,
@@ -57,8 +56,8 @@ export const twoOnOneBreak = drill({
     },
     [
       step(
-        '1 attacks at full speed, and 2 runs the other lane.',
-        '1 greift mit vollem Tempo an, 2 läuft auf der anderen Spur mit.',
+        'Player 1 attacks at full speed, and 2 runs the other lane.',
+        'Spieler 1 greift mit vollem Tempo an, 2 läuft auf der anderen Spur mit.',
         together(
           dribble('O1', near('rightSlot', { right: 0.5, up: 1 })),
           sprint('O2', near('leftSlot', { left: 1.2, up: 0.5 })),
@@ -70,15 +69,15 @@ export const twoOnOneBreak = drill({
         'X1 kommt herüber und stoppt den Ball.',
         together(
           dribble('O1', near('rightElbow', { up: 0.8 })),
-          slide('X1', guarding(near('rightElbow', { up: 0.8 }))),
+          slide('X1', near('rightMidPost', { left: 0.7, up: 0.4 })),
           cut('O2', 'leftMidWing'),
         ),
         wait(0.3),
       ),
       step(
-        '1 bounces it across for the lay-up.',
-        '1 spielt den Bodenpass zum Korbleger.',
-        together(cut('O2', 'leftLayUp'), pass('O1', 'O2', { style: 'bounce' })),
+        'Player 1 bounces it across for the lay-up.',
+        'Spieler 1 spielt den Bodenpass zum Korbleger.',
+        together(cut('O2', near('leftLayUp', { left: 0.3, down: 0.7 })), pass('O1', 'O2', { style: 'bounce' })),
         shoot('O2', { bank: true }),
       ),
     ],

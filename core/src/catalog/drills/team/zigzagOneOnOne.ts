@@ -37,13 +37,13 @@ export const zigzagOneOnOne = drill({
   },
   diagram: onCourt({ players: { O1: lane(0.8, 0.3), X1: lane(1.2, 1.9) }, balls: ['O1'], hand: 'left' }, [
     step(
-      '1 dribbles toward the lane. X1 slides and gets there first.',
-      '1 dribbelt Richtung Zone. X1 gleitet und ist zuerst da.',
+      'Player 1 dribbles toward the lane. X1 slides and gets there first.',
+      'Spieler 1 dribbelt Richtung Zone. X1 gleitet und ist zuerst da.',
       together(dribble('O1', lane(4.3, 3.3)), slide('X1', lane(4.9, 4.8))),
     ),
     step(
-      '1 changes hands. X1 drop-steps and cuts off the sideline.',
-      '1 wechselt die Hand. X1 öffnet und macht die Seitenlinie zu.',
+      'Player 1 changes hands. X1 drop-steps and cuts off the sideline.',
+      'Spieler 1 wechselt die Hand. X1 öffnet und macht die Seitenlinie zu.',
       together(dribble('O1', lane(1, 6.3), { hand: 'right' }), slide('X1', lane(0.4, 7.8))),
     ),
     step(
