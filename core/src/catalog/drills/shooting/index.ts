@@ -1,4 +1,34 @@
 import type { Drill } from '../../drill.ts';
+import { bankShots } from './bankShots.ts';
+import { curlAndFlareShooting } from './curlAndFlareShooting.ts';
+import { driveAndKickShooting } from './driveAndKickShooting.ts';
 import { elbowToElbow } from './elbowToElbow.ts';
+import { fiveSpotMidRange } from './fiveSpotMidRange.ts';
+import { fiveSpotThrees } from './fiveSpotThrees.ts';
+import { lineShooting } from './lineShooting.ts';
+import { oneDribblePullUp } from './oneDribblePullUp.ts';
+import { oneHandFormShooting } from './oneHandFormShooting.ts';
+import { pickAndPopShooting } from './pickAndPopShooting.ts';
+import { postTurnaroundJumper } from './postTurnaroundJumper.ts';
+import { shootOrDrive } from './shootOrDrive.ts';
+import { stepBackJumper } from './stepBackJumper.ts';
+import { stepInShotFootwork } from './stepInShotFootwork.ts';
+import { transitionPullUpThrees } from './transitionPullUpThrees.ts';
 
-export const shootingDrills: Drill[] = [elbowToElbow];
+export const shootingDrills: Drill[] = [
+  oneHandFormShooting,
+  lineShooting,
+  stepInShotFootwork,
+  fiveSpotMidRange,
+  bankShots,
+  elbowToElbow,
+  oneDribblePullUp,
+  fiveSpotThrees,
+  pickAndPopShooting,
+  curlAndFlareShooting,
+  stepBackJumper,
+  postTurnaroundJumper,
+  transitionPullUpThrees,
+  driveAndKickShooting,
+  shootOrDrive,
+];

@@ -1,0 +1,67 @@
+import { bounce, closeUp, drill, repeat, step } from '../../authoring/index.ts';
+
+export const poundDribbles = drill({
+  id: 'pound-dribbles',
+  skill: 'ballHandling',
+  phase: 'warmUp',
+  durationMin: 4,
+  measure: 'reps',
+  reps: 280,
+  equipment: ['ball'],
+  text: {
+    en: {
+      name: 'Pound dribbles',
+      description: 'Hard dribbles at three heights build control. Count all your dribbles in 6 rounds of 20 seconds.',
+      setUp: 'Feet wider than your shoulders, knees bent, ball outside one foot.',
+      steps: [
+        'Pound the ball at hip height, one round with each hand.',
+        'Do the same at knee height.',
+        'Finish with quick taps at ankle height.',
+      ],
+      cues: ['Push the ball through the floor.', 'Your free arm guards the ball.'],
+      mistake: 'Slapping the ball with a flat hand.',
+      easier: 'Stay at hip height and look at the ball when you need to.',
+      harder: 'Close your eyes.',
+    },
+    de: {
+      name: 'Kraftdribbling',
+      description:
+        'Harte Dribblings in drei Höhen geben dir Kontrolle. Zähle alle Dribblings in 6 Runden zu 20 Sekunden.',
+      setUp: 'Füße mehr als schulterbreit, Knie gebeugt, der Ball ist außen neben dem Fuß.',
+      steps: [
+        'Dribble hart auf Hüfthöhe, eine Runde mit jeder Hand.',
+        'Mach dasselbe auf Kniehöhe.',
+        'Dribble zum Schluss ganz schnell auf Knöchelhöhe.',
+      ],
+      cues: ['Drück den Ball durch den Boden.', 'Der freie Arm schützt den Ball.'],
+      mistake: 'Du schlägst mit der flachen Hand auf den Ball.',
+      easier: 'Bleib auf Hüfthöhe und schau zum Ball, wenn es nötig ist.',
+      harder: 'Schließ die Augen.',
+    },
+  },
+  diagram: closeUp({ balls: [{ at: { right: 0.66, up: 0.15 }, hand: 'right' }] }, [
+    step(
+      'Pound the ball at hip height, outside your foot.',
+      'Dribble hart auf Hüfthöhe, außen neben dem Fuß.',
+      repeat(3, bounce(undefined, { height: 'high' })),
+    ),
+    step(
+      'Change hands for the next round.',
+      'Wechsle für die nächste Runde die Hand.',
+      bounce({ left: 0.66, up: 0.15 }, { hand: 'left', floor: 'front' }),
+      repeat(3, bounce(undefined, { height: 'high' })),
+    ),
+    step(
+      'Then knee height, one round with each hand.',
+      'Dann auf Kniehöhe, eine Runde mit jeder Hand.',
+      repeat(3, bounce()),
+      bounce({ right: 0.66, up: 0.15 }, { hand: 'right', floor: 'front' }),
+      repeat(2, bounce()),
+    ),
+    step(
+      'Finish with quick taps at ankle height.',
+      'Dribble zum Schluss ganz schnell auf Knöchelhöhe.',
+      repeat(6, bounce(undefined, { height: 'low' })),
+    ),
+  ]),
+});

@@ -1,0 +1,69 @@
+import { bounce, carry, closeUp, drill, stance, step, together, wait } from '../../authoring/index.ts';
+
+export const threeMoveCombo = drill({
+  id: 'three-move-combo',
+  skill: 'ballHandling',
+  minLevel: 'advanced',
+  durationMin: 5,
+  measure: 'reps',
+  reps: 60,
+  equipment: ['ball'],
+  text: {
+    en: {
+      name: 'Cross, between, behind',
+      description:
+        'Chain three changes of hand with no dribble in between. Count your full combinations in 5 rounds of 30 seconds.',
+      setUp: 'Take a wide, low stance.',
+      steps: [
+        'Cross over in front.',
+        'Come back between your legs.',
+        'Go behind your back, then start from that side.',
+      ],
+      cues: ['Sit low, so the ball passes under you.', 'Shift your weight with each change.'],
+      mistake: 'Rising a little with every move.',
+      easier: 'Pound once between the moves.',
+      harder: 'Burst two dribbles forward after each combination.',
+    },
+    de: {
+      name: 'Vorn, durch, hinten',
+      description:
+        'Verbinde drei Handwechsel ohne Zwischendribbling. Zähle deine vollen Kombinationen in 5 Runden zu 30 Sekunden.',
+      setUp: 'Stell dich breit und tief hin.',
+      steps: [
+        'Wechsle vor dem Körper die Hand.',
+        'Spiel den Ball durch die Beine zurück.',
+        'Wechsle hinter dem Rücken und beginne auf dieser Seite neu.',
+      ],
+      cues: ['Sitz tief, dann läuft der Ball unter dir durch.', 'Verlagere bei jedem Wechsel das Gewicht.'],
+      mistake: 'Du richtest dich mit jedem Wechsel weiter auf.',
+      easier: 'Dribble zwischen den Wechseln einmal normal.',
+      harder: 'Zieh nach jeder Kombination zwei Dribblings nach vorn.',
+    },
+  },
+  diagram: closeUp({ feet: stance('centre', 0.7), balls: [{ at: 'frontRight', hand: 'right' }] }, [
+    step(
+      'Cross over in front.',
+      'Wechsle vor dem Körper die Hand.',
+      together(bounce('frontLeft', { hand: 'left', floor: { up: 0.6 } }), wait(1)),
+    ),
+    step(
+      'Come back between your legs.',
+      'Spiel den Ball durch die Beine zurück.',
+      together(bounce('behindRight', { hand: 'right', floor: 'centre' }), wait(1)),
+    ),
+    step(
+      'Go behind your back.',
+      'Wechsle hinter dem Rücken.',
+      together(bounce('behindLeft', { hand: 'left', floor: { down: 0.6 } }), wait(1)),
+    ),
+    step(
+      'Now the same from this side, at full speed.',
+      'Jetzt dasselbe von dieser Seite, in vollem Tempo.',
+      carry('frontLeft', { via: [{ left: 0.7 }] }),
+      bounce('frontRight', { hand: 'right', floor: { up: 0.6 } }),
+      bounce('behindLeft', { hand: 'left', floor: 'centre' }),
+      bounce('behindRight', { hand: 'right', floor: { down: 0.6 } }),
+      carry('frontRight', { via: [{ right: 0.7 }] }),
+    ),
+  ]),
+});

@@ -1,0 +1,73 @@
+import {
+  cut,
+  dribble,
+  drill,
+  jump,
+  near,
+  onCourt,
+  shoot,
+  shotFake,
+  step,
+  together,
+  wait,
+} from '../../authoring/index.ts';
+
+export const sameFootLayups = drill({
+  id: 'same-foot-layups',
+  skill: 'finishing',
+  positions: ['PG', 'SG', 'SF'],
+  minLevel: 'elite',
+  durationMin: 8,
+  measure: 'makes',
+  reps: 30,
+  equipment: ['ball', 'hoop', 'cones'],
+  text: {
+    en: {
+      name: 'Same-foot lay-ups',
+      description: 'Release one step early, before the shot blocker can jump. Count your makes out of 30.',
+      setUp: 'One cone at the elbow is your defender, one beside the rim the shot blocker. Start above the arc.',
+      cues: ['Dribble and shot are one motion.', 'Reach wide, away from the blocker.'],
+      mistake: 'Slowing down to sort out your feet.',
+      easier: 'Gather with both hands, at a jog.',
+      harder: 'Hit the board above the square every time.',
+    },
+    de: {
+      name: 'Korbleger mit dem falschen Fuß',
+      description: 'Wirf einen Schritt früher, bevor der Blocker springen kann. Zähle deine Treffer aus 30 Korblegern.',
+      setUp: 'Ein Hütchen am Elbow ist dein Gegner, eins neben dem Ring der Blocker. Starte über der Dreierlinie.',
+      cues: ['Dribbling und Wurf sind eine Bewegung.', 'Streck den Arm weit weg vom Blocker.'],
+      mistake: 'Du wirst langsam, um die Füße zu sortieren.',
+      easier: 'Nimm den Ball im Traben mit beiden Händen auf.',
+      harder: 'Triff das Brett immer oberhalb des Rechtecks.',
+    },
+  },
+  diagram: onCourt(
+    {
+      players: { O1: near('rightSlot', { down: 1 }) },
+      balls: ['O1'],
+      cones: ['rightElbow', near('frontOfRim', { right: 0.4 })],
+    },
+    [
+      step(
+        'Hesitate at the first cone and burst past it on the outside.',
+        'Verzögere am ersten Hütchen und zieh außen vorbei.',
+        dribble('O1', near('rightElbow', { right: 0.3, down: 1.3 }), { gait: 'jog', hand: 'right' }),
+        shotFake('O1'),
+        dribble('O1', near('rightMidPost', { right: 0.1 }), {
+          gait: 'sprint',
+          via: [near('rightElbow', { right: 1.1 })],
+        }),
+      ),
+      step(
+        'Gather with one hand and take off on the first step, from the ball-side foot.',
+        'Nimm den Ball einhändig auf und spring beim ersten Kontakt vom ballnahen Fuß ab.',
+        together(cut('O1', near('rightBlock', { left: 0.6, down: 0.5 })), wait(1)),
+      ),
+      step(
+        'Scoop it high off the board: 15 on each side.',
+        'Leg ihn hoch ans Brett: 15-mal pro Seite.',
+        together(jump('O1', { to: near('rightLayUp', { right: 0.5, up: 0.2 }) }), shoot('O1', { bank: true })),
+      ),
+    ],
+  ),
+});

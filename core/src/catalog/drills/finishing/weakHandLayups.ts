@@ -1,0 +1,50 @@
+import { dribble, drill, jump, near, onCourt, rebound, shoot, step, together, wait } from '../../authoring/index.ts';
+
+export const weakHandLayups = drill({
+  id: 'weak-hand-layups',
+  skill: 'finishing',
+  durationMin: 8,
+  measure: 'makes',
+  reps: 40,
+  equipment: ['ball', 'hoop'],
+  text: {
+    en: {
+      name: 'Weak-hand lay-ups',
+      description:
+        'The same drive as in the weak-hand test. Count your makes out of 40. A finish with the strong hand is a miss.',
+      setUp: 'Start at the elbow on your weak side.',
+      cues: ['Knee and hand rise together.', 'Eyes on the square early.'],
+      mistake: 'Switching to the strong hand at the last moment.',
+      easier: 'Start two steps from the rim, without a dribble.',
+      harder: 'Gather and finish without the strong hand touching the ball.',
+    },
+    de: {
+      name: 'Korbleger mit der schwachen Hand',
+      description:
+        'Derselbe Anlauf wie im Test für die schwache Hand. Zähle deine Treffer aus 40. Ein Abschluss mit der starken Hand gilt als Fehlwurf.',
+      setUp: 'Starte am Elbow auf deiner schwachen Seite.',
+      cues: ['Knie und Hand steigen gemeinsam.', 'Schau früh zum Rechteck.'],
+      mistake: 'Du wechselst im letzten Moment auf die starke Hand.',
+      easier: 'Starte zwei Schritte vor dem Korb, ohne Dribbling.',
+      harder: 'Nimm den Ball auf und schließ ab, ohne dass die starke Hand ihn berührt.',
+    },
+  },
+  diagram: onCourt({ players: { O1: 'leftElbow' }, balls: ['O1'], hand: 'left' }, [
+    step(
+      'Dribble in with your weak hand.',
+      'Dribble mit der schwachen Hand zum Korb.',
+      together(dribble('O1', near('leftLayUp', { left: 0.3, down: 0.5 })), wait(1.2)),
+    ),
+    step(
+      'Take off from the opposite foot and use the board.',
+      'Spring vom gegenüberliegenden Fuß ab und nutze das Brett.',
+      together(jump('O1', { to: 'leftLayUp' }), shoot('O1', { bank: true })),
+    ),
+    step(
+      'Dribble back with the same hand. Do 4 sets of 10.',
+      'Dribble mit derselben Hand zurück. Mach 4 Sätze mit je 10 Korblegern.',
+      rebound('O1', 'frontOfRim'),
+      dribble('O1', 'leftElbow', { hand: 'left', via: [near('midLane', { left: 0.3, down: 0.6 })] }),
+    ),
+  ]),
+});

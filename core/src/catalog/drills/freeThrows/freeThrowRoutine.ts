@@ -1,0 +1,80 @@
+import {
+  bounce,
+  carry,
+  closeUp,
+  crouch,
+  drill,
+  plant,
+  repeat,
+  stance,
+  step,
+  together,
+  toss,
+  wait,
+} from '../../authoring/index.ts';
+
+export const freeThrowRoutine = drill({
+  id: 'free-throw-routine',
+  skill: 'freeThrows',
+  phase: 'warmUp',
+  durationMin: 4,
+  measure: 'reps',
+  reps: 16,
+  equipment: ['ball'],
+  text: {
+    en: {
+      name: 'Build your routine',
+      description:
+        'Rehearse what you do before every free throw, no hoop needed. Do 20 and count those with the full routine and a held finish.',
+      setUp: 'Any line on the floor, with room overhead.',
+      cues: ['Same order, same pace.', 'Release within five seconds.'],
+      mistake: 'A routine so long that it changes under pressure.',
+      easier: 'Say each part aloud as you do it.',
+      harder: 'Do 10 quick squats before each one.',
+    },
+    de: {
+      name: 'Dein Freiwurfritual',
+      description:
+        'Übe, was du vor jedem Freiwurf tust, ganz ohne Korb. Mach 20 Durchgänge und zähle die mit vollem Ritual und gehaltenem Wurfarm.',
+      setUp: 'Eine Linie am Boden und Platz nach oben.',
+      cues: ['Gleiche Reihenfolge, gleiches Tempo.', 'Wirf innerhalb von fünf Sekunden.'],
+      mistake: 'Das Ritual ist so lang, dass es sich unter Druck verändert.',
+      easier: 'Sprich jeden Teil laut mit.',
+      harder: 'Mach vor jedem Durchgang 10 schnelle Kniebeugen.',
+    },
+  },
+  diagram: closeUp(
+    {
+      feet: stance({ down: 0.6 }),
+      balls: [{ at: { right: 0.55, down: 0.3 }, hand: 'right' }],
+      tapes: [
+        [
+          { left: 1, up: 0.25 },
+          { right: 1, up: 0.25 },
+        ],
+      ],
+    },
+    [
+      step(
+        'Step up and set your shooting-side foot first.',
+        'Tritt an die Linie und setz zuerst den Fuß deiner Wurfseite.',
+        together(plant('right', { right: 0.15 }), carry({ right: 0.55, up: 0.3 })),
+        plant('left', { left: 0.25, down: 0.08 }),
+        wait(0.4),
+      ),
+      step(
+        'Dribble twice, breathe out and picture the rim.',
+        'Dribble zweimal, atme aus und stell dir den Ring vor.',
+        repeat(2, bounce()),
+        carry({ right: 0.15, up: 0.45 }, { hand: 'both' }),
+        wait(1),
+      ),
+      step(
+        'Shoot high so the ball lands just ahead. Step away and start again.',
+        'Wirf so hoch, dass der Ball kurz vor dir landet. Tritt zurück und beginne neu.',
+        crouch('O1'),
+        together(toss({ right: 0.15, up: 1.2 }), wait(1.2)),
+      ),
+    ],
+  ),
+});

@@ -1,0 +1,74 @@
+import { dribble, drill, near, onCourt, rebound, shoot, step, wait } from '../../authoring/index.ts';
+
+const trap = near('rightDeepWing', { down: 0.8 });
+
+export const lastMinuteFreeThrows = drill({
+  id: 'last-minute-free-throws',
+  skill: 'freeThrows',
+  positions: ['PG', 'SG', 'SF'],
+  minLevel: 'elite',
+  durationMin: 10,
+  measure: 'makes',
+  reps: 24,
+  equipment: ['ball', 'hoop', 'cones'],
+  text: {
+    en: {
+      name: 'Close out the game',
+      description: 'You lead by one and they have to foul you. Count your makes out of 24.',
+      setUp: 'Two cones near the sideline, above the arc, are the trap. Start on the wing.',
+      steps: [
+        'Attack the trap, back out and escape to the centre circle.',
+        'Walk to the line and wait 10 seconds, as you would for the referee.',
+        'Shoot two. Only two makes win the game. Play 12 games.',
+      ],
+      cues: ['Say the score aloud before you shoot.', 'Use the wait to slow your breathing.'],
+      mistake: 'Taking longer over the shot because it matters.',
+      easier: 'One make is enough to win.',
+      harder: 'Run the full court and back after each lost game.',
+    },
+    de: {
+      name: 'Freiwürfe in der Schlussminute',
+      description: 'Ihr führt mit einem Punkt und der Gegner muss dich foulen. Zähle deine Treffer aus 24 Freiwürfen.',
+      setUp: 'Zwei Hütchen an der Seitenlinie über der Dreierlinie sind das Doppeln. Starte auf dem Flügel.',
+      steps: [
+        'Greif das Doppeln an, zieh dich zurück und entkomm zum Mittelkreis.',
+        'Geh an die Linie und warte 10 Sekunden, wie auf den Schiedsrichter.',
+        'Wirf zweimal. Nur zwei Treffer gewinnen das Spiel. Spiel 12 Runden.',
+      ],
+      cues: ['Sag vor dem Wurf laut den Spielstand.', 'Nutze das Warten, um ruhig zu atmen.'],
+      mistake: 'Du brauchst länger für den Wurf, weil er wichtig ist.',
+      easier: 'Ein Treffer reicht zum Sieg.',
+      harder: 'Lauf nach jeder Niederlage einmal das ganze Feld hin und zurück.',
+    },
+  },
+  diagram: onCourt(
+    { players: { O1: 'rightWing' }, balls: ['O1'], cones: [near(trap, { left: 0.7 }), near(trap, { right: 0.9 })] },
+    [
+      step(
+        'Attack the trap, back out and escape to the centre circle.',
+        'Greif das Doppeln an, zieh dich zurück und entkomm zum Mittelkreis.',
+        dribble('O1', near(trap, { up: 1.1 })),
+        dribble('O1', near(trap, { left: 0.9, up: 3 }), { gait: 'backpedal' }),
+        dribble('O1', near('halfCourt', { up: 1.6 }), { gait: 'sprint', via: [near('rightSlot', { down: 1 })] }),
+      ),
+      step(
+        'Walk to the line and wait 10 seconds, as you would for the referee.',
+        'Geh an die Linie und warte 10 Sekunden, wie auf den Schiedsrichter.',
+        dribble('O1', 'freeThrowLine', { gait: 'jog' }),
+        wait(1.5),
+      ),
+      step(
+        'Shoot the first and fetch the ball.',
+        'Wirf den ersten und hol den Ball.',
+        shoot('O1'),
+        rebound('O1', 'frontOfRim', { via: [near('midLane', { left: 0.9 })] }),
+      ),
+      step(
+        'Make the second as well to win the game.',
+        'Triff auch den zweiten, dann ist das Spiel gewonnen.',
+        dribble('O1', 'freeThrowLine', { via: [near('midLane', { right: 0.9 })] }),
+        shoot('O1'),
+      ),
+    ],
+  ),
+});

@@ -1,0 +1,59 @@
+import { carry, closeUp, drill, plant, step, together, toss, wait } from '../../authoring/index.ts';
+
+export const oneKneeRelease = drill({
+  id: 'one-knee-release',
+  skill: 'freeThrows',
+  durationMin: 5,
+  measure: 'reps',
+  reps: 28,
+  equipment: ['ball'],
+  text: {
+    en: {
+      name: 'Release from one knee',
+      description:
+        'Work on the arm of your free throw alone, no hoop needed. Do 40 and count those that drop back into your shooting hand.',
+      setUp: 'Kneel on one knee on something soft, with room overhead.',
+      cues: ['Straighten the elbow, then snap the wrist.', 'The seams turn straight backwards.'],
+      mistake: 'The guide hand pushes too, and the ball wobbles.',
+      easier: 'Shoot 1 m high.',
+      harder: 'Shoot 3 m high, without the guide hand.',
+    },
+    de: {
+      name: 'Wurfarm im Kniestand',
+      description:
+        'Übe nur den Armzug deines Freiwurfs, ganz ohne Korb. Mach 40 Würfe und zähle, wie viele zurück in deine Wurfhand fallen.',
+      setUp: 'Knie dich mit einem Bein auf etwas Weiches, mit Platz nach oben.',
+      cues: ['Erst den Ellbogen strecken, dann das Handgelenk abklappen.', 'Die Rillen drehen gerade rückwärts.'],
+      mistake: 'Die Stützhand drückt mit und der Ball eiert.',
+      easier: 'Wirf nur 1 m hoch.',
+      harder: 'Wirf 3 m hoch, ohne Stützhand.',
+    },
+  },
+  diagram: closeUp(
+    {
+      feet: { left: { left: 0.2, down: 0.65 }, right: { right: 0.2, up: 0.15 } },
+      balls: [{ at: { left: 0.2, up: 0.1 }, hand: 'both' }],
+    },
+    [
+      step(
+        'Bring the ball up in front of your shooting shoulder.',
+        'Bring den Ball vor die Schulter deiner Wurfseite.',
+        together(carry({ right: 0.2, up: 0.55 }, { hand: 'right' }), wait(1.2)),
+      ),
+      step(
+        'Shoot it 2 m straight up, with backspin.',
+        'Wirf ihn mit Rückwärtsdrall 2 m senkrecht hoch.',
+        together(toss(), wait(1.3)),
+        wait(0.4),
+        together(toss(), wait(1.3)),
+      ),
+      step(
+        'Catch it without reaching. Change knees after 20.',
+        'Fang ihn, ohne dich zu strecken. Wechsle nach 20 Würfen das Knie.',
+        plant('left', { left: 0.2, up: 0.15 }),
+        plant('right', { right: 0.2, down: 0.65 }),
+        together(toss(), wait(1.3)),
+      ),
+    ],
+  ),
+});

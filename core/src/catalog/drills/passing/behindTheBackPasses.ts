@@ -1,0 +1,53 @@
+import { dribble, drill, fromWall, onCourt, step, together, turn, wait, wallPass } from '../../authoring/index.ts';
+
+export const behindTheBackPasses = drill({
+  id: 'behind-the-back-passes',
+  skill: 'passing',
+  minLevel: 'advanced',
+  durationMin: 5,
+  measure: 'reps',
+  reps: 28,
+  equipment: ['ball', 'wall'],
+  text: {
+    en: {
+      name: 'Behind-the-back passes',
+      description:
+        'For the moment when the defender blocks the way in front. Throw 40 and count those that hit your mark.',
+      setUp: 'Stand side-on, 3 m from a wall. Pick a mark about 1 m wide at chest height.',
+      cues: ['Fingers finish pointing at the mark.', 'Shoulders keep facing forward.'],
+      mistake: 'Twisting your whole body, so the pass goes behind the target.',
+      easier: 'Pass from a standstill, 2 m away.',
+      harder: 'Make it a bounce pass at full speed.',
+    },
+    de: {
+      name: 'Pässe hinter dem Rücken',
+      description:
+        'Für den Moment, in dem der Gegner vorn den Passweg schließt. Spiel 40 Pässe und zähle die Treffer auf deine Marke.',
+      setUp: 'Stell dich seitlich 3 m vor eine Wand. Such dir auf Brusthöhe eine etwa 1 m breite Marke.',
+      cues: ['Die Finger zeigen am Ende zur Marke.', 'Die Schultern bleiben nach vorn gerichtet.'],
+      mistake: 'Du drehst den ganzen Körper und der Pass geht hinter das Ziel.',
+      easier: 'Pass im Stand aus 2 m.',
+      harder: 'Spiel ihn als Bodenpass in vollem Tempo.',
+    },
+  },
+  diagram: onCourt({ wall: true, players: { O1: fromWall(3, { left: 3.5 }) }, balls: ['O1'], hand: 'right' }, [
+    step(
+      'Dribble along the wall with the hand further from it.',
+      'Dribble mit der wandfernen Hand an der Wand entlang.',
+      together(dribble('O1', fromWall(3, { left: 1 })), wait(1.1)),
+    ),
+    step(
+      'Wrap the ball round your hips and flick it at the mark.',
+      'Führ den Ball um die Hüfte und pass aus dem Handgelenk auf die Marke.',
+      wallPass('O1', { catchAt: fromWall(3, { right: 1.5 }) }),
+    ),
+    step(
+      'Catch, turn round and come back with the other hand.',
+      'Fang, dreh um und komm mit der anderen Hand zurück.',
+      dribble('O1', fromWall(3, { right: 3.5 })),
+      turn('O1'),
+      dribble('O1', fromWall(3, { right: 1 }), { hand: 'left' }),
+      wallPass('O1', { catchAt: fromWall(3, { left: 1.5 }) }),
+    ),
+  ]),
+});

@@ -1,0 +1,75 @@
+import {
+  dribble,
+  drill,
+  fromWall,
+  jump,
+  onCourt,
+  pass,
+  step,
+  together,
+  turn,
+  wait,
+  wallPass,
+} from '../../authoring/index.ts';
+
+export const reboundAndOutlet = drill({
+  id: 'rebound-and-outlet',
+  skill: 'passing',
+  positions: ['SF', 'PF', 'C'],
+  minLevel: 'intermediate',
+  durationMin: 6,
+  measure: 'reps',
+  reps: 20,
+  jumps: 24,
+  equipment: ['ball', 'wall'],
+  text: {
+    en: {
+      name: 'Rebound and outlet',
+      description:
+        'Start the fast break with one turn and one pass. Do 24 and count the passes that hit your mark without a bounce.',
+      setUp: 'Stand side-on, 6 m from a wall. Pick a mark about 1 m wide at head height.',
+      steps: [
+        'Toss the ball up, jump and grab it with both hands.',
+        'Land wide, pivot to the wall and fire an overhead pass.',
+        'Fetch the ball. Face the other way after 12.',
+      ],
+      cues: ['The ball never drops below your chin.', 'Look for the target as you land.'],
+      mistake: 'Dribbling first out of habit.',
+      easier: 'Stand 4 m away and catch without jumping.',
+      harder: 'Throw a one-hand baseball pass from 10 m.',
+    },
+    de: {
+      name: 'Rebound und Outlet-Pass',
+      description:
+        'Leite den Schnellangriff mit einer Drehung und einem Pass ein. Mach 24 Versuche und zähle die direkten Treffer auf deine Marke.',
+      setUp: 'Stell dich seitlich 6 m vor eine Wand. Such dir auf Kopfhöhe eine etwa 1 m breite Marke.',
+      steps: [
+        'Wirf den Ball hoch, spring und greif ihn mit beiden Händen.',
+        'Lande breit, dreh dich im Sternschritt zur Wand und spiel einen scharfen Überkopfpass.',
+        'Hol den Ball. Stell dich nach 12 Pässen andersherum.',
+      ],
+      cues: ['Der Ball kommt nie unters Kinn.', 'Such das Ziel schon bei der Landung.'],
+      mistake: 'Du dribbelst aus Gewohnheit erst einmal.',
+      easier: 'Stell dich 4 m entfernt hin und fang ohne Sprung.',
+      harder: 'Spiel einen einhändigen Schlagwurfpass aus 10 m.',
+    },
+  },
+  diagram: onCourt({ wall: true, players: { O1: fromWall(6, { left: 1.5 }) }, balls: ['O1'] }, [
+    step(
+      'Toss the ball up, jump and grab it with both hands.',
+      'Wirf den Ball hoch, spring und greif ihn mit beiden Händen.',
+      together(pass('O1', 'O1', { style: 'lob' }), jump('O1', { to: fromWall(6, { left: 0.5 }) }), wait(1.1)),
+    ),
+    step(
+      'Land wide, pivot to the wall and fire an overhead pass.',
+      'Lande breit, dreh dich im Sternschritt zur Wand und spiel einen scharfen Überkopfpass.',
+      turn('O1', fromWall(5.6)),
+      wallPass('O1', { target: fromWall(0), catchAt: fromWall(3, { right: 1.2 }) }),
+    ),
+    step(
+      'Dribble back. Face the other way after 12.',
+      'Dribble zurück. Stell dich nach 12 Pässen andersherum.',
+      dribble('O1', fromWall(6, { left: 1.5 }), { via: [fromWall(6, { right: 0.8 })] }),
+    ),
+  ]),
+});

@@ -1,0 +1,62 @@
+import { drill, near, onCourt, pass, step, together, wait } from '../../authoring/index.ts';
+
+export const twoBallPartnerPassing = drill({
+  id: 'two-ball-partner-passing',
+  skill: 'passing',
+  durationMin: 5,
+  measure: 'reps',
+  reps: 80,
+  equipment: ['ball', 'secondBall', 'partner'],
+  players: 2,
+  text: {
+    en: {
+      name: 'Two-ball passing',
+      description: 'One ball flies, the other bounces. Count your own catches in 4 rounds of 40 seconds.',
+      setUp: 'Face each other 4 m apart, each with a ball.',
+      steps: [
+        'On a call, you throw a chest pass and your partner a bounce pass.',
+        'Catch and pass again in the same rhythm.',
+        'Swap passes each round.',
+      ],
+      cues: ['Show your hands straight after the pass.', 'Count aloud together.'],
+      mistake: 'Speeding up until the passes no longer hit the hands.',
+      easier: 'Call “go” before every pass.',
+      harder: 'Shuffle sideways together while you pass.',
+    },
+    de: {
+      name: 'Partnerpassen mit zwei Bällen',
+      description: 'Ein Ball fliegt, der andere setzt auf. Zähle deine gefangenen Pässe in 4 Runden zu 40 Sekunden.',
+      setUp: 'Stellt euch mit je einem Ball im Abstand von 4 m gegenüber.',
+      steps: [
+        'Auf Zuruf spielst du einen Brustpass und dein Partner einen Bodenpass.',
+        'Fangt und passt im selben Rhythmus weiter.',
+        'Tauscht in jeder Runde die Passart.',
+      ],
+      cues: ['Zeig direkt nach dem Pass die Hände.', 'Zählt gemeinsam laut mit.'],
+      mistake: 'Ihr werdet so schnell, dass die Pässe nicht mehr in die Hände kommen.',
+      easier: 'Ruft vor jedem Pass „los“.',
+      harder: 'Gleitet beim Passen gemeinsam seitwärts.',
+    },
+  },
+  diagram: onCourt(
+    { players: { O1: near('deepTop', { left: 2 }), O2: near('deepTop', { right: 2 }) }, balls: ['O1', 'O2'] },
+    [
+      step(
+        'You (1) throw a chest pass as your partner (2) throws a bounce pass.',
+        'Du (1) spielst einen Brustpass, dein Partner (2) zugleich einen Bodenpass.',
+        together(pass('O1', 'O2', { ball: 1 }), pass('O2', 'O1', { ball: 2, style: 'bounce' }), wait(1.1)),
+      ),
+      step(
+        'Catch and pass again in the same rhythm.',
+        'Fangt und passt im selben Rhythmus weiter.',
+        together(pass('O1', 'O2', { ball: 2 }), pass('O2', 'O1', { ball: 1, style: 'bounce' }), wait(1)),
+      ),
+      step(
+        'Swap passes each round.',
+        'Tauscht in jeder Runde die Passart.',
+        together(pass('O1', 'O2', { ball: 1, style: 'bounce' }), pass('O2', 'O1', { ball: 2 })),
+        together(pass('O1', 'O2', { ball: 2, style: 'bounce' }), pass('O2', 'O1', { ball: 1 })),
+      ),
+    ],
+  ),
+});

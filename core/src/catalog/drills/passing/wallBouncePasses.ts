@@ -1,0 +1,65 @@
+import { drill, fromWall, onCourt, step, together, wait, walk, wallPass } from '../../authoring/index.ts';
+
+export const wallBouncePasses = drill({
+  id: 'wall-bounce-passes',
+  skill: 'passing',
+  durationMin: 5,
+  measure: 'reps',
+  reps: 40,
+  equipment: ['ball', 'wall'],
+  text: {
+    en: {
+      name: 'Bounce passes at the wall',
+      description: "Get the ball under a defender's arms. Throw 50 and count those that reach the wall at hip height.",
+      setUp: 'Stand 3 m from a wall. Pick a spot on the floor 1 m in front of it.',
+      steps: [
+        'Step forward and pass hard at the spot.',
+        'Collect the rebound and step back.',
+        'Change your stepping foot every 10 passes.',
+      ],
+      cues: ['Bounce it two thirds of the way.', 'Push from the chest, not from overhead.'],
+      mistake: 'Bouncing it too early, so it arrives high and slow.',
+      easier: 'Stand 2 m from the wall.',
+      harder: 'Pass with one hand, changing hands each time.',
+    },
+    de: {
+      name: 'Bodenpässe an die Wand',
+      description:
+        'Bring den Ball unter den Armen des Gegners durch. Spiel 50 Pässe und zähle die, die auf Hüfthöhe an der Wand ankommen.',
+      setUp: 'Stell dich 3 m vor eine Wand. Such dir 1 m vor ihr einen Punkt am Boden.',
+      steps: [
+        'Mach einen Schritt nach vorn und pass kräftig auf den Punkt.',
+        'Nimm den Abpraller auf und geh zurück.',
+        'Wechsle alle 10 Pässe den Schrittfuß.',
+      ],
+      cues: ['Der Ball setzt nach zwei Dritteln des Weges auf.', 'Pass von der Brust, nicht von oben.'],
+      mistake: 'Der Ball setzt zu früh auf und kommt hoch und langsam an.',
+      easier: 'Stell dich 2 m vor die Wand.',
+      harder: 'Pass einhändig und wechsle jedes Mal die Hand.',
+    },
+  },
+  diagram: onCourt(
+    {
+      wall: true,
+      players: { O1: fromWall(3.4) },
+      balls: ['O1'],
+      tapes: [[fromWall(1, { left: 0.5 }), fromWall(1, { right: 0.5 })]],
+    },
+    [
+      step(
+        'Step forward and bounce the ball 1 m before the wall.',
+        'Mach einen Schritt nach vorn und lass den Ball 1 m vor der Wand aufsetzen.',
+        walk('O1', fromWall(2.8)),
+        wallPass('O1', { style: 'bounce' }),
+      ),
+      step('Step back with the ball.', 'Geh mit dem Ball zurück.', together(walk('O1', fromWall(3.4)), wait(1))),
+      step(
+        'Change your stepping foot every 10 passes.',
+        'Wechsle alle 10 Pässe den Schrittfuß.',
+        walk('O1', fromWall(2.8)),
+        wallPass('O1', { style: 'bounce' }),
+        walk('O1', fromWall(3.4)),
+      ),
+    ],
+  ),
+});

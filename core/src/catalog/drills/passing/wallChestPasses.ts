@@ -1,0 +1,61 @@
+import { closeUp, drill, offTheWall, repeat, step, wait } from '../../authoring/index.ts';
+
+export const wallChestPasses = drill({
+  id: 'wall-chest-passes',
+  skill: 'passing',
+  durationMin: 5,
+  measure: 'reps',
+  reps: 100,
+  equipment: ['ball', 'wall'],
+  text: {
+    en: {
+      name: 'Chest passes at the wall',
+      description: 'The pass of the wall test, from the same distance. Count your catches in 5 rounds of 30 seconds.',
+      setUp: 'Stand 2 m from a solid wall and pick a mark at chest height.',
+      steps: [
+        'Push the ball from your chest at the mark.',
+        'Catch it in the air and pass again at once.',
+        'Rest 30 seconds between rounds.',
+      ],
+      cues: ['Finish with thumbs down and palms out.', 'Keep your hands up for the catch.'],
+      mistake: 'Winding up from the stomach.',
+      easier: 'Pause after each catch.',
+      harder: 'Stand 3 m away and keep the same pace.',
+    },
+    de: {
+      name: 'Brustpässe an die Wand',
+      description:
+        'Der Pass aus dem Wandtest, aus demselben Abstand. Zähle die gefangenen Pässe in 5 Runden zu 30 Sekunden.',
+      setUp: 'Stell dich 2 m vor eine feste Wand und such dir eine Marke auf Brusthöhe.',
+      steps: [
+        'Stoß den Ball von der Brust auf die Marke.',
+        'Fang ihn aus der Luft und pass sofort wieder.',
+        'Mach zwischen den Runden 30 Sekunden Pause.',
+      ],
+      cues: ['Am Ende zeigen die Daumen nach unten, die Handflächen nach außen.', 'Lass die Hände zum Fangen oben.'],
+      mistake: 'Du holst vom Bauch aus.',
+      easier: 'Mach nach jedem Fangen eine kurze Pause.',
+      harder: 'Stell dich 3 m entfernt hin und halte das Tempo.',
+    },
+  },
+  diagram: closeUp(
+    {
+      wall: 2,
+      feet: { left: { left: 0.25, up: 0.1 }, right: { right: 0.25, down: 0.1 } },
+      balls: [{ at: 'front', hand: 'both' }],
+    },
+    [
+      step(
+        'Push the ball from your chest at the wall and catch it in the air.',
+        'Stoß den Ball von der Brust an die Wand und fang ihn aus der Luft.',
+        offTheWall(),
+        wait(0.6),
+      ),
+      step(
+        'Pass again at once, as often as you can in 30 seconds.',
+        'Pass sofort wieder, so oft du es in 30 Sekunden schaffst.',
+        repeat(4, offTheWall()),
+      ),
+    ],
+  ),
+});

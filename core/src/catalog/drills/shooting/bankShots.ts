@@ -1,0 +1,71 @@
+import { dribble, drill, near, onCourt, rebound, shoot, step } from '../../authoring/index.ts';
+
+const [nearRight, farRight] = [near('rim', { right: 1.4, down: 1.4 }), near('rim', { right: 2.5, down: 2.5 })];
+const [nearLeft, farLeft] = [near('rim', { left: 1.4, down: 1.4 }), near('rim', { left: 2.5, down: 2.5 })];
+
+export const bankShots = drill({
+  id: 'bank-shots',
+  skill: 'shooting',
+  durationMin: 8,
+  measure: 'makes',
+  reps: 40,
+  equipment: ['ball', 'hoop'],
+  text: {
+    en: {
+      name: 'Bank shots',
+      description: 'From an angle, the backboard is the safest way in. Count your makes off the board out of 40.',
+      setUp: 'Two spots on each side, at 45° to the board: 2 m and 3.5 m from the rim.',
+      steps: [
+        'Take 10 shots from the near spot.',
+        'Step back to the far spot for 10 more.',
+        'Repeat both on the other side.',
+      ],
+      cues: ['Aim at the near top corner of the square.', 'Let the ball meet the board on its way down.'],
+      mistake: 'A flat, hard shot that bounces back over the rim.',
+      easier: 'Take all 40 from the near spots.',
+      harder: 'Dribble once into each shot.',
+    },
+    de: {
+      name: 'Brettwürfe',
+      description: 'Aus dem Winkel ist das Brett der sicherste Weg. Zähle deine Treffer mit Brett aus 40 Würfen.',
+      setUp: 'Zwei Positionen pro Seite im 45°-Winkel zum Brett: 2 m und 3,5 m vom Ring.',
+      steps: [
+        'Nimm 10 Würfe von der nahen Position.',
+        'Geh zurück zur weiten Position und nimm 10 weitere.',
+        'Wiederhole beides auf der anderen Seite.',
+      ],
+      cues: ['Ziel auf die nahe obere Ecke des Rechtecks.', 'Der Ball trifft das Brett im Fallen.'],
+      mistake: 'Ein flacher, harter Wurf prallt über den Ring hinweg.',
+      easier: 'Nimm alle 40 Würfe von den nahen Positionen.',
+      harder: 'Wirf jedes Mal aus einem Dribbling.',
+    },
+  },
+  diagram: onCourt({ players: { O1: nearRight }, balls: ['O1'] }, [
+    step(
+      'Bank 10 shots in from the near spot.',
+      'Wirf 10-mal mit Brett von der nahen Position.',
+      shoot('O1', { bank: true }),
+      rebound('O1', 'frontOfRim'),
+    ),
+    step(
+      'Step back to the far spot for 10 more.',
+      'Geh zurück zur weiten Position und nimm 10 weitere.',
+      dribble('O1', farRight),
+      shoot('O1', { bank: true }),
+    ),
+    step(
+      'Take 10 from the near spot on the other side.',
+      'Nimm 10 von der nahen Position auf der anderen Seite.',
+      rebound('O1', 'frontOfRim'),
+      dribble('O1', nearLeft),
+      shoot('O1', { bank: true }),
+    ),
+    step(
+      'Finish with 10 from the far spot.',
+      'Wirf die letzten 10 von der weiten Position.',
+      rebound('O1', 'frontOfRim'),
+      dribble('O1', farLeft),
+      shoot('O1', { bank: true }),
+    ),
+  ]),
+});

@@ -1,0 +1,84 @@
+import { dribble, drill, near, onCourt, rebound, shoot, step, toward } from '../../authoring/index.ts';
+
+const [first, second, middle, fourth, last] = [
+  near('rim', { right: 4 }),
+  toward('rim', 'rightWing', 4),
+  near('rim', { down: 4 }),
+  toward('rim', 'leftWing', 4),
+  near('rim', { left: 4 }),
+];
+
+export const fiveSpotMidRange = drill({
+  id: 'five-spot-mid-range',
+  skill: 'shooting',
+  durationMin: 10,
+  measure: 'makes',
+  reps: 50,
+  equipment: ['ball', 'hoop'],
+  text: {
+    en: {
+      name: 'Five-spot mid-range',
+      description: 'The same five spots every time, so you can see your shot improve. Count your makes out of 50.',
+      setUp: 'Five spots 4 m from the rim: both baselines, both wings and the middle.',
+      steps: [
+        'Take 10 shots from the first baseline spot.',
+        'Fetch each rebound and set your feet again.',
+        'Work round the other four spots, 10 shots each.',
+      ],
+      cues: ['Find the rim with your eyes early.', 'Land where you took off.'],
+      mistake: 'Creeping closer after a few misses. Use more legs instead.',
+      easier: 'Move all five spots in to 3 m.',
+      harder: 'Change spot after every shot.',
+    },
+    de: {
+      name: 'Mitteldistanz von fünf Positionen',
+      description:
+        'Immer dieselben fünf Positionen, damit du deinen Fortschritt siehst. Zähle deine Treffer aus 50 Würfen.',
+      setUp: 'Fünf Positionen, 4 m vom Ring: beidseitig Grundlinie und Flügel, dazu die Mitte.',
+      steps: [
+        'Nimm 10 Würfe von der ersten Position an der Grundlinie.',
+        'Hol jeden Rebound und stell die Füße neu.',
+        'Wirf reihum von den anderen vier Positionen, je 10-mal.',
+      ],
+      cues: ['Schau früh zum Ring.', 'Lande, wo du abgesprungen bist.'],
+      mistake: 'Nach Fehlwürfen rückst du näher. Nimm lieber mehr Kraft aus den Beinen.',
+      easier: 'Zieh alle fünf Positionen auf 3 m heran.',
+      harder: 'Wechsle nach jedem Wurf die Position.',
+    },
+  },
+  diagram: onCourt({ players: { O1: first }, balls: ['O1'] }, [
+    step(
+      'Take 10 shots from the baseline and fetch each rebound.',
+      'Nimm 10 Würfe von der Grundlinie und hol jeden Rebound.',
+      shoot('O1'),
+      rebound('O1', 'rightLayUp'),
+    ),
+    step(
+      'Take 10 from the wing.',
+      'Nimm 10 vom Flügel.',
+      dribble('O1', second),
+      shoot('O1'),
+      rebound('O1', 'frontOfRim'),
+    ),
+    step(
+      'Take 10 from the middle.',
+      'Nimm 10 aus der Mitte.',
+      dribble('O1', middle),
+      shoot('O1'),
+      rebound('O1', 'leftLayUp'),
+    ),
+    step(
+      'Take 10 from the other wing.',
+      'Nimm 10 vom anderen Flügel.',
+      dribble('O1', fourth),
+      shoot('O1'),
+      rebound('O1', near('rim', { left: 1 })),
+    ),
+    step(
+      'Finish with 10 from the other baseline.',
+      'Wirf die letzten 10 von der anderen Grundlinienseite.',
+      dribble('O1', last),
+      shoot('O1'),
+    ),
+  ]),
+});

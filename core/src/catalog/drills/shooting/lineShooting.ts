@@ -1,0 +1,78 @@
+import { closeUp, crouch, drill, near, passTo, plant, step, takeBall, together, wait } from '../../authoring/index.ts';
+
+const line = near('leftDeepWing', { right: 1.9, down: 2 });
+
+export const lineShooting = drill({
+  id: 'line-shooting',
+  skill: 'shooting',
+  phase: 'warmUp',
+  durationMin: 4,
+  measure: 'reps',
+  reps: 20,
+  equipment: ['ball'],
+  text: {
+    en: {
+      name: 'Shooting along a line',
+      description:
+        'A line on the floor shows whether you shoot straight. Take 30 shots and count those that land on it.',
+      setUp: 'Any straight line, with room overhead. Put your shooting-side foot on it.',
+      steps: [
+        'Line up foot, elbow and ball over the line.',
+        'Shoot a high arc that lands about 3 m ahead.',
+        'Collect the ball, turn round and shoot back.',
+      ],
+      cues: ['The ball leaves your index and middle finger last.', 'Good backspin bounces the ball back towards you.'],
+      mistake: 'The thumb of the guide hand pushes the ball off the line.',
+      easier: 'Let the ball land 1.5 m ahead.',
+      harder: 'Add a jump and land the ball 5 m ahead.',
+    },
+    de: {
+      name: 'Würfe auf die Linie',
+      description:
+        'Eine Linie am Boden zeigt dir, ob du gerade wirfst. Nimm 30 Würfe und zähle, wie viele auf ihr landen.',
+      setUp: 'Eine gerade Linie und Platz nach oben. Stell den Fuß deiner Wurfseite darauf.',
+      steps: [
+        'Bring Fuß, Ellbogen und Ball über die Linie.',
+        'Wirf einen hohen Bogen, der etwa 3 m vor dir landet.',
+        'Hol den Ball, dreh dich um und wirf zurück.',
+      ],
+      cues: [
+        'Zeige- und Mittelfinger berühren den Ball zuletzt.',
+        'Mit gutem Rückwärtsdrall springt der Ball zu dir zurück.',
+      ],
+      mistake: 'Der Daumen der Stützhand drückt den Ball von der Linie.',
+      easier: 'Lass den Ball 1,5 m vor dir landen.',
+      harder: 'Wirf aus dem Sprung und lass den Ball 5 m vor dir landen.',
+    },
+  },
+  diagram: closeUp(
+    {
+      at: line,
+      feet: { left: { left: 0.4, down: 0.08 }, right: 'centre' },
+      balls: [{ at: { up: 0.35 }, hand: 'both' }],
+      tapes: [[{ down: 0.5 }, { up: 3.2 }]],
+    },
+    [
+      step(
+        'Line up foot, elbow and ball over the line.',
+        'Bring Fuß, Ellbogen und Ball über die Linie.',
+        crouch('O1'),
+        wait(0.6),
+      ),
+      step(
+        'Shoot a high arc that lands about 3 m ahead.',
+        'Wirf einen hohen Bogen, der etwa 3 m vor dir landet.',
+        together(passTo('O1', near(line, { up: 3 }), { style: 'lob' }), wait(1.4)),
+      ),
+      step(
+        'Count it if it lands on the line, then fetch the ball.',
+        'Zähle den Wurf, wenn er auf der Linie landet, und hol den Ball.',
+        plant('left', { left: 0.3, up: 0.7 }),
+        plant('right', { up: 1.4 }),
+        plant('left', { left: 0.3, up: 2.1 }),
+        plant('right', { up: 2.5 }),
+        together(takeBall({ up: 3 }), wait(0.5)),
+      ),
+    ],
+  ),
+});

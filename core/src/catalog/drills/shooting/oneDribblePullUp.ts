@@ -1,0 +1,63 @@
+import { dribble, drill, near, onCourt, rebound, shoot, shotFake, step } from '../../authoring/index.ts';
+
+export const oneDribblePullUp = drill({
+  id: 'one-dribble-pull-up',
+  skill: 'shooting',
+  durationMin: 8,
+  measure: 'makes',
+  reps: 30,
+  equipment: ['ball', 'hoop', 'cones'],
+  text: {
+    en: {
+      name: 'One-dribble pull-up',
+      description: 'Get past a defender with one dribble and rise for the shot. Count your makes out of 30.',
+      setUp: 'Start at the top of the arc, with a cone one step ahead as the defender.',
+      steps: [
+        'Show a shot fake, then take one long dribble past the cone.',
+        'Stop on a one-two step and shoot.',
+        'Alternate sides, 15 shots each.',
+      ],
+      cues: ['Pound the dribble so the ball jumps into your hands.', 'Shoulders stay over your feet.'],
+      mistake: 'Dribbling sideways and gaining no ground.',
+      easier: 'Start at the free-throw line and use a jump stop.',
+      harder: 'Cross over at the cone before you pull up.',
+    },
+    de: {
+      name: 'Sprungwurf nach einem Dribbling',
+      description:
+        'Geh mit einem Dribbling am Gegner vorbei und steig zum Wurf hoch. Zähle deine Treffer aus 30 Würfen.',
+      setUp: 'Starte zentral an der Dreierlinie. Ein Hütchen einen Schritt vor dir ist der Gegner.',
+      steps: [
+        'Täusch den Wurf an und geh mit einem langen Dribbling am Hütchen vorbei.',
+        'Komm in den Schrittstopp und wirf.',
+        'Wechsle die Seiten ab, je 15 Würfe.',
+      ],
+      cues: ['Dribble hart, dann springt der Ball in deine Hände.', 'Die Schultern bleiben über den Füßen.'],
+      mistake: 'Du dribbelst zur Seite und gewinnst keinen Raum.',
+      easier: 'Starte an der Freiwurflinie und nutze den Sprungstopp.',
+      harder: 'Mach vor dem Wurf einen Handwechsel am Hütchen.',
+    },
+  },
+  diagram: onCourt({ players: { O1: 'top' }, balls: ['O1'], cones: ['topOfKey'] }, [
+    step(
+      'Show a shot fake, then take one long dribble past the cone.',
+      'Täusch den Wurf an und geh mit einem langen Dribbling am Hütchen vorbei.',
+      shotFake('O1'),
+      dribble('O1', near('freeThrowLine', { right: 1.8 }), { hand: 'right' }),
+    ),
+    step('Stop on a one-two step and shoot.', 'Komm in den Schrittstopp und wirf.', shoot('O1')),
+    step(
+      'Rebound and dribble back to the top.',
+      'Hol den Rebound und dribble zurück nach oben.',
+      rebound('O1', 'frontOfRim'),
+      dribble('O1', 'top', { via: ['leftElbow', 'leftSlot'] }),
+    ),
+    step(
+      'Fake again and pull up on the other side.',
+      'Täusch wieder an und wirf auf der anderen Seite.',
+      shotFake('O1'),
+      dribble('O1', near('freeThrowLine', { left: 1.8 }), { hand: 'left' }),
+      shoot('O1'),
+    ),
+  ]),
+});
