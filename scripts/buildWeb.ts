@@ -15,7 +15,7 @@ const SOURCES = [
   ),
 ];
 
-/** Metro has the page load what lazy screens share before anything shows. `loadSharedCode` fetches it later instead. */
+/** Metro has the page load what lazy screens share before anything shows. `importLazily` fetches it later instead. */
 function deferSharedCode(html: string): string {
   return html.replace(/<script src="([^"]*__common[^"]*)" defer><\/script>/, '<meta name="shared-code" content="$1">');
 }

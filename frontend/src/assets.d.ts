@@ -4,6 +4,11 @@ declare module '*.woff2' {
   export default asset;
 }
 
+declare module '*.ttf' {
+  const asset: number | string;
+  export default asset;
+}
+
 declare module '*.wav' {
   const asset: number | string;
   export default asset;

@@ -1,18 +1,29 @@
 import type { AxiosRequestConfig } from 'axios';
 import { observable } from '@/observable';
 import { SERVER_URL } from '@/platform/serverUrl';
+import { importLazily } from '@/platform/importLazily';
 import { createClient } from './client';
 import { credentials, keepCredentials } from './credentials';
+import { ApiFailure } from './failure';
 
 /** False from a request that got no answer until the next one that does. */
 export const reachable = observable(true);
 
-export const client = createClient({
-  http: { baseURL: SERVER_URL },
-  credentials: credentials.get,
-  keep: keepCredentials,
-  onReach: reachable.set,
-});
+async function send<Answer>(config: AxiosRequestConfig): Promise<Answer> {
+  try {
+    // The first screen reads only the phone's own data, so axios stays out of start-up.
+    const { transmit } = await importLazily(() => import('./transport'));
+    const answer = await transmit<Answer>({ baseURL: SERVER_URL, ...config });
+    reachable.set(true);
+    return answer;
+  } catch (error) {
+    const failure = error instanceof ApiFailure ? error : new ApiFailure('offline');
+    reachable.set(failure.kind !== 'offline');
+    throw failure;
+  }
+}
+
+export const client = createClient({ send, credentials: credentials.get, keep: keepCredentials });
 
 function verb(method: string) {
   return <Answer = void>(url: string, data?: unknown, config?: AxiosRequestConfig): Promise<Answer> =>

@@ -1,3 +1,4 @@
+import icons from '@expo/vector-icons/build/vendor/react-native-vector-icons/Fonts/Ionicons.ttf';
 import latinExtended from '@fontsource-variable/inter/files/inter-latin-ext-wght-normal.woff2';
 import latin from '@fontsource-variable/inter/files/inter-latin-wght-normal.woff2';
 import type { Font, FontWeight } from './fonts';
@@ -13,8 +14,12 @@ function face(url: string | number, range: string): string {
 /** A style sheet, not `FontFace`: the copy of the page that an image is captured from keeps only the former. */
 export async function loadFonts(): Promise<void> {
   const sheet = document.createElement('style');
-  sheet.textContent = face(latinExtended, 'U+100-2AF,U+1E00-1EFF') + face(latin, 'U+0-FF,U+2000-22FF');
+  sheet.textContent = [
+    face(latinExtended, 'U+100-2AF,U+1E00-1EFF'),
+    face(latin, 'U+0-FF,U+2000-22FF'),
+    `@font-face{font-family:Ionicons;font-display:block;src:url("${icons}")}`,
+  ].join('');
   document.head.append(sheet);
-  // Starts the download now. Text shows in the system font if it is late.
-  document.fonts.load('1em Inter').catch(() => undefined);
+  // Starts the downloads now. Text shows in the system font if Inter is late.
+  document.fonts.load('1em Inter, Ionicons').catch(() => undefined);
 }

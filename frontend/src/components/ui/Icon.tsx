@@ -1,18 +1,18 @@
-import Ionicons from '@expo/vector-icons/Ionicons';
 import type { ComponentProps, ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { Glyph } from '@/platform/Glyph';
 import type { Accent } from '@/theme/palette';
 import { usePalette } from '@/theme/usePalette';
 import type { Tone } from './Txt';
 
-export type IconName = ComponentProps<typeof Ionicons>['name'];
+export type IconName = ComponentProps<typeof Glyph>['name'];
 
 /** Decoration: the control or text beside it carries the meaning. */
 export function Icon({ name, size = 22, tone = 'text' }: { name: IconName; size?: number; tone?: Tone }): ReactElement {
   // The box holds the place while the font loads.
   return (
     <View aria-hidden style={[styles.box, { width: size, height: size }]}>
-      <Ionicons name={name} size={size} color={usePalette()[tone]} />
+      <Glyph name={name} size={size} color={usePalette()[tone]} />
     </View>
   );
 }

@@ -2,7 +2,7 @@ import { useEffect, useState, type ComponentType, type ReactNode } from 'react';
 import { useObserved } from '@/hooks/useObserved';
 import { observable } from '@/observable';
 import { whenIdle } from '@/platform/idle';
-import { loadSharedCode } from '@/platform/sharedCode';
+import { importLazily } from '@/platform/importLazily';
 import { LoadFailure } from './Loaded';
 import { Spinner } from './Notice';
 
@@ -19,8 +19,7 @@ export function lazyPart<Props extends object>(
   const loaded = observable<ComponentType<Props> | null>(null);
 
   async function load(): Promise<void> {
-    await loadSharedCode();
-    loaded.set(await importPart());
+    loaded.set(await importLazily(importPart));
     unloaded.delete(load);
   }
   unloaded.add(load);

@@ -1,7 +1,7 @@
 let loading: Promise<void> | undefined;
 
 /** Metro puts what lazy screens share into one script. The build keeps it out of start-up and leaves its address. */
-export function loadSharedCode(): Promise<void> {
+function loadSharedCode(): Promise<void> {
   loading ??= new Promise<void>((resolve, reject) => {
     const src = document.querySelector<HTMLMetaElement>('meta[name="shared-code"]')?.content;
     // The development server does not split the bundle this way.
@@ -12,4 +12,8 @@ export function loadSharedCode(): Promise<void> {
     throw error;
   });
   return loading;
+}
+
+export function importLazily<Module>(importModule: () => Promise<Module>): Promise<Module> {
+  return loadSharedCode().then(importModule);
 }
