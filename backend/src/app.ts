@@ -1,7 +1,6 @@
 import cors from '@fastify/cors';
 import websocket from '@fastify/websocket';
 import { MINUTE_MS } from '@hoops/core/dates.ts';
-import { sql } from 'drizzle-orm';
 import fastify from 'fastify';
 import { serializerCompiler, validatorCompiler, type ZodTypeProvider } from 'fastify-type-provider-zod';
 import { requireAccessTokens } from './auth/accessTokens.ts';
@@ -11,19 +10,11 @@ import { handleError, sendRefusal } from './http/errorHandler.ts';
 import { MAX_BODY_BYTES, screenInput } from './http/input.ts';
 import { describeRoutes } from './http/openApi.ts';
 import { pages } from './http/pages.ts';
-import { notFound, Refusal } from './http/refusal.ts';
+import { notFound } from './http/refusal.ts';
+import { limitWrites } from './http/writeLimit.ts';
 import type { Services } from './services.ts';
 
 const MAX_SOCKET_MESSAGE_BYTES = 4096;
-
-function healthRoute(api: Api, { db }: Services): void {
-  api.get('/health', { config: { public: true }, schema: { summary: 'Whether the server is ready' } }, async () => {
-    await db.execute(sql`select 1`).catch(() => {
-      throw new Refusal(503, 'serverError', 'The database does not answer.');
-    });
-    return { status: 'ok' };
-  });
-}
 
 export async function createApp(services: Services, features: Feature[] = FEATURES): Promise<Api> {
   const { settings } = services;
@@ -43,7 +34,11 @@ export async function createApp(services: Services, features: Feature[] = FEATUR
     exposedHeaders: ['retry-after', 'etag'],
     maxAge: 7200,
   });
-  await app.register(websocket, { options: { maxPayload: MAX_SOCKET_MESSAGE_BYTES } });
+  await app.register(websocket, {
+    options: { maxPayload: MAX_SOCKET_MESSAGE_BYTES },
+    // A client that breaks the protocol is no fault of the server's, so it is not logged as one.
+    errorHandler: (_error, socket) => socket.terminate(),
+  });
   await describeRoutes(app);
   await app.register((scope) => pages(scope, settings));
 
@@ -56,8 +51,8 @@ export async function createApp(services: Services, features: Feature[] = FEATUR
     });
     screenInput(api);
     await requireAccessTokens(api, services);
-    for (const feature of [healthRoute, ...features])
-      await api.register(async (scope: Api) => feature(scope, services));
+    await limitWrites(api, settings);
+    for (const feature of features) await api.register(async (scope: Api) => feature(scope, services));
   });
   return app;
 }

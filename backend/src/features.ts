@@ -8,6 +8,7 @@ import { combineRoutes } from './combine/routes.ts';
 import { drillRoutes } from './drills/routes.ts';
 import { favoriteRoutes } from './favorites/routes.ts';
 import { gameRoutes } from './games/routes.ts';
+import { healthRoutes } from './health/routes.ts';
 import { liveRoutes } from './live/routes.ts';
 import { meRoutes } from './me/routes.ts';
 import { mediaRoutes } from './media/routes.ts';
@@ -22,6 +23,7 @@ import type { Services } from './services.ts';
 export type Feature = (api: Api, services: Services) => void | Promise<void>;
 
 export const FEATURES: Feature[] = [
+  healthRoutes,
   authRoutes,
   meRoutes,
   syncRoutes,

@@ -19,6 +19,8 @@ export interface Settings {
   localBilling: boolean;
   /** Sign-ups and sign-ins together, from one address in ten minutes. */
   signInsPerAddress: number;
+  /** For each account. */
+  writesPerMinute: number;
   bcryptCost: number;
 }
 
@@ -33,6 +35,7 @@ const variables = z.object({
   LOG_LEVEL: z.enum(['silent', 'error', 'warn', 'info']).default('warn'),
   LOCAL_BILLING: z.stringbool().optional(),
   SIGN_INS_PER_ADDRESS: z.coerce.number().int().min(1).default(300),
+  WRITES_PER_MINUTE: z.coerce.number().int().min(1).default(6000),
 });
 
 export function readSettings(env: Environment): Settings {
@@ -50,6 +53,7 @@ export function readSettings(env: Environment): Settings {
     logLevel: given.LOG_LEVEL,
     localBilling: given.LOCAL_BILLING ?? env.NODE_ENV !== 'production',
     signInsPerAddress: given.SIGN_INS_PER_ADDRESS,
+    writesPerMinute: given.WRITES_PER_MINUTE,
     bcryptCost: 11,
   };
 }

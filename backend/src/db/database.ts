@@ -13,7 +13,10 @@ export interface OpenDatabase {
 }
 
 /** Opens and migrates it. Each driver is loaded on demand, so a process pays for one of them only. */
-export async function openDatabase({ databaseUrl, dataDir }: Settings): Promise<OpenDatabase> {
-  if (databaseUrl) return (await import('./postgres.ts')).openPostgres(databaseUrl);
-  return (await import('./embedded.ts')).openEmbedded(dataDir);
+export async function openDatabase(
+  { databaseUrl, dataDir }: Settings,
+  migrationsFolder?: string,
+): Promise<OpenDatabase> {
+  if (databaseUrl) return (await import('./postgres.ts')).openPostgres(databaseUrl, migrationsFolder);
+  return (await import('./embedded.ts')).openEmbedded(dataDir, migrationsFolder);
 }

@@ -1,6 +1,7 @@
 import type { Account } from '@hoops/core/player/account.ts';
-import { eq } from 'drizzle-orm';
+import { eq, sql } from 'drizzle-orm';
 import type { Db } from '../db/database.ts';
+import { prepared } from '../db/prepared.ts';
 import { unauthorized } from '../http/refusal.ts';
 import { users, type User } from './tables.ts';
 
@@ -33,9 +34,17 @@ export function accountOf(user: User, now: Date): Account {
   };
 }
 
+const userById = prepared((db) =>
+  db
+    .select()
+    .from(users)
+    .where(eq(users.id, sql.placeholder('userId')))
+    .prepare('user_by_id'),
+);
+
 /** The caller's row. A token that outlived its account is refused. */
 export async function loadUser(db: Db, userId: string): Promise<User> {
-  const [user] = await db.select().from(users).where(eq(users.id, userId));
+  const [user] = await userById(db).execute({ userId });
   if (!user) throw unauthorized();
   return user;
 }

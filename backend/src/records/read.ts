@@ -1,29 +1,38 @@
 import type { RecordKind, SyncedRecord } from '@hoops/core/sync/records.ts';
-import { and, eq, inArray } from 'drizzle-orm';
+import { and, eq, inArray, not, sql, type SQL } from 'drizzle-orm';
 import type { Db } from '../db/database.ts';
+import { prepared } from '../db/prepared.ts';
 import { ownerIdOf, ownerOfRow, type Owner } from './owner.ts';
 import { records } from './tables.ts';
 
 // None of these returns a deleted record, and lists come in no particular order.
 
+function liveRecords(
+  name: string,
+  narrowing?: SQL,
+): (db: Db) => { execute: (values: Record<string, unknown>) => Promise<{ data: SyncedRecord }[]> } {
+  const isOfKind = and(eq(records.ownerId, sql.placeholder('ownerId')), eq(records.kind, sql.placeholder('kind')));
+  return prepared((db) =>
+    db
+      .select({ data: records.data })
+      .from(records)
+      .where(and(isOfKind, not(records.deleted), narrowing))
+      .prepare(name),
+  );
+}
+
+const ofKind = liveRecords('records_of_kind');
+const ofParent = liveRecords('records_of_parent', eq(records.parentId, sql.placeholder('parentId')));
+const byId = liveRecords('record_by_id', eq(records.id, sql.placeholder('id')));
+
 export async function readRecords<Value extends SyncedRecord>(
   db: Db,
   owner: Owner,
   kind: RecordKind<Value>,
-  { parentId, id }: { parentId?: string; id?: string } = {},
+  { parentId }: { parentId?: string } = {},
 ): Promise<Value[]> {
-  const rows = await db
-    .select({ data: records.data })
-    .from(records)
-    .where(
-      and(
-        eq(records.ownerId, ownerIdOf(owner)),
-        eq(records.kind, kind.name),
-        eq(records.deleted, false),
-        parentId === undefined ? undefined : eq(records.parentId, parentId),
-        id === undefined ? undefined : eq(records.id, id),
-      ),
-    );
+  const query = parentId === undefined ? ofKind : ofParent;
+  const rows = await query(db).execute({ ownerId: ownerIdOf(owner), kind: kind.name, parentId });
   return rows.map(({ data }) => data as Value);
 }
 
@@ -33,7 +42,8 @@ export async function readRecord<Value extends SyncedRecord>(
   kind: RecordKind<Value>,
   id: string,
 ): Promise<Value | undefined> {
-  return (await readRecords(db, owner, kind, { id }))[0];
+  const [row] = await byId(db).execute({ ownerId: ownerIdOf(owner), kind: kind.name, id });
+  return row?.data as Value | undefined;
 }
 
 /** The records of several accounts in one query, such as a roster's. Every id given has an entry. */
@@ -45,11 +55,25 @@ export async function readRecordsOfUsers<Value extends SyncedRecord>(
   const rows = await db
     .select({ ownerId: records.ownerId, data: records.data })
     .from(records)
-    .where(and(inArray(records.ownerId, userIds), eq(records.kind, kind.name), eq(records.deleted, false)));
+    .where(and(inArray(records.ownerId, userIds), eq(records.kind, kind.name), not(records.deleted)));
   const byUser = new Map(userIds.map((userId): [string, Value[]] => [userId, []]));
   for (const { ownerId, data } of rows) byUser.get(ownerId)!.push(data as Value);
   return byUser;
 }
+
+const byUuid = prepared((db) =>
+  db
+    .select({ ownerId: records.ownerId, teamId: records.teamId, data: records.data })
+    .from(records)
+    .where(
+      and(
+        eq(records.uniqueId, sql.placeholder('uuid')),
+        eq(records.kind, sql.placeholder('kind')),
+        not(records.deleted),
+      ),
+    )
+    .prepare('record_by_uuid'),
+);
 
 /** Finds a record by its UUID, whoever has it. The caller must check that the owner is one the user may see. */
 export async function locateRecord<Value extends SyncedRecord>(
@@ -57,9 +81,6 @@ export async function locateRecord<Value extends SyncedRecord>(
   kind: RecordKind<Value>,
   uuid: string,
 ): Promise<{ owner: Owner; record: Value } | undefined> {
-  const [row] = await db
-    .select({ ownerId: records.ownerId, teamId: records.teamId, data: records.data })
-    .from(records)
-    .where(and(eq(records.uniqueId, uuid), eq(records.kind, kind.name), eq(records.deleted, false)));
+  const [row] = await byUuid(db).execute({ uuid, kind: kind.name });
   return row && { owner: ownerOfRow(row), record: row.data as Value };
 }

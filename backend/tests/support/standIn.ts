@@ -65,7 +65,13 @@ export async function startStandIn({ database, settings, extraFeatures = [] }: O
     db,
     events,
     clock,
-    settings: { ...readSettings({ LOG_LEVEL: 'error' }), bcryptCost: 4, signInsPerAddress: 100_000, ...settings },
+    settings: {
+      ...readSettings({ LOG_LEVEL: 'error' }),
+      bcryptCost: 4,
+      signInsPerAddress: 1e6,
+      writesPerMinute: 1e6,
+      ...settings,
+    },
   };
   let faults: Fault[] = [];
 

@@ -1,0 +1,63 @@
+import { execFile, execFileSync, spawn } from 'node:child_process';
+import { once } from 'node:events';
+import { chownSync } from 'node:fs';
+import { createServer, type AddressInfo } from 'node:net';
+import { join } from 'node:path';
+import { fileURLToPath } from 'node:url';
+import { promisify } from 'node:util';
+
+const MAIN = fileURLToPath(new URL('../../src/main.ts', import.meta.url));
+
+/** The real server in a process of its own. It sees none of the settings of the shell that runs the tests. */
+export function spawnServer(env: Record<string, string>) {
+  const child = spawn(process.execPath, ['--import', 'tsx', MAIN], {
+    env: { PORT: '0', LOG_LEVEL: 'silent', WRITES_PER_MINUTE: '1000000', ...env },
+    stdio: ['ignore', 'pipe', 'inherit'],
+  });
+  const exited = once(child, 'exit');
+  return {
+    ready: () =>
+      new Promise<string>((resolve, reject) => {
+        child.stdout.once('data', (line) => resolve(String(line).match(/http\S+/)![0]));
+        void exited.then(() => reject(new Error('The server ended before it was ready.')));
+      }),
+    async kill(signal: NodeJS.Signals = 'SIGKILL') {
+      child.kill(signal);
+      return (await exited)[0] as number | null;
+    },
+  };
+}
+
+async function freePort() {
+  const probe = createServer().listen(0, '127.0.0.1');
+  await once(probe, 'listening');
+  const { port } = probe.address() as AddressInfo;
+  await promisify(probe.close.bind(probe))();
+  return port;
+}
+
+const outputOf = (program: string, ...args: string[]) => execFileSync(program, args, { encoding: 'utf8' }).trim();
+
+/** A PostgreSQL server of the test's own, which it is free to crash. Its programs are found through pg_config. */
+export async function startCluster(folder: string) {
+  const bin = outputOf('pg_config', '--bindir');
+  // PostgreSQL refuses to run as root.
+  const user = process.getuid?.() === 0 && {
+    uid: +outputOf('id', '-u', 'postgres'),
+    gid: +outputOf('id', '-g', 'postgres'),
+  };
+  if (user) chownSync(folder, user.uid, user.gid);
+  const run = (program: string, ...args: string[]) =>
+    promisify(execFile)(join(bin, program), ['-D', join(folder, 'cluster'), ...args], { ...user, cwd: folder });
+
+  const port = await freePort();
+  const options = `-p ${port} -c listen_addresses=127.0.0.1 -c unix_socket_directories=`;
+  const start = () => run('pg_ctl', 'start', '-w', '-l', join(folder, 'log'), '-o', options);
+  await run('initdb', '-U', 'postgres', '-A', 'trust', '-E', 'UTF8', '--no-sync');
+  await start();
+  return {
+    url: `postgres://postgres@127.0.0.1:${port}/postgres`,
+    start,
+    stop: (mode: 'fast' | 'immediate') => run('pg_ctl', 'stop', '-w', '-m', mode),
+  };
+}
