@@ -5,7 +5,7 @@ import { BENCHMARKS } from './benchmarks.ts';
 import { allResults, type DatedResult } from './card.ts';
 import type { CombineRun } from './run.ts';
 import { roundScore, scoreOf, TOP_SCORE } from './score.ts';
-import { gainBetween, testsOfCategory, type TestId, type TestResult, type TestUnit } from './tests.ts';
+import { gainBetween, TEST_IDS, testsOfCategory, type TestId, type TestResult, type TestUnit } from './tests.ts';
 import { SHUTTLE_METRES } from './yoYo.ts';
 
 export const GOAL_POINTS = 5;
@@ -49,6 +49,14 @@ export function personalBest<Result extends TestResult>(results: readonly Result
     (best, result) => (!best || gainBetween(best, result) > 0 ? result : best),
     undefined,
   );
+}
+
+/** Each test's personal best, the highest-scoring first. */
+export function topBests(runs: readonly CombineRun[], level: Level): DatedResult[] {
+  const everyResult = allResults(runs);
+  return TEST_IDS.flatMap(
+    (testId) => personalBest(everyResult.filter((result) => result.testId === testId)) ?? [],
+  ).sort((a, b) => scoreOf(b, level) - scoreOf(a, level));
 }
 
 export function explainCategory(

@@ -1,0 +1,56 @@
+import { SECOND_MS } from '@hoops/core/dates.ts';
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { LEAD_IN_MS } from '@/hooks/combine/useTestClock';
+import { useStrings } from '@/i18n/strings';
+import { testFormStrings } from '@/i18n/testForm';
+import type { Accent } from '@/theme/palette';
+import { CountdownRing } from '../../ui/CountdownRing';
+import { Txt } from '../../ui/Txt';
+
+interface DialProps {
+  label: string;
+  figure: string;
+  share: number;
+  accent?: Accent;
+}
+
+export function Dial({ label, figure, share, accent }: DialProps): ReactElement {
+  return (
+    <CountdownRing share={share} accent={accent}>
+      <Txt kind="section" centered>
+        {label}
+      </Txt>
+      <Txt kind="timer" role="timer" style={figure.length > 4 && styles.long}>
+        {figure}
+      </Txt>
+    </CountdownRing>
+  );
+}
+
+/** Whole seconds left of a span. */
+export function CountdownDial({
+  leftMs,
+  spanMs,
+  ...dial
+}: Pick<DialProps, 'label' | 'accent'> & { leftMs: number; spanMs: number }): ReactElement {
+  return <Dial {...dial} figure={String(Math.ceil(leftMs / SECOND_MS))} share={leftMs / spanMs} />;
+}
+
+export function LeadInDial({ elapsedMs }: { elapsedMs: number }): ReactElement {
+  const t = useStrings(testFormStrings);
+  return (
+    <CountdownDial label={t('getSet')} accent="green" leftMs={Math.min(LEAD_IN_MS, -elapsedMs)} spanMs={LEAD_IN_MS} />
+  );
+}
+
+export function StartHint(): ReactElement {
+  const t = useStrings(testFormStrings);
+  return (
+    <Txt tone="muted" centered>
+      {t('startHint', { seconds: LEAD_IN_MS / SECOND_MS })}
+    </Txt>
+  );
+}
+
+const styles = StyleSheet.create({ long: { fontSize: 54 } });

@@ -1,0 +1,126 @@
+import { YO_YO_CUES } from '@hoops/core/rating/cues.ts';
+import { distanceAtSecondMiss, pacerAt, type PacerMoment } from '@hoops/core/rating/yoYo.ts';
+import { useState, type ReactElement } from 'react';
+import { useElapsed, useTestClock } from '@/hooks/combine/useTestClock';
+import { useFormat } from '@/i18n/format';
+import { useStrings } from '@/i18n/strings';
+import { testFormStrings } from '@/i18n/testForm';
+import { haptic } from '@/platform/haptics';
+import { Button } from '../../ui/Button';
+import { Column, EvenRow } from '../../ui/Stack';
+import { Txt } from '../../ui/Txt';
+import { BigButton } from './BigButton';
+import { CountdownDial, Dial, LeadInDial, StartHint } from './Dial';
+import { ToolSheet, type ToolProps } from './ToolSheet';
+
+function Figures({ moment: { shuttle, covered } }: { moment: PacerMoment }): ReactElement {
+  const t = useStrings(testFormStrings);
+  const format = useFormat();
+  const figures = {
+    yoYoLevel: `${shuttle.level}.${shuttle.number}`,
+    yoYoSpeed: format.number(shuttle.speedKmh, 1),
+    yoYoDistance: covered,
+  };
+  return (
+    <EvenRow>
+      {(['yoYoLevel', 'yoYoSpeed', 'yoYoDistance'] as const).map((name) => (
+        <Column key={name} gap={0} accessible role="group" aria-label={`${t(name)} ${figures[name]}`}>
+          <Txt kind="figure" centered>
+            {figures[name]}
+          </Txt>
+          <Txt kind="label" centered>
+            {t(name)}
+          </Txt>
+        </Column>
+      ))}
+    </EvenRow>
+  );
+}
+
+function Pace({ zero }: { zero: number }): ReactElement {
+  const t = useStrings(testFormStrings);
+  const elapsedMs = useElapsed(zero, 50);
+  const moment = pacerAt(elapsedMs);
+  const { phase, fromMs, untilMs } = moment;
+  const leftMs = phase === 'over' ? 0 : untilMs - elapsedMs;
+  return (
+    <>
+      {elapsedMs < 0 ? (
+        <LeadInDial elapsedMs={elapsedMs} />
+      ) : (
+        <CountdownDial
+          label={t(`phase.${phase}`)}
+          accent={phase === 'rest' ? 'green' : 'blue'}
+          leftMs={leftMs}
+          spanMs={untilMs - fromMs}
+        />
+      )}
+      <Figures moment={moment} />
+    </>
+  );
+}
+
+function MissButtons({ zero, onEnd }: { zero: number; onEnd: (metres: number | undefined) => void }): ReactElement {
+  const t = useStrings(testFormStrings);
+  const [missedAt, setMissedAt] = useState<number>();
+  const shownMs = useElapsed(zero, 250);
+  // One shuttle cannot be missed twice, so a double tap does not end the test.
+  const canMiss = shownMs >= 0 && pacerAt(shownMs).shuttle.distance !== missedAt;
+
+  function miss(): void {
+    haptic('warning');
+    const elapsedMs = Date.now() - zero;
+    if (missedAt === undefined) setMissedAt(pacerAt(elapsedMs).shuttle.distance);
+    else onEnd(distanceAtSecondMiss(elapsedMs));
+  }
+
+  function stop(): void {
+    const elapsedMs = Date.now() - zero;
+    onEnd(elapsedMs < 0 ? undefined : pacerAt(elapsedMs).covered);
+  }
+
+  const warned = missedAt !== undefined;
+  return (
+    <Column gap={8}>
+      {warned && (
+        <Txt kind="strong" tone="amberText" centered role="status">
+          {t('warned')}
+        </Txt>
+      )}
+      <BigButton
+        accent={warned ? 'red' : 'amber'}
+        icon="flag"
+        label={t(warned ? 'secondMiss' : 'firstMiss')}
+        disabled={!canMiss}
+        onPress={miss}
+      />
+      <Button look="secondary" label={t('endHere')} onPress={stop} />
+    </Column>
+  );
+}
+
+export function YoYoPacer({ onResult, ...sheet }: ToolProps): ReactElement {
+  const t = useStrings(testFormStrings);
+  const clock = useTestClock(YO_YO_CUES);
+
+  function end(metres: number | undefined): void {
+    clock.stop();
+    if (metres === undefined) return;
+    onResult({ testId: 'yoYo', unit: 'm', value: metres });
+    sheet.onClose();
+  }
+
+  if (clock.zero !== null) {
+    return (
+      <ToolSheet {...sheet} clock={clock} footer={<MissButtons zero={clock.zero} onEnd={end} />}>
+        <Pace zero={clock.zero} />
+      </ToolSheet>
+    );
+  }
+  return (
+    <ToolSheet {...sheet} footer={<Button icon="play" label={t('start')} onPress={clock.start} />}>
+      <Dial label={t('yoYoDistance')} figure="0" share={0} />
+      <StartHint />
+    </ToolSheet>
+  );
+}

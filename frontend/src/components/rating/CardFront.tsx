@@ -1,0 +1,163 @@
+import { CATEGORIES, type Category, type Position } from '@hoops/core/player/terms.ts';
+import type { RatingCard } from '@hoops/core/rating/card.ts';
+import { useContext, type ReactElement, type Ref } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useRatingWords } from '@/hooks/combine/useRatingWords';
+import { useFormat } from '@/i18n/format';
+import { ratingStrings } from '@/i18n/rating';
+import { useStrings } from '@/i18n/strings';
+import { termStrings } from '@/i18n/terms';
+import { usePalette } from '@/theme/usePalette';
+import { Column, Row } from '../ui/Stack';
+import { CARD, CardFace, CardScale, CardText } from './CardFace';
+import { Hexagon } from './Hexagon';
+
+const WHEEL_HEIGHT = 272;
+const HEXAGON_SIZE = 172;
+const FIGURE = { width: 112, height: 60 };
+/** Each category's figure, from the hexagon's centre. */
+const FIGURE_SPOTS = [
+  [0, -110],
+  [118, -56],
+  [118, 56],
+  [0, 110],
+  [-118, 56],
+  [-118, -56],
+] as const;
+
+function Change({ change, size }: { change: number | null; size: number }): ReactElement | null {
+  const colors = usePalette();
+  const format = useFormat();
+  if (change === null) return null;
+  return (
+    <View style={[styles.change, { backgroundColor: change > 0 ? colors.green : colors.onBright }]}>
+      <CardText size={size} tone={change > 0 ? 'onBright' : 'onBlue'}>
+        {format.change(change)}
+      </CardText>
+    </View>
+  );
+}
+
+function Wheel({ card }: { card: RatingCard }): ReactElement {
+  const term = useStrings(termStrings);
+  const format = useFormat();
+  const scale = useContext(CardScale);
+  return (
+    <View style={[styles.centred, { height: WHEEL_HEIGHT * scale }]}>
+      <Hexagon ratings={card.ratings} size={HEXAGON_SIZE * scale} />
+      {CATEGORIES.map((category, index) => {
+        const [x, y] = FIGURE_SPOTS[index] ?? [0, 0];
+        const carriedFrom = card.carriedFrom[category];
+        const place = {
+          left: ((CARD.width - FIGURE.width) / 2 + x) * scale,
+          top: ((WHEEL_HEIGHT - FIGURE.height) / 2 + y) * scale,
+          width: FIGURE.width * scale,
+          height: FIGURE.height * scale,
+        };
+        return (
+          <View key={category} style={[styles.figure, styles.centred, place]}>
+            <Row gap={4}>
+              <CardText size={27}>{format.number(card.ratings[category])}</CardText>
+              <Change change={card.change.ratings[category]} size={12} />
+              {carriedFrom && (
+                <CardText size={10} tone="onBlueMuted">
+                  {format.date(carriedFrom)}
+                </CardText>
+              )}
+            </Row>
+            <CardText label size={11} tone="onBlueMuted">
+              {term(`category.${category}`)}
+            </CardText>
+          </View>
+        );
+      })}
+    </View>
+  );
+}
+
+function Standouts({ title, categories }: { title: string; categories: Category[] }): ReactElement {
+  const term = useStrings(termStrings);
+  return (
+    <Column grow gap={0}>
+      <CardText label size={10} tone="onBlueMuted">
+        {title}
+      </CardText>
+      {categories.map((category) => (
+        <CardText key={category} size={15}>
+          {term(`category.${category}`)}
+        </CardText>
+      ))}
+    </Column>
+  );
+}
+
+interface CardFrontProps {
+  card: RatingCard;
+  name: string;
+  position: Position;
+  ref?: Ref<View>;
+}
+
+export function CardFront({ card, name, position, ref }: CardFrontProps): ReactElement {
+  const t = useStrings(ratingStrings);
+  const term = useStrings(termStrings);
+  const format = useFormat();
+  const colors = usePalette();
+  const words = useRatingWords(card);
+  const scale = useContext(CardScale);
+  const inset = { paddingHorizontal: 20 * scale };
+  return (
+    <CardFace
+      ref={ref}
+      label={`${name}. ${words.whole}`}
+      note={card.date ? format.date(card.date, 'dated') : t('noCombine')}
+    >
+      <View style={[inset, { height: 164 * scale, paddingTop: 6 * scale }]}>
+        <Row spread>
+          <Row gap={8 * scale}>
+            <CardText size={88}>{format.number(card.overall)}</CardText>
+            <Column gap={4} style={styles.start}>
+              <Change change={card.change.overall} size={16} />
+              <CardText label size={12}>
+                {term('overall')}
+              </CardText>
+            </Column>
+          </Row>
+          <View
+            style={[
+              styles.centred,
+              { width: 62 * scale, height: 62 * scale, borderRadius: 20 * scale, backgroundColor: colors.onBlue },
+            ]}
+          >
+            <CardText size={26} tone="blueWell">
+              {position}
+            </CardText>
+          </View>
+        </Row>
+        <CardText size={name.length > 17 ? 19 : 26} numberOfLines={1} style={[styles.name, { marginTop: -10 * scale }]}>
+          {name}
+        </CardText>
+        <CardText label size={11} tone="onBlueMuted">
+          {words.scale}
+        </CardText>
+      </View>
+      <Wheel card={card} />
+      {card.strengths.length > 0 && (
+        <Row grow style={[inset, { backgroundColor: colors.blueWell, marginTop: 4 * scale }]}>
+          <Row grow style={styles.start}>
+            <Standouts title={t('strengths')} categories={card.strengths} />
+            <Standouts title={t('weaknesses')} categories={card.weaknesses} />
+          </Row>
+        </Row>
+      )}
+    </CardFace>
+  );
+}
+
+const styles = StyleSheet.create({
+  centred: { alignItems: 'center', justifyContent: 'center' },
+  start: { alignItems: 'flex-start' },
+  figure: { position: 'absolute' },
+  name: { textTransform: 'uppercase' },
+  change: { paddingHorizontal: 5, paddingVertical: 2, borderRadius: 7 },
+});

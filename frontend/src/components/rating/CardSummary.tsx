@@ -1,0 +1,51 @@
+import type { RatingCard } from '@hoops/core/rating/card.ts';
+import type { ReactElement } from 'react';
+import { useRatingWords } from '@/hooks/combine/useRatingWords';
+import { combineStrings } from '@/i18n/combine';
+import { useFormat } from '@/i18n/format';
+import { useStrings } from '@/i18n/strings';
+import { themedStyles } from '@/theme/usePalette';
+import { Icon } from '../ui/Icon';
+import { Pill } from '../ui/Pill';
+import { Column, Row } from '../ui/Stack';
+import { Tap } from '../ui/Tap';
+import { Txt } from '../ui/Txt';
+import { Hexagon } from './Hexagon';
+
+export function CardSummary({ card, onPress }: { card: RatingCard; onPress: () => void }): ReactElement {
+  const t = useStrings(combineStrings);
+  const format = useFormat();
+  const words = useRatingWords(card);
+  const styles = useStyles();
+  return (
+    <Tap label={`${t('yourCard')}, ${words.overall}`} onPress={onPress} style={styles.hero}>
+      <Column grow gap={0}>
+        <Txt kind="section" tone="onBlueMuted">
+          {t('yourCard')}
+        </Txt>
+        <Row wrap gap={6}>
+          <Txt kind="timer" tone="onBlue">
+            {format.number(card.overall)}
+          </Txt>
+          {card.change.overall !== null && <Pill accent="onBlue" label={format.change(card.change.overall)} />}
+        </Row>
+        <Txt kind="caption" tone="onBlueMuted">
+          {words.scale}
+        </Txt>
+      </Column>
+      <Hexagon ratings={card.ratings} size={100} />
+      <Icon name="chevron-forward" size={18} tone="onBlue" />
+    </Tap>
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  hero: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    padding: 20,
+    paddingRight: 12,
+    borderRadius: 24,
+    backgroundColor: colors.blue,
+  },
+}));

@@ -1,0 +1,36 @@
+import { defineStrings } from './strings';
+
+export const testStrings = defineStrings('tests', {
+  en: {
+    'name.standingVertical': 'Standing vertical',
+    'name.maxVertical': 'Max vertical',
+    'name.sprint': '3/4 court sprint',
+    'name.laneAgility': 'Lane agility',
+    'name.tTest': 'T-test',
+    'name.spotUp': 'Spot-up shooting',
+    'name.onMove': 'On-the-move shooting',
+    'name.freeThrows': 'Free throws',
+    'name.weakHand': 'Weak-hand finishing',
+    'name.wallPasses': 'Wall passes',
+    'name.lineDribbling': 'Line dribbling',
+    'name.yoYo': 'Yo-Yo test',
+    'name.seventeens': '17s',
+    passes: 'passes',
+  },
+  de: {
+    'name.standingVertical': 'Sprung aus dem Stand',
+    'name.maxVertical': 'Sprung mit Anlauf',
+    'name.sprint': '3/4-Feld-Sprint',
+    'name.laneAgility': 'Zonenlauf',
+    'name.tTest': 'T-Test',
+    'name.spotUp': 'Würfe aus dem Stand',
+    'name.onMove': 'Würfe aus der Bewegung',
+    'name.freeThrows': 'Freiwürfe',
+    'name.weakHand': 'Korbleger, schwache Hand',
+    'name.wallPasses': 'Wandpässe',
+    'name.lineDribbling': 'Liniendribbling',
+    'name.yoYo': 'Yo-Yo-Test',
+    'name.seventeens': '17er-Lauf',
+    passes: 'Pässe',
+  },
+});
