@@ -9,8 +9,9 @@ import { useProblemForm } from '@/hooks/useProblemForm';
 import { onboardingStrings } from '@/i18n/onboarding';
 import { useStrings } from '@/i18n/strings';
 
-export function YourGameScreen(): ReactElement {
+export function YourGameScreen({ onSaved }: { onSaved: () => void }): ReactElement {
   const t = useStrings(onboardingStrings);
+  const changeSettings = useChangeSettings();
   const form = useProblemForm<GameSettings>({
     initialValues: { focusSkills: [], position: null, level: null },
     problemsOf: ({ position, level, focusSkills }) => ({
@@ -18,7 +19,7 @@ export function YourGameScreen(): ReactElement {
       level: level ? undefined : 'required',
       focusSkills: focusSkills.length > 0 ? undefined : 'required',
     }),
-    submit: useChangeSettings(),
+    submit: (answers) => changeSettings(answers).then(onSaved),
   });
   return (
     <Frame footer={<Button label={t('continue')} onPress={() => void form.submitForm()} />}>

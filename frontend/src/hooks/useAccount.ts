@@ -17,14 +17,13 @@ export function usePlayer(): Player {
   return useAccount() as Player;
 }
 
-/** Settings apply at once and sync later. */
-export function useChangeSettings(): (change: Partial<AccountSettings>) => void {
+/** Settings apply at once and sync later. The promise resolves when they are on disk. */
+export function useChangeSettings(): (change: Partial<AccountSettings>) => Promise<void> {
   const { records } = useWorkspace();
   return useCallback(
-    (change) => {
-      for (const id of Object.keys(change) as (keyof AccountSettings)[]) {
-        void reportingFailure(records.save(settingEdits, { id, value: change[id] }));
-      }
+    async (change) => {
+      const fields = Object.keys(change) as (keyof AccountSettings)[];
+      await Promise.all(fields.map((id) => reportingFailure(records.save(settingEdits, { id, value: change[id] }))));
     },
     [records],
   );

@@ -8,6 +8,7 @@ import {
 } from '@hoops/core/sync/records.ts';
 import { emitter } from '@/observable';
 import type { Database } from './database';
+import { oneAtATime } from './oneAtATime';
 
 export interface Refusal {
   code: string;
@@ -37,6 +38,7 @@ export class RecordStore {
   private readonly kinds = new Map<string, Map<string, Entry>>();
   private readonly lists = new Map<string, SyncedRecord[]>();
   private readonly waiting = new Set<PendingEdit>();
+  private readonly unwritten = new Map<string, Entry>();
   private waitingList: PendingEdit[] | undefined;
   private readonly changed = emitter();
   readonly subscribe = this.changed.subscribe;
@@ -151,15 +153,23 @@ export class RecordStore {
 
   private async commit(entries: Entry[]): Promise<void> {
     if (entries.length === 0) return;
-    entries.forEach((entry) => this.remember(entry));
-    // One statement, so a kill leaves all of the entries or none.
-    const written = this.database.write(
+    for (const entry of entries) {
+      this.remember(entry);
+      this.unwritten.set(`${entry.kind}/${entry.id}`, entry);
+    }
+    this.changed.emit();
+    await this.flush();
+  }
+
+  /** Edits made together go in one statement, so a kill leaves all or none. A failed one goes with the next. */
+  private readonly flush = oneAtATime(async () => {
+    const batch = new Map(this.unwritten);
+    await this.database.write(
       `INSERT OR REPLACE INTO records
        SELECT ?, value ->> 'kind', value ->> 'id', value ->> 'synced', value ->> 'pending' FROM json_each(?)`,
       this.account,
-      JSON.stringify(entries),
+      JSON.stringify([...batch.values()]),
     );
-    this.changed.emit();
-    await written;
-  }
+    for (const [key, entry] of batch) if (this.unwritten.get(key) === entry) this.unwritten.delete(key);
+  });
 }

@@ -62,17 +62,3 @@ export async function runSyncPass(parts: SyncParts): Promise<void> {
   await pull(parts);
   if (broken) throw broken;
 }
-
-/** One pass runs at a time. A call made during a pass waits for the next, which all such calls share. */
-export function oneAtATime(pass: () => Promise<void>): () => Promise<void> {
-  let running: Promise<unknown> = Promise.resolve();
-  let next: Promise<void> | undefined;
-  return () => {
-    next ??= running.then(() => {
-      next = undefined;
-      return pass();
-    });
-    running = next.catch(() => undefined);
-    return next;
-  };
-}

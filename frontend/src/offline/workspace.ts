@@ -4,8 +4,9 @@ import { client } from '@/api/server';
 import { createClock } from './clock';
 import type { Database } from './database';
 import { keyedTable, openDeviceValues, type DeviceValues } from './deviceValues';
+import { oneAtATime } from './oneAtATime';
 import { RecordStore } from './recordStore';
-import { oneAtATime, runSyncPass } from './syncPass';
+import { runSyncPass } from './syncPass';
 
 export const serverClock = createClock();
 

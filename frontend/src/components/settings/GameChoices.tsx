@@ -51,6 +51,7 @@ export function GameChoices({ value, onChange, missing = {}, keepOneSkill }: Gam
       </Labelled>
       <Labelled label={term('level')} hint={level ? t(`levelHint.${level}`) : undefined} error={errorOf('level')}>
         <ChipChoice
+          paired
           label={term('level')}
           value={level}
           onChange={(next) => onChange({ level: next })}

@@ -41,17 +41,26 @@ export function Chip({
   );
 }
 
-/** One of several, as chips that wrap. */
+/** One of several, as chips that wrap, or with `paired` two to a row. */
 export function ChipChoice<Value extends string | number>({
   label,
   options,
   value,
   onChange,
-}: ChoiceProps<Value>): ReactElement {
+  paired,
+}: ChoiceProps<Value> & { paired?: boolean }): ReactElement {
+  const styles = useStyles();
   return (
     <Row wrap gap={8} role="radiogroup" aria-label={label}>
       {options.map(({ value: own, ...option }) => (
-        <Chip key={own} {...option} role="radio" selected={own === value} onPress={() => onChange(own)} />
+        <Chip
+          key={own}
+          {...option}
+          role="radio"
+          selected={own === value}
+          onPress={() => onChange(own)}
+          style={paired && styles.paired}
+        />
       ))}
     </Row>
   );
@@ -141,6 +150,7 @@ const useStyles = themedStyles((colors) => ({
     backgroundColor: colors.card,
   },
   selected: { backgroundColor: colors.blue, borderColor: colors.blue },
+  paired: { flexGrow: 1, flexBasis: '40%', paddingHorizontal: 6 },
   shrink: { flexShrink: 1 },
   track: { flexDirection: 'row', padding: 4, borderRadius: 12, backgroundColor: colors.fill },
   tightTrack: { padding: 0 },
