@@ -1,4 +1,43 @@
+import { createHash } from 'node:crypto';
+import { gzipSync } from 'node:zlib';
+import { DRILLS } from '@hoops/core/catalog/catalog.ts';
+import type { Drill, DrillSummary } from '@hoops/core/catalog/drill.ts';
 import type { Api } from '../http/api.ts';
-import type { Services } from '../services.ts';
 
-export function drillRoutes(_api: Api, _services: Services): void {}
+interface Prepared {
+  json: Buffer;
+  gzipped: Buffer;
+  etag: string;
+}
+
+/** The catalogue changes only with a release, so each answer is serialised and compressed once. */
+function prepare(items: readonly unknown[]): Prepared {
+  const json = Buffer.from(JSON.stringify({ items }));
+  return { json, gzipped: gzipSync(json), etag: `W/"${createHash('sha256').update(json).digest('base64url')}"` };
+}
+
+function summaryOf({ name, description, text, diagram, ...summary }: Drill): DrillSummary {
+  return summary;
+}
+
+const LISTS = [
+  { path: '/drills', summary: 'The whole catalogue, with texts and diagrams', answer: prepare(DRILLS) },
+  {
+    path: '/drills/summaries',
+    summary: 'The catalogue without texts and diagrams',
+    answer: prepare(DRILLS.map(summaryOf)),
+  },
+];
+
+export function drillRoutes(api: Api): void {
+  for (const { path, summary, answer } of LISTS) {
+    api.get(path, { schema: { summary } }, ({ headers }, reply) => {
+      const vary = [reply.getHeader('vary') ?? [], 'accept-encoding'].flat().join(', ');
+      reply.headers({ etag: answer.etag, vary, 'cache-control': 'private, no-cache' });
+      if (headers['if-none-match']?.includes(answer.etag)) return reply.code(304).send();
+      reply.type('application/json; charset=utf-8');
+      if (!headers['accept-encoding']?.includes('gzip')) return reply.send(answer.json);
+      return reply.header('content-encoding', 'gzip').send(answer.gzipped);
+    });
+  }
+}

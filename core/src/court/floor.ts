@@ -61,9 +61,9 @@ function gridLines({ x, y, width, height, closeUp }: CourtView): string {
     .join('');
 }
 
-/** The court in metres, from the floor up. `boldness` thickens the lines of a small picture. */
-export function floorShapes(view: CourtView, boldness = 1): Shape[] {
-  const width = Math.max(TRUE_LINE_WIDTH, markerRadius(view) * 0.11) * boldness;
+/** The court in metres, from the floor up. */
+export function floorShapes(view: CourtView): Shape[] {
+  const width = Math.max(TRUE_LINE_WIDTH, markerRadius(view) * 0.11);
   const everything = box(view.x - view.width, view.y - view.height, view.width * 3, view.height * 3);
   const grid: Shape[] =
     view.bare || view.closeUp ? [{ d: gridLines(view), stroke: 'grid', width: view.width / 340 }] : [];

@@ -14,6 +14,8 @@ export interface CourtView {
   /** Bare floor without court lines, as in front of a wall. */
   bare?: boolean;
   closeUp?: boolean;
+  /** Overrides `markerRadius`, for a small picture. */
+  radius?: number;
 }
 
 export const FULL_VIEW: CourtView = { x: -COURT.margin, y: -COURT.margin, width: FLOOR.width, height: FLOOR.length };
@@ -26,7 +28,8 @@ const NARROWEST = { court: 12.2, wall: 8, closeUp: 2.1 };
 const NEAR_BASKET = 6.5;
 
 /** The radius of a player's marker in metres. It grows with the view, so that it is the same size on screen. */
-export const markerRadius = ({ width, height }: CourtView): number => Math.max(width, height * 0.68) * 0.037;
+export const markerRadius = ({ width, height, radius }: CourtView): number =>
+  radius ?? Math.max(width, height * 0.68) * 0.037;
 
 /** Where a stored point lies in a view that is drawn `pixelWidth` wide. */
 export function toPixels(point: Point, view: CourtView, pixelWidth: number): Point {
