@@ -1,4 +1,4 @@
-import { bounce, carry, closeUp, drill, plant, stance, step, together, wait } from '../../authoring/index.ts';
+import { bounce, carry, closeUp, drill, near, plant, stance, step, together, wait } from '../../authoring/index.ts';
 
 export const betweenTheLegsWalk = drill({
   id: 'between-the-legs-walk',
@@ -29,24 +29,31 @@ export const betweenTheLegsWalk = drill({
       harder: 'Geh rückwärts.',
     },
   },
-  diagram: closeUp({ feet: stance('centre', 0.5), balls: [{ at: { right: 0.6, up: 0.4 }, hand: 'right' }] }, [
-    step(
-      'Step forward with the foot opposite the ball.',
-      'Mach mit dem ballfernen Fuß einen Schritt nach vorn.',
-      together(plant('left', { left: 0.25, up: 0.75 }), bounce({ right: 0.6, up: 0.6 }), wait(1)),
-    ),
-    step(
-      'Bounce the ball through the gap into your other hand.',
-      'Dribble den Ball durch die Lücke in die andere Hand.',
-      together(bounce({ left: 0.6, up: 0.2 }, { hand: 'left', floor: { up: 0.38 } }), wait(1)),
-    ),
-    step(
-      'Do the same on every step, and turn at the end.',
-      'Mach das bei jedem Schritt und dreh am Ende um.',
-      together(plant('right', { right: 0.25, up: 1.5 }), carry({ left: 0.6, up: 1.3 })),
-      bounce({ right: 0.6, up: 0.95 }, { hand: 'right', floor: { up: 1.12 } }),
-      together(plant('left', { left: 0.25, up: 2.25 }), carry({ right: 0.6, up: 2.05 })),
-      bounce({ left: 0.6, up: 1.7 }, { hand: 'left', floor: { up: 1.88 } }),
-    ),
-  ]),
+  diagram: closeUp(
+    {
+      at: near('leftDeepWing', { right: 1.5, down: 1.8 }),
+      feet: stance('centre', 0.5),
+      balls: [{ at: { right: 0.6, up: 0.4 }, hand: 'right' }],
+    },
+    [
+      step(
+        'Step forward with the foot opposite the ball.',
+        'Mach mit dem ballfernen Fuß einen Schritt nach vorn.',
+        together(plant('left', { left: 0.25, up: 0.75 }), bounce({ right: 0.6, up: 0.6 }), wait(1)),
+      ),
+      step(
+        'Bounce the ball through the gap into your other hand.',
+        'Dribble den Ball durch die Lücke in die andere Hand.',
+        together(bounce({ left: 0.6, up: 0.2 }, { hand: 'left', floor: { up: 0.38 } }), wait(1)),
+      ),
+      step(
+        'Do the same on every step, and turn at the end.',
+        'Mach das bei jedem Schritt und dreh am Ende um.',
+        together(plant('right', { right: 0.25, up: 1.5 }), carry({ left: 0.6, up: 1.3 })),
+        bounce({ right: 0.6, up: 0.95 }, { hand: 'right', floor: { up: 1.12 } }),
+        together(plant('left', { left: 0.25, up: 2.25 }), carry({ right: 0.6, up: 2.05 })),
+        bounce({ left: 0.6, up: 1.7 }, { hand: 'left', floor: { up: 1.88 } }),
+      ),
+    ],
+  ),
 });

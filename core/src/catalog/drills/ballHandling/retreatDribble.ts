@@ -1,4 +1,4 @@
-import { dribble, drill, near, onCourt, step, switchTo, together, wait } from '../../authoring/index.ts';
+import { dribble, drill, near, onCourt, step, together, wait } from '../../authoring/index.ts';
 
 const start = near('deepTop', { down: 1.5 });
 
@@ -55,8 +55,7 @@ export const retreatDribble = drill({
     step(
       'Cross over and attack the other way.',
       'Wechsle die Hand und greif zur anderen Seite an.',
-      together(switchTo('O1', 'left'), dribble('O1')),
-      dribble('O1', near(start, { left: 2.4, up: 3 })),
+      dribble('O1', near(start, { left: 2.4, up: 3 }), { hand: 'left' }),
     ),
     step(
       'Retreat again and keep changing sides.',

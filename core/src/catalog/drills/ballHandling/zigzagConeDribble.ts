@@ -51,7 +51,7 @@ export const zigzagConeDribble = drill({
       step(
         'Dribble to the first cone with your outside hand.',
         'Dribble mit der äußeren Hand zum ersten Hütchen.',
-        dribble('O1', near(corners[0], { left: 0.9 }), { hand: 'left' }),
+        dribble('O1', near(corners[0], { left: 1 }), { hand: 'left' }),
       ),
       step(
         'Plant your outside foot, cross over and push off to the next.',

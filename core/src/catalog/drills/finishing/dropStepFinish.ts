@@ -1,18 +1,20 @@
 import {
+  bounce,
+  carry,
+  closeUp,
   crouch,
-  dribble,
   drill,
-  jump,
+  hop,
   near,
-  onCourt,
-  selfToss,
+  pivot,
+  plant,
   shoot,
+  stance,
   step,
   together,
-  turn,
+  toss,
+  wait,
 } from '../../authoring/index.ts';
-
-const post = near('rightBlock', { right: 0.2, down: 0.5 });
 
 export const dropStepFinish = drill({
   id: 'drop-step-finish',
@@ -26,6 +28,11 @@ export const dropStepFinish = drill({
       name: 'Drop step',
       description: 'Seal the defender with one big step and score. Count your makes out of 30.',
       setUp: 'Stand just outside the block, back to the rim. A cone behind your upper shoulder is the defender.',
+      steps: [
+        'Toss the ball to yourself and catch it in a wide stance.',
+        'Swing your baseline foot towards the rim and dribble once, hard.',
+        'Finish off two feet and the board: 15 on each side.',
+      ],
       cues: ['Look over your shoulder first.', 'Dribble between your feet.'],
       mistake: 'Stepping towards the baseline and ending up behind the board.',
       easier: 'Start closer and leave out the dribble.',
@@ -37,29 +44,59 @@ export const dropStepFinish = drill({
         'Bring den Gegner mit einem großen Schritt hinter dich und punkte. Zähle deine Treffer aus 30 Würfen.',
       setUp:
         'Stell dich mit dem Rücken zum Korb an den Zonenrand. Ein Hütchen hinter dir, zur Mitte versetzt, ist der Gegner.',
+      steps: [
+        'Leg dir den Ball vor und fang ihn in breitem Stand.',
+        'Setz den Fuß an der Grundlinie weit Richtung Korb und dribble einmal kräftig.',
+        'Schließ beidbeinig mit Brett ab: 15-mal pro Seite.',
+      ],
       cues: ['Schau zuerst über die Schulter.', 'Dribble zwischen deinen Füßen.'],
       mistake: 'Du gehst zur Grundlinie und landest hinter dem Brett.',
       easier: 'Starte näher und lass das Dribbling weg.',
       harder: 'Täusch den Wurf an und schließ auf der anderen Ringseite ab.',
     },
   },
-  diagram: onCourt({ players: { O1: 'rightLayUp' }, balls: ['O1'], cones: [near(post, { left: 1, down: 0.6 })] }, [
-    step(
-      'Toss the ball to yourself and catch it in a wide stance.',
-      'Leg dir den Ball vor und fang ihn in breitem Stand.',
-      selfToss('O1', post),
-      crouch('O1'),
-    ),
-    step(
-      'Swing your baseline foot towards the rim and dribble once, hard.',
-      'Setz den Fuß an der Grundlinie weit Richtung Korb und dribble einmal kräftig.',
-      turn('O1', near(post, { left: 0.6, up: 0.9 })),
-      dribble('O1', near('rightLayUp', { up: 0.3 }), { hand: 'right' }),
-    ),
-    step(
-      'Finish off two feet and the board: 15 on each side.',
-      'Schließ beidbeinig mit Brett ab: 15-mal pro Seite.',
-      together(jump('O1'), shoot('O1', { bank: true })),
-    ),
-  ]),
+  diagram: closeUp(
+    {
+      at: near('rightBlock', { left: 0.3, down: 0.2 }),
+      feet: stance('centre', 0.5),
+      balls: [{ at: 'front', hand: 'both' }],
+      cones: [{ left: 0.55, down: 0.5 }],
+    },
+    [
+      step(
+        'Catch in a wide stance, with your back to the rim.',
+        'Fang den Ball in breitem Stand, mit dem Rücken zum Korb.',
+        together(
+          hop({ left: { right: 0.3, up: 0.35 }, right: { right: 0.3, down: 0.35 } }, { angle: 90 }),
+          toss({ right: 0.8 }),
+        ),
+        crouch('O1'),
+      ),
+      step(
+        'Swing your baseline foot round towards the rim, sealing the cone.',
+        'Setz den Fuß an der Grundlinie weit Richtung Korb. Das Hütchen ist jetzt hinter dir.',
+        together(
+          plant('left', { left: 0.6, up: 0.45 }, { angle: 0, via: [{ left: 0.1, up: 0.6 }] }),
+          pivot('right', 30),
+          carry({ right: 0.2, up: 0.5 }),
+          wait(1.4),
+        ),
+      ),
+      step(
+        'Dribble once, hard, and hop in beside the rim.',
+        'Dribble einmal kräftig und spring in den Sprungstopp neben dem Ring.',
+        together(
+          bounce({ left: 1.2, up: 0.9 }, { floor: { left: 0.4, up: 0.8 } }),
+          hop(stance({ left: 1.2, up: 0.45 }, 0.55), { angle: 0 }),
+          wait(1.2),
+        ),
+      ),
+      step(
+        'Finish off two feet and the board: 15 on each side.',
+        'Schließ beidbeinig mit Brett ab: 15-mal pro Seite.',
+        crouch('O1'),
+        together(hop({}, { high: true }), shoot('O1', { bank: true })),
+      ),
+    ],
+  ),
 });

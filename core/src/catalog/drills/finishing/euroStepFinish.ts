@@ -52,17 +52,17 @@ export const euroStepFinish = drill({
       harder: 'Mach den ersten Schritt schnell und den zweiten ganz langsam.',
     },
   },
-  diagram: onCourt({ players: { O1: 'top' }, balls: ['O1'], cones: ['midLane'] }, [
+  diagram: onCourt({ players: { O1: near('top', { up: 0.4 }) }, balls: ['O1'], cones: ['midLane'] }, [
     step(
       'Drive at the cone, gather and step to one side of it.',
       'Zieh auf das Hütchen zu, nimm den Ball auf und mach einen Schritt zur einen Seite.',
-      dribble('O1', near('freeThrowLine', { up: 0.2 }), { hand: 'right' }),
-      cut('O1', near('midLane', { right: 0.8, down: 1.1 })),
+      dribble('O1', near('freeThrowLine', { down: 0.2 }), { hand: 'right' }),
+      together(cut('O1', near('midLane', { right: 1, down: 1.2 })), wait(0.7)),
     ),
     step(
       'Push across into a long second step.',
       'Drück dich zu einem langen zweiten Schritt auf die andere Seite ab.',
-      together(jump('O1', { to: near('midLane', { left: 1.1, down: 0.2 }) }), switchTo('O1', 'left'), wait(1)),
+      together(jump('O1', { to: near('midLane', { left: 1.1, down: 0.4 }) }), switchTo('O1', 'left'), wait(1.2)),
     ),
     step(
       'Take off and finish. Next time, step the other way first.',

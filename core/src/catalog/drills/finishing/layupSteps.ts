@@ -5,6 +5,7 @@ import {
   drill,
   hop,
   lift,
+  near,
   plant,
   stance,
   step,
@@ -55,6 +56,7 @@ export const layupSteps = drill({
   },
   diagram: closeUp(
     {
+      at: near('leftDeepWing', { right: 1.5, down: 1.8 }),
       feet: { left: { left: 0.18, up: 0.2 }, right: { right: 0.18, down: 0.2 } },
       balls: [{ at: { right: 0.6, up: 0.3 }, hand: 'right' }],
     },
@@ -64,7 +66,7 @@ export const layupSteps = drill({
         'Dribble einmal und nimm den Ball beim langen Schritt mit dem ballnahen Fuß auf.',
         together(
           bounce({ right: 0.6, up: 1.3 }, { hand: 'both' }),
-          plant('right', { right: 0.18, up: 1.1 }),
+          plant('right', { right: 0.18, up: 1.2 }),
           wait(1.2),
         ),
       ),

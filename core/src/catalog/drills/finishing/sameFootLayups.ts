@@ -1,16 +1,4 @@
-import {
-  cut,
-  dribble,
-  drill,
-  jump,
-  near,
-  onCourt,
-  shoot,
-  shotFake,
-  step,
-  together,
-  wait,
-} from '../../authoring/index.ts';
+import { cut, dribble, drill, jump, near, onCourt, shoot, step, together, wait } from '../../authoring/index.ts';
 
 export const sameFootLayups = drill({
   id: 'same-foot-layups',
@@ -42,17 +30,13 @@ export const sameFootLayups = drill({
     },
   },
   diagram: onCourt(
-    {
-      players: { O1: near('rightSlot', { down: 1 }) },
-      balls: ['O1'],
-      cones: ['rightElbow', near('frontOfRim', { right: 0.4 })],
-    },
+    { players: { O1: 'rightSlot' }, balls: ['O1'], cones: ['rightElbow', near('frontOfRim', { right: 0.4 })] },
     [
       step(
         'Hesitate at the first cone and burst past it on the outside.',
         'Verzögere am ersten Hütchen und zieh außen vorbei.',
         dribble('O1', near('rightElbow', { right: 0.3, down: 1.3 }), { gait: 'jog', hand: 'right' }),
-        shotFake('O1'),
+        wait(0.4),
         dribble('O1', near('rightMidPost', { right: 0.1 }), {
           gait: 'sprint',
           via: [near('rightElbow', { right: 1.1 })],

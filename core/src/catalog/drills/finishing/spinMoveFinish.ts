@@ -1,4 +1,5 @@
 import {
+  cut,
   dribble,
   drill,
   jump,
@@ -42,14 +43,14 @@ export const spinMoveFinish = drill({
       harder: 'Streu halbe Drehungen ein, nach denen du in dieselbe Richtung weiterziehst.',
     },
   },
-  diagram: onCourt({ players: { O1: 'rightWing' }, balls: ['O1'], cones: [defender] }, [
+  diagram: onCourt({ players: { O1: near('rightWing', { left: 0.7, down: 0.8 }) }, balls: ['O1'], cones: [defender] }, [
     step(
       'Drive to the middle and plant your front foot at the cone.',
       'Zieh zur Mitte und setz den vorderen Fuß ans Hütchen.',
       together(
-        dribble('O1', near(defender, { right: 1, down: 0.3 }), {
+        dribble('O1', near(defender, { right: 1.1, down: 0.4 }), {
           hand: 'left',
-          via: [near('rightElbow', { right: 1 })],
+          via: [near('rightElbow', { right: 1, down: 0.2 })],
         }),
         wait(1.3),
       ),
@@ -57,12 +58,14 @@ export const spinMoveFinish = drill({
     step(
       'Pound the ball, gather and spin backwards towards the baseline.',
       'Dribble hart, nimm den Ball auf und dreh dich rückwärts Richtung Grundlinie.',
-      together(turn('O1', near(defender, { right: 0.9, up: 1.4 })), switchTo('O1', 'right'), wait(1.1)),
+      turn('O1'),
+      together(cut('O1', near(defender, { right: 0.9, up: 1.4 })), switchTo('O1', 'right'), wait(0.7)),
     ),
     step(
       'Finish with the other hand: 12 from each wing.',
       'Schließ mit der anderen Hand ab: 12-mal von jedem Flügel.',
       together(jump('O1', { to: 'rightLayUp' }), shoot('O1', { bank: true })),
+      wait(0.4),
     ),
   ]),
 });

@@ -1,14 +1,15 @@
 import {
-  cut,
-  dribble,
+  bounce,
+  carry,
+  closeUp,
   drill,
-  jump,
+  hop,
   near,
-  onCourt,
+  pivot,
+  plant,
   shoot,
-  shotFake,
+  stance,
   step,
-  switchTo,
   together,
   wait,
 } from '../../authoring/index.ts';
@@ -43,26 +44,37 @@ export const upAndUnder = drill({
       harder: 'Täusch noch einmal und dreh zurück zum Hakenwurf.',
     },
   },
-  diagram: onCourt({ players: { O1: 'leftBlock' }, balls: ['O1'], cones: [near('rim', { down: 1.5 })] }, [
-    step(
-      'Dribble to the middle, stop and fake the shot.',
-      'Dribble zur Mitte, stopp und täusch den Wurf an.',
-      dribble('O1', near('midLane', { left: 0.9 }), {
-        gait: 'slide',
-        hand: 'right',
-        via: [near('leftMidPost', { right: 0.7, up: 0.4 })],
-      }),
-      shotFake('O1'),
-    ),
-    step(
-      'Keep your pivot foot down and step through past the cone.',
-      'Lass das Standbein stehen und mach einen Kreuzschritt am Hütchen vorbei.',
-      together(cut('O1', near('leftLayUp', { down: 0.2 })), switchTo('O1', 'left'), wait(1.1)),
-    ),
-    step(
-      'Finish off the board: 12 from each block.',
-      'Schließ mit Brett ab: 12-mal von jeder Seite.',
-      together(jump('O1'), shoot('O1', { bank: true })),
-    ),
-  ]),
+  diagram: closeUp(
+    {
+      at: near('midLane', { left: 0.2, up: 0.1 }),
+      feet: stance({ left: 1.5, up: 0.3 }, 0.55),
+      balls: [{ at: { left: 1, up: 0.1 }, hand: 'right' }],
+      cones: [{ right: 0.2, up: 0.8 }],
+    },
+    [
+      step(
+        'Dribble to the middle, stop and fake the shot.',
+        'Dribble zur Mitte, stopp und täusch den Wurf an.',
+        together(bounce({ right: 0.3, up: 0.3 }, { hand: 'both' }), hop(stance('centre', 0.55))),
+        carry({ up: 0.5 }),
+        wait(0.8),
+      ),
+      step(
+        'Keep your pivot foot down and step through past the cone.',
+        'Lass das Standbein stehen und mach einen Kreuzschritt am Hütchen vorbei.',
+        together(
+          plant('right', { left: 0.55, up: 0.85 }, { angle: -20, via: [{ left: 0.05, up: 0.45 }] }),
+          pivot('left', -20),
+          carry({ left: 0.95, up: 1.2 }, { hand: 'left', via: [{ left: 0.65, up: 0.5 }] }),
+          wait(1.5),
+        ),
+      ),
+      step(
+        'Finish off the board: 12 from each block.',
+        'Schließ mit Brett ab: 12-mal von jeder Seite.',
+        together(hop(stance({ left: 0.75, up: 0.95 }), { angle: 0, high: true }), shoot('O1', { bank: true })),
+        wait(0.5),
+      ),
+    ],
+  ),
 });

@@ -4,14 +4,17 @@ import {
   closeUp,
   crouch,
   drill,
+  near,
+  passTo,
   plant,
   repeat,
   stance,
   step,
   together,
-  toss,
   wait,
 } from '../../authoring/index.ts';
+
+const start = near('leftDeepWing', { right: 1.5, down: 1 });
 
 export const freeThrowRoutine = drill({
   id: 'free-throw-routine',
@@ -45,6 +48,7 @@ export const freeThrowRoutine = drill({
   },
   diagram: closeUp(
     {
+      at: start,
       feet: stance({ down: 0.6 }),
       balls: [{ at: { right: 0.55, down: 0.3 }, hand: 'right' }],
       tapes: [
@@ -73,7 +77,7 @@ export const freeThrowRoutine = drill({
         'Shoot high so the ball lands just ahead. Step away and start again.',
         'Wirf so hoch, dass der Ball kurz vor dir landet. Tritt zurück und beginne neu.',
         crouch('O1'),
-        together(toss({ right: 0.15, up: 1.2 }), wait(1.2)),
+        together(passTo('O1', near(start, { right: 0.15, up: 1.3 }), { style: 'lob' }), wait(1.2)),
       ),
     ],
   ),

@@ -18,7 +18,7 @@ export const lastMinuteFreeThrows = drill({
       setUp: 'Two cones near the sideline, above the arc, are the trap. Start on the wing.',
       steps: [
         'Attack the trap, back out and escape to the centre circle.',
-        'Walk to the line and wait 10 seconds, as you would for the referee.',
+        'Go to the line and wait 10 seconds, as you would for the referee.',
         'Shoot two. Only two makes win the game. Play 12 games.',
       ],
       cues: ['Say the score aloud before you shoot.', 'Use the wait to slow your breathing.'],
@@ -29,9 +29,10 @@ export const lastMinuteFreeThrows = drill({
     de: {
       name: 'Freiwürfe in der Schlussminute',
       description: 'Ihr führt mit einem Punkt und der Gegner muss dich foulen. Zähle deine Treffer aus 24 Freiwürfen.',
-      setUp: 'Zwei Hütchen an der Seitenlinie über der Dreierlinie sind das Doppeln. Starte auf dem Flügel.',
+      setUp:
+        'Zwei Hütchen an der Seitenlinie über der Dreierlinie sind die Gegner, die dich doppeln. Starte auf dem Flügel.',
       steps: [
-        'Greif das Doppeln an, zieh dich zurück und entkomm zum Mittelkreis.',
+        'Dribble auf die beiden zu, zieh dich zurück und entkomm zum Mittelkreis.',
         'Geh an die Linie und warte 10 Sekunden, wie auf den Schiedsrichter.',
         'Wirf zweimal. Nur zwei Treffer gewinnen das Spiel. Spiel 12 Runden.',
       ],
@@ -46,13 +47,13 @@ export const lastMinuteFreeThrows = drill({
     [
       step(
         'Attack the trap, back out and escape to the centre circle.',
-        'Greif das Doppeln an, zieh dich zurück und entkomm zum Mittelkreis.',
+        'Dribble auf die beiden zu, zieh dich zurück und entkomm zum Mittelkreis.',
         dribble('O1', near(trap, { up: 1.1 })),
         dribble('O1', near(trap, { left: 0.9, up: 3 }), { gait: 'backpedal' }),
         dribble('O1', near('halfCourt', { up: 1.6 }), { gait: 'sprint', via: [near('rightSlot', { down: 1 })] }),
       ),
       step(
-        'Walk to the line and wait 10 seconds, as you would for the referee.',
+        'Go to the line and wait 10 seconds, as you would for the referee.',
         'Geh an die Linie und warte 10 Sekunden, wie auf den Schiedsrichter.',
         dribble('O1', 'freeThrowLine', { gait: 'jog' }),
         wait(1.5),

@@ -50,26 +50,29 @@ export const tiredFreeThrows = drill({
       harder: 'Sprinte bis zur anderen Grundlinie und zurück.',
     },
   },
-  diagram: onCourt({ players: { O1: near('freeThrowLine', { left: 1.2, down: 0.4 }) }, balls: ['freeThrowLine'] }, [
-    step(
-      'Sprint to the halfway line and back.',
-      'Sprinte zur Mittellinie und zurück.',
-      sprint('O1', 'halfCourt', { via: [near('deepTop', { left: 1 })] }),
-      sprint('O1', near('freeThrowLine', { down: 0.2 }), { via: [near('deepTop', { right: 1 })] }),
-    ),
-    step(
-      'Pick up the ball, take two breaths and shoot.',
-      'Nimm den Ball, atme zweimal durch und wirf.',
-      together(rebound('O1'), crouch('O1')),
-      wait(1),
-      shoot('O1'),
-    ),
-    step(
-      'Fetch it and shoot the second. Then sprint again.',
-      'Hol ihn und wirf den zweiten. Dann folgt der nächste Sprint.',
-      rebound('O1', 'frontOfRim', { via: [near('midLane', { left: 0.9 })] }),
-      dribble('O1', 'freeThrowLine', { via: [near('midLane', { right: 0.9 })] }),
-      shoot('O1'),
-    ),
-  ]),
+  diagram: onCourt(
+    { players: { O1: near('freeThrowLine', { left: 1.2, down: 0.4 }) }, balls: [near('freeThrowLine', { up: 0.4 })] },
+    [
+      step(
+        'Sprint to the halfway line and back.',
+        'Sprinte zur Mittellinie und zurück.',
+        sprint('O1', 'halfCourt', { via: [near('deepTop', { left: 1 })] }),
+        sprint('O1', near('freeThrowLine', { down: 0.7 }), { via: [near('deepTop', { right: 1 })] }),
+      ),
+      step(
+        'Pick up the ball, take two breaths and shoot.',
+        'Nimm den Ball, atme zweimal durch und wirf.',
+        together(rebound('O1'), crouch('O1')),
+        wait(1),
+        shoot('O1'),
+      ),
+      step(
+        'Fetch it and shoot the second. Then sprint again.',
+        'Hol ihn und wirf den zweiten. Dann folgt der nächste Sprint.',
+        rebound('O1', 'frontOfRim', { via: [near('midLane', { left: 0.9 })] }),
+        dribble('O1', 'freeThrowLine', { via: [near('midLane', { right: 0.9 })] }),
+        shoot('O1'),
+      ),
+    ],
+  ),
 });

@@ -14,6 +14,11 @@ export const behindTheBackPasses = drill({
       description:
         'For the moment when the defender blocks the way in front. Throw 40 and count those that hit your mark.',
       setUp: 'Stand side-on, 3 m from a wall. Pick a mark about 1 m wide at chest height.',
+      steps: [
+        'Dribble along the wall with the hand further from it.',
+        'Wrap the ball round your hips and flick it at the mark.',
+        'Catch, turn round and come back with the other hand.',
+      ],
       cues: ['Fingers finish pointing at the mark.', 'Shoulders keep facing forward.'],
       mistake: 'Twisting your whole body, so the pass goes behind the target.',
       easier: 'Pass from a standstill, 2 m away.',
@@ -24,6 +29,11 @@ export const behindTheBackPasses = drill({
       description:
         'Für den Moment, in dem der Gegner vorn den Passweg schließt. Spiel 40 Pässe und zähle die Treffer auf deine Marke.',
       setUp: 'Stell dich seitlich 3 m vor eine Wand. Such dir auf Brusthöhe eine etwa 1 m breite Marke.',
+      steps: [
+        'Dribble mit der wandfernen Hand an der Wand entlang.',
+        'Führ den Ball um die Hüfte und pass aus dem Handgelenk auf die Marke.',
+        'Fang, dreh um und komm mit der anderen Hand zurück.',
+      ],
       cues: ['Die Finger zeigen am Ende zur Marke.', 'Die Schultern bleiben nach vorn gerichtet.'],
       mistake: 'Du drehst den ganzen Körper und der Pass geht hinter das Ziel.',
       easier: 'Pass im Stand aus 2 m.',
@@ -34,18 +44,22 @@ export const behindTheBackPasses = drill({
     step(
       'Dribble along the wall with the hand further from it.',
       'Dribble mit der wandfernen Hand an der Wand entlang.',
-      together(dribble('O1', fromWall(3, { left: 1 })), wait(1.1)),
+      together(dribble('O1', fromWall(3, { left: 1 })), wait(1.3)),
     ),
     step(
       'Wrap the ball round your hips and flick it at the mark.',
       'Führ den Ball um die Hüfte und pass aus dem Handgelenk auf die Marke.',
-      wallPass('O1', { catchAt: fromWall(3, { right: 1.5 }) }),
+      together(wallPass('O1', { catchAt: fromWall(3, { right: 1.5 }) }), wait(1.4)),
     ),
     step(
-      'Catch, turn round and come back with the other hand.',
-      'Fang, dreh um und komm mit der anderen Hand zurück.',
+      'Catch, carry on and turn round.',
+      'Fang, dribble weiter und dreh um.',
       dribble('O1', fromWall(3, { right: 3.5 })),
       turn('O1'),
+    ),
+    step(
+      'Come back and pass with the other hand.',
+      'Komm zurück und pass mit der anderen Hand.',
       dribble('O1', fromWall(3, { right: 1 }), { hand: 'left' }),
       wallPass('O1', { catchAt: fromWall(3, { left: 1.5 }) }),
     ),

@@ -38,13 +38,16 @@ export const passOffTheDribble = drill({
     step(
       'As the ball rises, push it at the mark with the same hand.',
       'Stoß den steigenden Ball mit derselben Hand auf die Marke.',
-      wallPass('O1', { target: fromWall(0), catchAt: fromWall(3, { left: 0.3 }), by: slide, hand: 'left' }),
+      together(
+        wallPass('O1', { target: fromWall(0), catchAt: fromWall(3, { left: 0.3 }), by: slide, hand: 'left' }),
+        wait(1.3),
+      ),
     ),
     step(
       'Catch it and go the other way, 30 with each hand.',
       'Fang ihn und geh zur anderen Seite, 30-mal mit jeder Hand.',
-      dribble('O1', fromWall(3, { left: 2 })),
-      wallPass('O1', { target: fromWall(0), catchAt: fromWall(3, { right: 0.3 }), by: slide, hand: 'right' }),
+      dribble('O1', fromWall(3.6, { left: 2 })),
+      wallPass('O1', { target: fromWall(0), catchAt: fromWall(2, { right: 0.3 }), by: slide, hand: 'right' }),
     ),
   ]),
 });

@@ -57,15 +57,11 @@ export const pivotAndPass = drill({
       dribble('O1', fromWall(4, { left: 1 })),
       jump('O1', { to: fromWall(4.7, { left: 1 }) }),
     ),
-    step(
-      'Pivot until you face the wall.',
-      'Dreh dich im Sternschritt zur Wand.',
-      together(turn('O1', fromWall(4.5, { left: 0.4 })), wait(1)),
-    ),
+    step('Pivot until you face the wall.', 'Dreh dich im Sternschritt zur Wand.', together(turn('O1'), wait(1))),
     step(
       'Step into a chest pass and go to meet the ball.',
       'Spiel mit einem Schritt den Brustpass und geh dem Ball entgegen.',
-      wallPass('O1', { catchAt: fromWall(2.2, { right: 1.2 }) }),
+      together(wallPass('O1', { catchAt: fromWall(2.2, { right: 1.2 }) }), wait(1.4)),
     ),
   ]),
 });

@@ -12,6 +12,8 @@ import {
   wallPass,
 } from '../../authoring/index.ts';
 
+const start = fromWall(6);
+
 export const reboundAndOutlet = drill({
   id: 'rebound-and-outlet',
   skill: 'passing',
@@ -54,22 +56,22 @@ export const reboundAndOutlet = drill({
       harder: 'Spiel einen einhändigen Schlagwurfpass aus 10 m.',
     },
   },
-  diagram: onCourt({ wall: true, players: { O1: fromWall(6, { left: 1.5 }) }, balls: ['O1'] }, [
+  diagram: onCourt({ wall: true, players: { O1: start }, balls: ['O1'] }, [
     step(
       'Toss the ball up, jump and grab it with both hands.',
       'Wirf den Ball hoch, spring und greif ihn mit beiden Händen.',
-      together(pass('O1', 'O1', { style: 'lob' }), jump('O1', { to: fromWall(6, { left: 0.5 }) }), wait(1.1)),
+      together(pass('O1', 'O1', { style: 'lob' }), jump('O1'), wait(1.3)),
     ),
     step(
       'Land wide, pivot to the wall and fire an overhead pass.',
       'Lande breit, dreh dich im Sternschritt zur Wand und spiel einen scharfen Überkopfpass.',
-      turn('O1', fromWall(5.6)),
+      turn('O1'),
       wallPass('O1', { target: fromWall(0), catchAt: fromWall(3, { right: 1.2 }) }),
     ),
     step(
       'Dribble back. Face the other way after 12.',
       'Dribble zurück. Stell dich nach 12 Pässen andersherum.',
-      dribble('O1', fromWall(6, { left: 1.5 }), { via: [fromWall(6, { right: 0.8 })] }),
+      dribble('O1', start, { via: [fromWall(4.8, { right: 1.4 })] }),
     ),
   ]),
 });

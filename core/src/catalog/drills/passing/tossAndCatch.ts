@@ -46,7 +46,7 @@ export const tossAndCatch = drill({
     step(
       'Pass the ball high ahead, run to it and catch it in a jump stop.',
       'Pass den Ball hoch nach vorn, lauf hin und fang ihn im Sprungstopp.',
-      selfToss('O1', end, { style: 'lob' }),
+      selfToss('O1', end),
       crouch('O1'),
     ),
     step(
@@ -57,7 +57,7 @@ export const tossAndCatch = drill({
     step(
       'Pass and catch on the way back.',
       'Pass und fang auf dem Rückweg.',
-      selfToss('O1', start, { style: 'lob' }),
+      selfToss('O1', start),
       crouch('O1'),
       turn('O1'),
     ),

@@ -1,4 +1,4 @@
-import { drill, fromWall, onCourt, step, together, wait, walk, wallPass } from '../../authoring/index.ts';
+import { carry, closeUp, drill, offTheWall, plant, step, together, wait } from '../../authoring/index.ts';
 
 export const wallBouncePasses = drill({
   id: 'wall-bounce-passes',
@@ -38,27 +38,37 @@ export const wallBouncePasses = drill({
       harder: 'Pass einhändig und wechsle jedes Mal die Hand.',
     },
   },
-  diagram: onCourt(
+  diagram: closeUp(
     {
-      wall: true,
-      players: { O1: fromWall(3.4) },
-      balls: ['O1'],
-      tapes: [[fromWall(1, { left: 0.5 }), fromWall(1, { right: 0.5 })]],
+      wall: 3,
+      balls: [{ at: 'front', hand: 'both' }],
+      tapes: [
+        [
+          { left: 0.4, up: 2 },
+          { right: 0.4, up: 2 },
+        ],
+      ],
     },
     [
       step(
         'Step forward and bounce the ball 1 m before the wall.',
         'Mach einen Schritt nach vorn und lass den Ball 1 m vor der Wand aufsetzen.',
-        walk('O1', fromWall(2.8)),
-        wallPass('O1', { style: 'bounce' }),
+        together(plant('left', { left: 0.28, up: 0.5 }), carry({ up: 0.8 })),
+        offTheWall(undefined, { style: 'bounce' }),
+        wait(0.4),
       ),
-      step('Step back with the ball.', 'Geh mit dem Ball zurück.', together(walk('O1', fromWall(3.4)), wait(1))),
+      step(
+        'Collect the rebound and step back.',
+        'Nimm den Abpraller auf und geh zurück.',
+        together(plant('left', 'leftFoot'), carry('front')),
+        wait(0.6),
+      ),
       step(
         'Change your stepping foot every 10 passes.',
         'Wechsle alle 10 Pässe den Schrittfuß.',
-        walk('O1', fromWall(2.8)),
-        wallPass('O1', { style: 'bounce' }),
-        walk('O1', fromWall(3.4)),
+        together(plant('right', { right: 0.28, up: 0.5 }), carry({ up: 0.8 })),
+        offTheWall(undefined, { style: 'bounce' }),
+        together(plant('right', 'rightFoot'), carry('front')),
       ),
     ],
   ),

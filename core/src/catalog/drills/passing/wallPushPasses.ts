@@ -1,4 +1,4 @@
-import { drill, fromWall, onCourt, slide, step, switchTo, together, wait, wallPass } from '../../authoring/index.ts';
+import { carry, closeUp, drill, offTheWall, plant, step, together, wait } from '../../authoring/index.ts';
 
 export const wallPushPasses = drill({
   id: 'wall-push-passes',
@@ -29,24 +29,24 @@ export const wallPushPasses = drill({
       harder: 'Fang auch mit einer Hand.',
     },
   },
-  diagram: onCourt({ wall: true, players: { O1: fromWall(3.2) }, balls: ['O1'], cones: [fromWall(2)] }, [
+  diagram: closeUp({ wall: 3, balls: [{ at: 'front', hand: 'both' }], cones: [{ up: 1.1 }] }, [
     step(
       'Step out to one side of the cone.',
       'Mach einen Schritt seitlich am Hütchen vorbei.',
-      together(slide('O1', fromWall(2.9, { right: 1 })), switchTo('O1', 'right'), wait(1)),
+      together(plant('right', { right: 0.75, up: 0.3 }), carry({ right: 1, up: 0.7 }, { hand: 'right' }), wait(1.2)),
     ),
     step(
       'Push the ball at the wall with your outside hand and catch it.',
       'Stoß den Ball mit der äußeren Hand an die Wand und fang ihn.',
-      wallPass('O1', { hand: 'right' }),
-      wait(0.4),
+      offTheWall(undefined, { hand: 'both' }),
+      together(plant('right', 'rightFoot'), carry('front')),
     ),
     step(
       'Step to the other side and use the other hand.',
       'Geh zur anderen Seite und nimm die andere Hand.',
-      together(slide('O1', fromWall(2.9, { left: 1 })), switchTo('O1', 'left')),
-      wallPass('O1', { hand: 'left' }),
-      slide('O1', fromWall(3.2)),
+      together(plant('left', { left: 0.75, up: 0.3 }), carry({ left: 1, up: 0.7 }, { hand: 'left' })),
+      offTheWall(),
+      wait(0.4),
     ),
   ]),
 });

@@ -1,4 +1,4 @@
-import { drill, fromWall, onCourt, slide, step, wallPass } from '../../authoring/index.ts';
+import { drill, fromWall, onCourt, slide, step, together, wait, wallPass } from '../../authoring/index.ts';
 
 export const wallShufflePasses = drill({
   id: 'wall-shuffle-passes',
@@ -42,7 +42,7 @@ export const wallShufflePasses = drill({
     step(
       'Pass a little ahead of you and shuffle across to catch.',
       'Pass etwas in deine Laufrichtung und gleite zum Ball.',
-      wallPass('O1', { catchAt: fromWall(2.5, { left: 1 }), by: slide }),
+      together(wallPass('O1', { catchAt: fromWall(2.5, { left: 1 }), by: slide }), wait(1.3)),
     ),
     step(
       'Keep passing and shuffling to the end of the wall.',

@@ -1,12 +1,7 @@
-import { dribble, drill, near, onCourt, rebound, shoot, step, toward } from '../../authoring/index.ts';
+import { crouch, dribble, drill, near, onCourt, rebound, shoot, step, toward } from '../../authoring/index.ts';
+import type { Place } from '../../../court/spots.ts';
 
-const [first, second, middle, fourth, last] = [
-  near('rim', { right: 4 }),
-  toward('rim', 'rightWing', 4),
-  near('rim', { down: 4 }),
-  toward('rim', 'leftWing', 4),
-  near('rim', { left: 4 }),
-];
+const fourMetresToward = (place: Place): Place => toward('rim', place, 4);
 
 export const fiveSpotMidRange = drill({
   id: 'five-spot-mid-range',
@@ -46,38 +41,34 @@ export const fiveSpotMidRange = drill({
       harder: 'Wechsle nach jedem Wurf die Position.',
     },
   },
-  diagram: onCourt({ players: { O1: first }, balls: ['O1'] }, [
+  diagram: onCourt({ players: { O1: fourMetresToward('rightCorner') }, balls: ['O1'] }, [
+    step('Take 10 shots from the baseline.', 'Nimm 10 Würfe von der Grundlinie.', crouch('O1'), shoot('O1')),
     step(
-      'Take 10 shots from the baseline and fetch each rebound.',
-      'Nimm 10 Würfe von der Grundlinie und hol jeden Rebound.',
+      'Fetch each rebound. Take 10 from the wing.',
+      'Hol jeden Rebound. Nimm 10 Würfe vom Flügel.',
+      rebound('O1', near('rightLayUp', { up: 0.3 })),
+      dribble('O1', fourMetresToward('rightWing'), { via: [near('rightBlock', { down: 0.3 })] }),
       shoot('O1'),
-      rebound('O1', 'rightLayUp'),
-    ),
-    step(
-      'Take 10 from the wing.',
-      'Nimm 10 vom Flügel.',
-      dribble('O1', second),
-      shoot('O1'),
-      rebound('O1', 'frontOfRim'),
     ),
     step(
       'Take 10 from the middle.',
       'Nimm 10 aus der Mitte.',
-      dribble('O1', middle),
+      rebound('O1', 'frontOfRim'),
+      dribble('O1', fourMetresToward('top'), { via: [near('midLane', { right: 1, down: 0.4 })] }),
       shoot('O1'),
-      rebound('O1', 'leftLayUp'),
     ),
     step(
       'Take 10 from the other wing.',
       'Nimm 10 vom anderen Flügel.',
-      dribble('O1', fourth),
+      rebound('O1', 'frontOfRim'),
+      dribble('O1', fourMetresToward('leftWing'), { via: [near('midLane', { left: 1.3, down: 0.2 })] }),
       shoot('O1'),
-      rebound('O1', near('rim', { left: 1 })),
     ),
     step(
       'Finish with 10 from the other baseline.',
       'Wirf die letzten 10 von der anderen Grundlinienseite.',
-      dribble('O1', last),
+      rebound('O1', 'leftLayUp'),
+      dribble('O1', fourMetresToward('leftCorner'), { via: ['leftBlock'] }),
       shoot('O1'),
     ),
   ]),

@@ -1,4 +1,7 @@
-import { dribble, drill, near, onCourt, rebound, shoot, shotFake, step } from '../../authoring/index.ts';
+import { crouch, dribble, drill, near, onCourt, rebound, shoot, shotFake, step } from '../../authoring/index.ts';
+
+const start = near('top', { up: 0.4 });
+const defender = near(start, { up: 1.5 });
 
 export const oneDribblePullUp = drill({
   id: 'one-dribble-pull-up',
@@ -38,25 +41,31 @@ export const oneDribblePullUp = drill({
       harder: 'Mach vor dem Wurf einen Handwechsel am Hütchen.',
     },
   },
-  diagram: onCourt({ players: { O1: 'top' }, balls: ['O1'], cones: ['topOfKey'] }, [
+  diagram: onCourt({ players: { O1: start }, balls: ['O1'], cones: [defender] }, [
     step(
       'Show a shot fake, then take one long dribble past the cone.',
       'Täusch den Wurf an und geh mit einem langen Dribbling am Hütchen vorbei.',
       shotFake('O1'),
-      dribble('O1', near('freeThrowLine', { right: 1.8 }), { hand: 'right' }),
+      dribble('O1', near('rightElbow', { left: 0.6, down: 0.2 }), {
+        hand: 'right',
+        via: [near(defender, { right: 1.2, down: 0.4 })],
+      }),
     ),
-    step('Stop on a one-two step and shoot.', 'Komm in den Schrittstopp und wirf.', shoot('O1')),
+    step('Stop on a one-two step and shoot.', 'Komm in den Schrittstopp und wirf.', crouch('O1'), shoot('O1')),
     step(
       'Rebound and dribble back to the top.',
       'Hol den Rebound und dribble zurück nach oben.',
       rebound('O1', 'frontOfRim'),
-      dribble('O1', 'top', { via: ['leftElbow', 'leftSlot'] }),
+      dribble('O1', start, { via: [near(defender, { left: 1.6 })] }),
     ),
     step(
       'Fake again and pull up on the other side.',
       'Täusch wieder an und wirf auf der anderen Seite.',
       shotFake('O1'),
-      dribble('O1', near('freeThrowLine', { left: 1.8 }), { hand: 'left' }),
+      dribble('O1', near('leftElbow', { right: 0.6, down: 0.2 }), {
+        hand: 'left',
+        via: [near(defender, { left: 1.2, down: 0.4 })],
+      }),
       shoot('O1'),
     ),
   ]),

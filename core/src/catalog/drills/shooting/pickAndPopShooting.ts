@@ -15,7 +15,7 @@ export const pickAndPopShooting = drill({
       description: 'Set a screen, open up into space and shoot. Count your makes out of 30.',
       setUp: 'A cone above the free-throw circle is the defender you screen. Start at the elbow with the ball.',
       steps: [
-        'Dribble to the cone and jump-stop into a wide screen.',
+        'Carry the ball to the cone and jump-stop into a wide screen.',
         'Spin the ball out towards the wing and pop after it.',
         'Catch, square up and shoot: 15 on each side.',
       ],
@@ -29,7 +29,7 @@ export const pickAndPopShooting = drill({
       description: 'Stell einen Block, öffne dich in den freien Raum und wirf. Zähle deine Treffer aus 30 Würfen.',
       setUp: 'Ein Hütchen über dem Freiwurfkreis ist der Gegner, den du blockst. Starte mit Ball am Elbow.',
       steps: [
-        'Dribble zum Hütchen und stell im Sprungstopp einen breiten Block.',
+        'Lauf mit dem Ball zum Hütchen und stell im Sprungstopp einen breiten Block.',
         'Leg den Ball mit Rückwärtsdrall Richtung Flügel vor und setz dich dorthin ab.',
         'Fangen, ausrichten, werfen: 15-mal pro Seite.',
       ],
@@ -41,9 +41,8 @@ export const pickAndPopShooting = drill({
   },
   diagram: onCourt({ players: { O1: 'rightElbow' }, balls: ['O1'], cones: [near('top', { up: 0.6 })] }, [
     step(
-      'Dribble to the cone and jump-stop into a wide screen.',
-      'Dribble zum Hütchen und stell im Sprungstopp einen breiten Block.',
-      dribble('O1', near('top', { right: 1.8, up: 1.4 })),
+      'Carry the ball to the cone and jump-stop into a wide screen.',
+      'Lauf mit dem Ball zum Hütchen und stell im Sprungstopp einen breiten Block.',
       screen('O1', near('top', { right: 1.1, up: 0.6 })),
       wait(1),
     ),

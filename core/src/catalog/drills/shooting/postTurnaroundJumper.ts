@@ -1,4 +1,4 @@
-import { dribble, drill, jab, near, onCourt, rebound, shoot, step, turn } from '../../authoring/index.ts';
+import { dribble, drill, jab, jump, near, onCourt, rebound, shoot, step, turn } from '../../authoring/index.ts';
 
 const post = near('rightMidPost', { left: 0.4, up: 0.3 });
 
@@ -51,7 +51,8 @@ export const postTurnaroundJumper = drill({
     step(
       'Turn to the baseline and shoot.',
       'Dreh dich zur Grundlinie und wirf.',
-      turn('O1', near(post, { right: 0.8, up: 0.9 })),
+      turn('O1'),
+      jump('O1', { to: near(post, { right: 0.3, up: 0.6 }) }),
       shoot('O1'),
     ),
     step(
@@ -64,7 +65,8 @@ export const postTurnaroundJumper = drill({
     step(
       'Turn to the middle and shoot.',
       'Dreh dich zur Mitte und wirf.',
-      turn('O1', near(post, { left: 0.8, down: 0.9 })),
+      turn('O1'),
+      jump('O1', { to: near(post, { left: 0.5, down: 0.5 }) }),
       shoot('O1'),
     ),
   ]),

@@ -45,14 +45,14 @@ export const shootOrDrive = drill({
       'Your partner passes and stops short.',
       'Dein Partner passt und bleibt auf Abstand.',
       pass('X1', 'O1'),
-      sprint('X1', guarding('rightWing', 3), { via: ['rightBlock'] }),
+      sprint('X1', guarding('rightWing', 3)),
     ),
     step('You have room: shoot.', 'Du hast Platz: Wirf.', shoot('O1'), rebound('X1', 'frontOfRim')),
     step(
       'This time your partner closes out tight.',
       'Diesmal läuft dein Partner dich eng an.',
       pass('X1', 'O1'),
-      sprint('X1', guarding('rightWing', 1.3), { via: ['rightBlock'] }),
+      sprint('X1', guarding('rightWing', 1.4), { via: [near('rightMidPost', { up: 0.4 })] }),
     ),
     step(
       'Dribble past once and pull up.',

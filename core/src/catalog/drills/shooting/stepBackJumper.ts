@@ -1,6 +1,19 @@
-import { dribble, drill, jump, near, onCourt, shoot, step, together, toward, wait } from '../../authoring/index.ts';
+import {
+  crouch,
+  dribble,
+  drill,
+  jump,
+  near,
+  onCourt,
+  shoot,
+  step,
+  together,
+  toward,
+  wait,
+} from '../../authoring/index.ts';
 
-const defender = toward('rim', 'rightWing', 4);
+const start = near('rightWing', { left: 0.9, down: 1.4 });
+const defender = toward('rim', start, 4);
 
 export const stepBackJumper = drill({
   id: 'step-back-jumper',
@@ -32,17 +45,22 @@ export const stepBackJumper = drill({
       harder: 'Dribble durch die Beine in den Stepback und lande hinter der Dreierlinie.',
     },
   },
-  diagram: onCourt({ players: { O1: 'rightWing' }, balls: ['O1'], cones: [defender] }, [
+  diagram: onCourt({ players: { O1: start }, balls: ['O1'], cones: [defender] }, [
     step(
       'Drive at the cone with your shoulders low.',
       'Zieh mit tiefen Schultern auf das Hütchen zu.',
-      together(dribble('O1', toward(defender, 'rightWing', 1), { hand: 'left' }), wait(1.1)),
+      together(dribble('O1', toward(defender, start, 1.1), { hand: 'left' }), wait(1.2)),
     ),
     step(
       'Push off your front foot, gather and land on both feet 1.5 m back.',
       'Drück dich vom vorderen Fuß ab, nimm den Ball auf und lande beidbeinig 1,5 m weiter hinten.',
-      together(jump('O1', { to: near(toward(defender, 'rightWing', 2.3), { right: 0.5, up: 0.6 }) }), wait(1.1)),
+      jump('O1', { to: near(toward(defender, start, 2.3), { right: 0.9, up: 0.6 }) }),
+      crouch('O1'),
     ),
-    step('Shoot at once: 15 from each wing.', 'Wirf sofort: 15-mal von jedem Flügel.', shoot('O1')),
+    step(
+      'Shoot at once: 15 from each wing.',
+      'Wirf sofort: 15-mal von jedem Flügel.',
+      together(jump('O1'), shoot('O1')),
+    ),
   ]),
 });

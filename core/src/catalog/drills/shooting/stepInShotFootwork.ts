@@ -1,16 +1,20 @@
 import {
-  bounce,
   closeUp,
   crouch,
   drill,
   hop,
+  near,
+  passTo,
   plant,
   stance,
   step,
+  takeBall,
   together,
   toss,
   wait,
 } from '../../authoring/index.ts';
+
+const start = near('leftDeepWing', { right: 1.5, down: 1.8 });
 
 export const stepInShotFootwork = drill({
   id: 'step-in-shot-footwork',
@@ -51,16 +55,20 @@ export const stepInShotFootwork = drill({
       harder: 'Komm von der Seite und dreh dich beim Fangen um 90°.',
     },
   },
-  diagram: closeUp({ feet: stance('centre'), balls: [{ at: 'front', hand: 'both' }] }, [
+  diagram: closeUp({ at: start, feet: stance('centre'), balls: [{ at: 'front', hand: 'both' }] }, [
     step(
       'Spin the ball out ahead and step after it.',
       'Leg den Ball mit Rückwärtsdrall vor und geh hinterher.',
-      together(bounce({ up: 1.9 }, { floor: { up: 2.3 } }), plant('right', { right: 0.2, up: 0.7 }), wait(1.2)),
+      together(
+        passTo('O1', near(start, { up: 1.9 }), { style: 'bounce' }),
+        plant('right', { right: 0.2, up: 0.7 }),
+        wait(1.2),
+      ),
     ),
     step(
       'Catch on a one-two step, already low.',
       'Fang im Schrittstopp und sei dabei schon tief.',
-      plant('left', { left: 0.2, up: 1.4 }),
+      together(plant('left', { left: 0.2, up: 1.4 }), takeBall({ up: 1.9 })),
       plant('right', { right: 0.2, up: 1.5 }, { quick: true }),
       crouch('O1'),
     ),
