@@ -1,6 +1,24 @@
-import { drill, near, onCourt, pass, step, together, wait } from '../../authoring/index.ts';
+import { drill, near, onCourt, step, together, wait } from '../../authoring/index.ts';
+import { throwBall } from '../../authoring/ballActions.ts';
+import type { Player } from '../../authoring/onCourt.ts';
+import type { Action } from '../../authoring/scene.ts';
 
-const [you, partner] = [near('deepTop', { left: 2 }), near('deepTop', { right: 2 })];
+// The two passes bow apart, or their lines would be drawn as one.
+const bowedPass =
+  (from: Player, to: Player, ball: number, style?: 'bounce'): Action =>
+  (scene) =>
+    throwBall(
+      scene,
+      {
+        from,
+        to,
+        kind: 'pass',
+        via: [near('deepTop', from === 'O1' ? { up: 0.4 } : { down: 0.4 })],
+        ...(style && { style }),
+      },
+      { ball },
+      { holder: to },
+    );
 
 export const twoBallPartnerPassing = drill({
   id: 'two-ball-partner-passing',
@@ -40,22 +58,24 @@ export const twoBallPartnerPassing = drill({
       harder: 'Gleitet beim Passen gemeinsam seitwärts.',
     },
   },
-  diagram: onCourt({ players: { O1: you, O2: partner }, balls: ['O1', 'O2'] }, [
-    step(
-      'You (1) throw a chest pass as your partner (2) throws a bounce pass.',
-      'Du (1) spielst einen Brustpass, dein Partner (2) zugleich einen Bodenpass.',
-      together(pass('O1', 'O2', { ball: 1 }), pass('O2', 'O1', { ball: 2, style: 'bounce' }), wait(1.5)),
-    ),
-    step(
-      'Catch and pass again in the same rhythm.',
-      'Fangt und passt im selben Rhythmus weiter.',
-      together(pass('O1', 'O2', { ball: 2 }), pass('O2', 'O1', { ball: 1, style: 'bounce' }), wait(1.2)),
-    ),
-    step(
-      'Swap passes each round.',
-      'Tauscht in jeder Runde die Passart.',
-      together(pass('O1', 'O2', { ball: 1, style: 'bounce' }), pass('O2', 'O1', { ball: 2 })),
-      together(pass('O1', 'O2', { ball: 2, style: 'bounce' }), pass('O2', 'O1', { ball: 1 })),
-    ),
-  ]),
+  diagram: onCourt(
+    { players: { O1: near('deepTop', { left: 2 }), O2: near('deepTop', { right: 2 }) }, balls: ['O1', 'O2'] },
+    [
+      step(
+        'You (1) throw a chest pass as your partner (2) throws a bounce pass.',
+        'Du (1) spielst einen Brustpass, dein Partner (2) zugleich einen Bodenpass.',
+        together(bowedPass('O1', 'O2', 1), bowedPass('O2', 'O1', 2, 'bounce'), wait(1.5)),
+      ),
+      step(
+        'Catch and pass again in the same rhythm.',
+        'Fangt und passt im selben Rhythmus weiter.',
+        together(bowedPass('O1', 'O2', 2), bowedPass('O2', 'O1', 1, 'bounce'), wait(1.2)),
+      ),
+      step(
+        'Swap passes each round.',
+        'Tauscht in jeder Runde die Passart.',
+        together(bowedPass('O1', 'O2', 1, 'bounce'), bowedPass('O2', 'O1', 2), wait(1.2)),
+      ),
+    ],
+  ),
 });
