@@ -18,6 +18,9 @@ const UNUSED_ON_WEB = [
 
 const config = getDefaultConfig(__dirname);
 
+// The address is written into the code, and Metro's cache does not notice when it changes.
+config.cacheVersion += process.env.EXPO_PUBLIC_API_URL ?? '';
+
 // SQLite and Inter, in the web build.
 config.resolver.assetExts.push('wasm', 'woff2');
 

@@ -1,6 +1,8 @@
 import { existsSync, readFileSync, writeFileSync } from 'node:fs';
+import { relative } from 'node:path';
 import { promisify } from 'node:util';
 import { brotliCompress, constants, gzip } from 'node:zlib';
+import { build } from 'esbuild';
 import { expo } from './expo.ts';
 import { filesUnder, fingerprint } from './files.ts';
 
@@ -10,14 +12,34 @@ const SOURCES = [
   'core/src',
   'package-lock.json',
   'scripts',
-  ...['app', 'src', 'assets', 'public', 'index.ts', 'app.json', 'babel.config.js', 'metro.config.js'].map(
-    (name) => `frontend/${name}`,
-  ),
+  ...[
+    'app',
+    'src',
+    'assets',
+    'public',
+    'web',
+    'app.config.js',
+    'index.ts',
+    'app.json',
+    'babel.config.js',
+    'metro.config.js',
+  ].map((name) => `frontend/${name}`),
 ];
 
 /** Metro has the page load what lazy screens share before anything shows. `importLazily` fetches it later instead. */
 function deferSharedCode(html: string): string {
   return html.replace(/<script src="([^"]*__common[^"]*)" defer><\/script>/, '<meta name="shared-code" content="$1">');
+}
+
+/** It stores every file of the build, so that the app opens offline. */
+async function buildServiceWorker(): Promise<void> {
+  const files = filesUnder(DIST).map((file) => relative(DIST, file).replaceAll('\\', '/'));
+  await build({
+    entryPoints: ['frontend/web/serviceWorker.ts'],
+    outdir: DIST,
+    bundle: true,
+    define: { BUILD: JSON.stringify({ id: fingerprint([DIST]), files }) },
+  });
 }
 
 async function compress(file: string): Promise<void> {
@@ -31,9 +53,10 @@ const sources = `${fingerprint(SOURCES)} ${process.env.EXPO_PUBLIC_API_URL ?? ''
 
 if (!existsSync(STAMP) || readFileSync(STAMP, 'utf8') !== sources) {
   console.log('Building the app…');
-  expo(['export', '--platform', 'web'], { CI: '1' });
+  expo(['export', '--platform', 'web'], { CI: '1', WEB_BASE_URL: '/app' });
   const page = `${DIST}/index.html`;
   writeFileSync(page, deferSharedCode(readFileSync(page, 'utf8')));
+  await buildServiceWorker();
   await Promise.all(
     filesUnder(DIST)
       .filter((file) => /\.(js|wasm|ttf)$/.test(file))

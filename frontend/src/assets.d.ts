@@ -13,3 +13,8 @@ declare module '*.wav' {
   const asset: number | string;
   export default asset;
 }
+
+declare module '*.png' {
+  const asset: number;
+  export default asset;
+}

@@ -1,26 +1,22 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { Image, StyleSheet, View } from 'react-native';
 import { CredentialsForm } from '@/components/auth/CredentialsForm';
 import { LanguageChoice } from '@/components/settings/LanguageChoice';
-import { Icon } from '@/components/ui/Icon';
 import { Frame } from '@/components/ui/Page';
 import { Column } from '@/components/ui/Stack';
 import { Txt } from '@/components/ui/Txt';
 import { prefer } from '@/context/preferences';
 import { authStrings } from '@/i18n/auth';
 import { useStrings } from '@/i18n/strings';
-import { themedStyles } from '@/theme/usePalette';
+import icon from '../../assets/icons/icon.png';
 
 export function SignInScreen(): ReactElement {
   const t = useStrings(authStrings);
-  const styles = useStyles();
   return (
     <Frame>
       <Column gap={28} style={styles.body}>
         <Column gap={4} style={styles.brand}>
-          <View style={styles.mark}>
-            <Icon name="basketball" size={52} tone="onBlue" />
-          </View>
+          <Image aria-hidden source={icon} style={styles.mark} />
           <Txt kind="result" role="heading" style={styles.name}>
             {t('brand')}
           </Txt>
@@ -40,11 +36,11 @@ export function SignInScreen(): ReactElement {
   );
 }
 
-const useStyles = themedStyles((colors) => ({
+const styles = StyleSheet.create({
   body: { flexGrow: 1, justifyContent: 'center', width: '100%', maxWidth: 420, alignSelf: 'center', paddingTop: 20 },
   brand: { alignItems: 'center' },
-  mark: { padding: 16, marginBottom: 12, borderRadius: 28, backgroundColor: colors.blue },
+  mark: { width: 88, height: 88, marginBottom: 12, borderRadius: 26 },
   name: { textTransform: 'uppercase', letterSpacing: 1 },
   tagline: { marginTop: 8 },
   language: { width: 220, alignSelf: 'center' },
-}));
+});

@@ -3,6 +3,7 @@ import { useObserved } from '@/hooks/useObserved';
 import { observable } from '@/observable';
 import { whenIdle } from '@/platform/idle';
 import { importLazily } from '@/platform/importLazily';
+import { keepOfflineCopy } from '@/platform/offlineCopy';
 import { LoadFailure } from './Loaded';
 import { Spinner } from './Notice';
 
@@ -43,5 +44,6 @@ export async function preloadParts(): Promise<void> {
     await whenIdle();
     await load().catch(() => undefined);
   }
+  keepOfflineCopy();
   performance.mark('parts-preloaded');
 }

@@ -1,0 +1,2 @@
+/** An installed app already has all of its files. */
+export function keepOfflineCopy(): void {}

@@ -1,0 +1,4 @@
+export function keepOfflineCopy(): void {
+  // Offline, or in a private window, the app runs on without one.
+  if (!__DEV__) navigator.serviceWorker?.register('/app/serviceWorker.js').catch(() => undefined);
+}
