@@ -14,7 +14,7 @@ function mark(fills: number, ink: string, ground = 'none'): Buffer {
     <mask id="seams"><circle r="28" fill="white"/>
       <path d="M0-30V30M-30 0H30M-22-22A29 29 0 0 1-22 22M22-22A29 29 0 0 0 22 22" transform="rotate(30)" fill="none" stroke="black" stroke-width="3"/>
     </mask>
-    <rect x="${-half}" y="${-half}" width="100%" height="100%" fill="${ground}"/>
+    <circle r="${2 * half}" fill="${ground}"/>
     <polygon points="${HEXAGON}" fill="none" stroke="${ink}" stroke-width="7" stroke-linejoin="round"/>
     <circle r="28" fill="${ink}" mask="url(#seams)"/>
   </svg>`);
