@@ -3,6 +3,7 @@ import { LAUNCH, PHONE } from './e2e/support/browser.ts';
 
 export default defineConfig({
   testDir: 'e2e',
+  testMatch: '*.spec.ts',
   fullyParallel: true,
   workers: 2,
   timeout: 120_000,

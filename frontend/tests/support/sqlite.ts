@@ -11,5 +11,6 @@ export async function openSqlite(_name?: string, stored?: Uint8Array) {
       return values.map((row) => Object.fromEntries(columns.map((column, index) => [column, row[index]])));
     },
     dump: (): Uint8Array => database.export(),
+    close: () => database.close(),
   };
 }
