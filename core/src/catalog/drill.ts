@@ -27,6 +27,10 @@ export interface DrillSummary {
   durationMin: number;
   measure: Measure;
   reps: number;
+  /** Set where `reps` counts the clean ones among a fixed number of tries: that number. */
+  maxReps?: number;
+  /** Its result is fixed and objective enough to follow progress by. */
+  benchmark?: boolean;
   /** Hard jumps in the whole drill. Lay-ups and jump shots do not count. */
   jumps: number;
   equipment: Equipment[];

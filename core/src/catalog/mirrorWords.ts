@@ -1,4 +1,6 @@
+import mapValues from 'lodash/mapValues.js';
 import type { Language, Localized } from '../player/terms.ts';
+import type { DrillText } from './drill.ts';
 
 /** Words that trade places when a drill is done on the other side. */
 const OPPOSITES: Localized<[string, string][]> = {
@@ -37,4 +39,10 @@ export function mirrorWords(text: string, language: Language): string {
     const opposite = swaps.get(word.toLowerCase()) ?? word;
     return /^[A-Z]/.test(word) ? opposite[0]!.toUpperCase() + opposite.slice(1) : opposite;
   });
+}
+
+/** The name stays, so that the drill can still be found. */
+export function mirrorText({ name, steps, cues, ...prose }: DrillText, language: Language): DrillText {
+  const mirror = (text: string): string => mirrorWords(text, language);
+  return { ...mapValues(prose, mirror), name, steps: steps.map(mirror), cues: cues.map(mirror) };
 }

@@ -30,6 +30,8 @@ export interface Shape {
   stroke?: Ink;
   width?: number;
   dash?: number[];
+  transform?: string;
+  opacity?: number;
 }
 
 export const pair = ({ x, y }: Point): string => `${+x.toFixed(3)} ${+y.toFixed(3)}`;

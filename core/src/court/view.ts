@@ -65,11 +65,11 @@ function extent(values: number[], padding: number): { low: number; high: number 
 }
 
 /** The smallest view that shows all of the action, with the basket where it is near. */
-export function fitView(timeline: Timeline): CourtView {
+export function fitView(timeline: Timeline, alsoShown: readonly Point[] = []): CourtView {
   const first = timeline.frames[0]!;
   const closeUp = isCloseUp(first);
   const bare = first.markers.some((marker) => marker.shape === 'wall');
-  const points = pointsOfAction(timeline, closeUp);
+  const points = [...pointsOfAction(timeline, closeUp), ...alsoShown];
   const padding = closeUp ? 0.36 : 1.1;
   const across = extent(
     points.map(({ x }) => x),

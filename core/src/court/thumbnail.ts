@@ -1,0 +1,54 @@
+import { choreograph } from './choreography.ts';
+import type { DiagramFrame } from './diagram.ts';
+import { floorShapes, propShapes } from './floor.ts';
+import { GLYPHS } from './glyphs.ts';
+import { mergeShapes, shapesOf } from './layers.ts';
+import type { Shape } from './shapes.ts';
+import type { Sprite } from './sprites.ts';
+import { markerRadius, type CourtView } from './view.ts';
+
+export interface Thumbnail {
+  viewBox: string;
+  transform?: string;
+  shapes: Shape[];
+}
+
+/** Markers and lines are this much bolder than in the player, or they would vanish at this size. */
+const BOLDNESS = 1.9;
+const MOST_LINES = 7;
+
+const made = new WeakMap<readonly DiagramFrame[], Thumbnail | undefined>();
+
+const bolder = (view: CourtView): CourtView => ({
+  ...view,
+  radius: markerRadius(view) * BOLDNESS * (view.height > view.width * 1.3 ? 1.2 : 1),
+});
+
+function startingShapes({ look, radius, x, y, angle, opacity }: Sprite): Shape[] {
+  const transform = `translate(${x[0]} ${y[0]}) rotate(${angle[0]}) scale(${radius})`;
+  return GLYPHS[look].shapes.map((shape) => ({ ...shape, transform, opacity: opacity[0] }));
+}
+
+function draw(frames: readonly DiagramFrame[]): Thumbnail | undefined {
+  const choreography = choreograph(frames, { still: true, frame: bolder });
+  if (!choreography) return undefined;
+  const { view, timeline, strokes, sprites } = choreography;
+  const shapes = [
+    ...floorShapes(view).filter(({ dash, stroke }) => !dash && stroke !== 'grid'),
+    ...propShapes(timeline.frames[0]!.markers, view),
+    ...mergeShapes(strokes.slice(0, MOST_LINES).flatMap(shapesOf)),
+    ...sprites.filter(({ look }) => !look.endsWith('Hand')).flatMap(startingShapes),
+  ];
+  const { x, y, width, height } = view;
+  // A full court lies on its side, to fill a tile that is wider than high.
+  if (height > width * 1.3)
+    return { shapes, transform: 'rotate(-90)', viewBox: `${y} ${-x - width} ${height} ${width}` };
+  return { shapes, viewBox: `${x} ${y} ${width} ${height}` };
+}
+
+/** Each document is drawn once, since a list mounts its rows again as it scrolls. */
+export function thumbnailOf(frames: readonly DiagramFrame[]): Thumbnail | undefined {
+  if (!Array.isArray(frames)) return undefined;
+  if (!made.has(frames)) made.set(frames, draw(frames));
+  return made.get(frames);
+}

@@ -1,0 +1,59 @@
+import type { Choreography } from '@hoops/core/court/choreography.ts';
+import type { MarkerRole } from '@hoops/core/court/diagram.ts';
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import type { SharedValue } from 'react-native-reanimated';
+import { CourtFloor } from './CourtFloor';
+import { MovingSprite } from './MovingSprite';
+import { FaintLines, LiveLines } from './StageLines';
+
+interface CourtStageProps {
+  choreography: Choreography;
+  width: number;
+  time: SharedValue<number>;
+  step: number;
+  paused: boolean;
+  followed?: MarkerRole;
+  /** Makes the players tappable. */
+  onFollow?: (role: MarkerRole) => void;
+  /** Drawn on the floor, under the lines and markers. */
+  children?: ReactNode;
+}
+
+/** A diagram at the time of a clock: the floor, the lines and everything that moves. */
+export function CourtStage({
+  choreography,
+  width,
+  time,
+  step,
+  paused,
+  followed,
+  onFollow,
+  children,
+}: CourtStageProps): ReactElement {
+  const { view, sprites, timeline } = choreography;
+  return (
+    <CourtFloor view={view} width={width} props={timeline.frames[0]!.markers} style={styles.stage}>
+      {children}
+      <FaintLines choreography={choreography} followed={followed} step={step} paused={paused} />
+      <LiveLines choreography={choreography} followed={followed} time={time} />
+      {sprites.map((sprite) => {
+        const isPlayer = sprite.look === 'offence' || sprite.look === 'defence';
+        const emphasis = sprite.role === followed ? 'followed' : 'dimmed';
+        return (
+          <MovingSprite
+            key={`${sprite.look} ${sprite.id}`}
+            sprite={sprite}
+            view={view}
+            pixelsPerMetre={width / view.width}
+            time={time}
+            emphasis={isPlayer && followed ? emphasis : undefined}
+            onFollow={isPlayer ? onFollow : undefined}
+          />
+        );
+      })}
+    </CourtFloor>
+  );
+}
+
+const styles = StyleSheet.create({ stage: { overflow: 'hidden' } });

@@ -1,0 +1,84 @@
+import { LEGEND, LEGEND_MS, type LegendSymbol } from '@hoops/core/catalog/legend.ts';
+import { choreograph } from '@hoops/core/court/choreography.ts';
+import { useEffect, useMemo, useState, type ReactElement } from 'react';
+import { View } from 'react-native';
+import type { SharedValue } from 'react-native-reanimated';
+import { Section } from '@/components/ui/Card';
+import { Sheet } from '@/components/ui/Sheet';
+import { Column, Row } from '@/components/ui/Stack';
+import { Txt } from '@/components/ui/Txt';
+import { useClock } from '@/hooks/court/useClock';
+import { useReducedMotion } from '@/hooks/useReducedMotion';
+import { courtStrings } from '@/i18n/court';
+import { legendStrings } from '@/i18n/legend';
+import { useStrings } from '@/i18n/strings';
+import { whenIdle } from '@/platform/idle';
+import { themedStyles } from '@/theme/usePalette';
+import { CourtStage } from './CourtStage';
+
+const EXAMPLE = { width: 121, height: 66 };
+
+const GROUPS = {
+  basics: ['players', 'cut', 'dribble', 'pass', 'screen', 'shot', 'handoff'],
+  ways: ['bouncePass', 'lob', 'sprint', 'slide', 'backpedal', 'jump', 'turn', 'crouch', 'props'],
+  closeUps: ['feet', 'hands'],
+} satisfies Record<string, LegendSymbol[]>;
+const IN_ORDER: LegendSymbol[] = Object.values(GROUPS).flat();
+
+function Example({ symbol, time }: { symbol: LegendSymbol; time: SharedValue<number> }): ReactElement {
+  const choreography = useMemo(
+    () => choreograph(LEGEND[symbol].frames, { frame: () => LEGEND[symbol].view })!,
+    [symbol],
+  );
+  return <CourtStage choreography={choreography} width={EXAMPLE.width} time={time} step={0} paused />;
+}
+
+function Symbols(): ReactElement[] {
+  const t = useStrings(legendStrings);
+  const styles = useStyles();
+  const reducedMotion = useReducedMotion();
+  const time = useClock({ running: !reducedMotion, speed: 1, until: LEGEND_MS, loops: true });
+  useEffect(() => time.set(reducedMotion ? LEGEND_MS : 0), [time, reducedMotion]);
+
+  // The examples arrive a few at a time, so that the sheet opens at once.
+  const [ready, setReady] = useState(0);
+  useEffect(() => {
+    if (ready < IN_ORDER.length) void whenIdle().then(() => setReady(ready + 3));
+  }, [ready]);
+
+  return (Object.keys(GROUPS) as (keyof typeof GROUPS)[]).map((group) => (
+    <Section key={group} title={t(group)}>
+      {GROUPS[group].map((symbol) => (
+        <Row key={symbol} gap={14}>
+          <View aria-hidden testID={`example-${symbol}`} style={styles.example}>
+            {IN_ORDER.indexOf(symbol) < ready && <Example symbol={symbol} time={time} />}
+          </View>
+          <Column grow gap={2}>
+            <Txt kind="rowTitle">{t(symbol)}</Txt>
+            <Txt kind="caption">{t(`${symbol}.how`)}</Txt>
+          </Column>
+        </Row>
+      ))}
+    </Section>
+  ));
+}
+
+export function HowToRead({ visible, onClose }: { visible: boolean; onClose: () => void }): ReactElement {
+  const t = useStrings(courtStrings);
+  return (
+    <Sheet visible={visible} title={t('howToRead')} onClose={onClose}>
+      <Symbols />
+    </Sheet>
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  example: {
+    width: EXAMPLE.width + 2,
+    height: EXAMPLE.height + 2,
+    borderRadius: 15,
+    borderWidth: 1,
+    borderColor: colors.border,
+    overflow: 'hidden',
+  },
+}));

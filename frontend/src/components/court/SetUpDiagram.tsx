@@ -1,0 +1,37 @@
+import { SET_UPS } from '@hoops/core/catalog/setUps/setUps.ts';
+import { timelineOf } from '@hoops/core/court/timeline.ts';
+import { fitView } from '@hoops/core/court/view.ts';
+import type { TestId } from '@hoops/core/rating/tests.ts';
+import { memo, useMemo } from 'react';
+import { useMirroredDrills } from '@/hooks/drills/useMirroredDrills';
+import { DiagramPlayer } from './DiagramPlayer';
+import { Dimensions } from './Dimensions';
+
+const MAX_HEIGHT = 300;
+
+/** How a combine test is laid out and run, with its distances. */
+export const SetUpDiagram = memo(function SetUpDiagram({ testId }: { testId: TestId }) {
+  const { frames, dimensions } = SET_UPS[testId];
+  const [leftHanded] = useMirroredDrills();
+  const view = useMemo(
+    () =>
+      fitView(
+        timelineOf(frames),
+        dimensions.flatMap(({ from, to }) => [from, to]),
+      ),
+    [frames, dimensions],
+  );
+  // Only the weak hand depends on the player. Every other course is run the same way round by everyone.
+  const mirrored = leftHanded && testId === 'weakHand';
+  return (
+    <DiagramPlayer
+      key={testId}
+      compact
+      frames={frames}
+      view={view}
+      mirrored={mirrored}
+      maxHeight={MAX_HEIGHT}
+      underlay={(shown, width) => <Dimensions dimensions={dimensions} view={shown} width={width} />}
+    />
+  );
+});
