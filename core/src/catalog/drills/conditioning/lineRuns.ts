@@ -11,6 +11,7 @@ export const lineRuns = drill({
   durationMin: 7,
   measure: 'seconds',
   reps: 36,
+  benchmark: true,
   equipment: [],
   text: {
     en: {

@@ -10,6 +10,7 @@ export const repeatDownAndBacks = drill({
   durationMin: 8,
   measure: 'reps',
   reps: 10,
+  maxReps: 12,
   equipment: [],
   text: {
     en: {

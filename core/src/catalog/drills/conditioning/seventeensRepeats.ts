@@ -8,6 +8,7 @@ export const seventeensRepeats = drill({
   durationMin: 8,
   measure: 'seconds',
   reps: 68,
+  benchmark: true,
   equipment: [],
   text: {
     en: {

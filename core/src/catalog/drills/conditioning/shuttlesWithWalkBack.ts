@@ -9,6 +9,7 @@ export const shuttlesWithWalkBack = drill({
   durationMin: 7,
   measure: 'reps',
   reps: 12,
+  maxReps: 16,
   equipment: ['cones'],
   text: {
     en: {

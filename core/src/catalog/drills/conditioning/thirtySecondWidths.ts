@@ -7,6 +7,7 @@ export const thirtySecondWidths = drill({
   durationMin: 6,
   measure: 'reps',
   reps: 26,
+  benchmark: true,
   equipment: [],
   text: {
     en: {

@@ -7,6 +7,7 @@ export const carioca = drill({
   durationMin: 4,
   measure: 'reps',
   reps: 8,
+  maxReps: 8,
   equipment: [],
   text: {
     en: {

@@ -9,6 +9,7 @@ export const fiveTenFiveShuttle = drill({
   durationMin: 5,
   measure: 'seconds',
   reps: 6,
+  benchmark: true,
   equipment: [],
   text: {
     en: {

@@ -10,6 +10,7 @@ export const hipTurns = drill({
   durationMin: 5,
   measure: 'reps',
   reps: 20,
+  maxReps: 24,
   equipment: [],
   text: {
     en: {

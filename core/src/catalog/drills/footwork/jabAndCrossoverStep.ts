@@ -6,6 +6,7 @@ export const jabAndCrossoverStep = drill({
   durationMin: 5,
   measure: 'reps',
   reps: 24,
+  maxReps: 30,
   equipment: ['ball'],
   text: {
     en: {

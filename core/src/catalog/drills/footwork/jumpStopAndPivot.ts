@@ -7,6 +7,7 @@ export const jumpStopAndPivot = drill({
   durationMin: 4,
   measure: 'reps',
   reps: 18,
+  maxReps: 20,
   equipment: [],
   text: {
     en: {

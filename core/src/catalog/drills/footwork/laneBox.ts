@@ -9,6 +9,7 @@ export const laneBox = drill({
   durationMin: 6,
   measure: 'seconds',
   reps: 8,
+  benchmark: true,
   equipment: ['cones'],
   text: {
     en: {

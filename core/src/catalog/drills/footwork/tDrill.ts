@@ -10,6 +10,7 @@ export const tDrill = drill({
   durationMin: 6,
   measure: 'seconds',
   reps: 13,
+  benchmark: true,
   equipment: ['cones'],
   text: {
     en: {

@@ -21,6 +21,7 @@ export const backboardTaps = drill({
   durationMin: 6,
   measure: 'reps',
   reps: 26,
+  maxReps: 32,
   jumps: 32,
   equipment: ['ball', 'hoop'],
   text: {

@@ -7,6 +7,8 @@ export const broadJumpAndStick = drill({
   durationMin: 6,
   measure: 'reps',
   reps: 8,
+  maxReps: 15,
+  benchmark: true,
   jumps: 15,
   equipment: [],
   text: {

@@ -8,6 +8,7 @@ export const hurdleHopsToMaxJump = drill({
   durationMin: 8,
   measure: 'reps',
   reps: 6,
+  maxReps: 8,
   jumps: 32,
   equipment: ['cones'],
   text: {

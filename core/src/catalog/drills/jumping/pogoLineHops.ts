@@ -10,6 +10,7 @@ export const pogoLineHops = drill({
   durationMin: 4,
   measure: 'reps',
   reps: 27,
+  maxReps: 30,
   jumps: 30,
   equipment: [],
   text: {

@@ -10,6 +10,7 @@ export const powerSkips = drill({
   durationMin: 6,
   measure: 'reps',
   reps: 20,
+  maxReps: 24,
   jumps: 24,
   equipment: [],
   text: {

@@ -7,6 +7,7 @@ export const quarterTurnJumps = drill({
   durationMin: 5,
   measure: 'reps',
   reps: 13,
+  maxReps: 16,
   jumps: 16,
   equipment: [],
   text: {

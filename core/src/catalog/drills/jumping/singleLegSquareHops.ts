@@ -10,6 +10,7 @@ export const singleLegSquareHops = drill({
   durationMin: 6,
   measure: 'reps',
   reps: 28,
+  maxReps: 32,
   jumps: 32,
   equipment: [],
   text: {

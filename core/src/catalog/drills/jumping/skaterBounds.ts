@@ -8,6 +8,7 @@ export const skaterBounds = drill({
   durationMin: 6,
   measure: 'reps',
   reps: 20,
+  maxReps: 24,
   jumps: 24,
   equipment: [],
   text: {

@@ -7,6 +7,7 @@ export const snapDowns = drill({
   durationMin: 4,
   measure: 'reps',
   reps: 15,
+  maxReps: 18,
   equipment: [],
   text: {
     en: {

@@ -7,6 +7,7 @@ export const splitSquats = drill({
   durationMin: 6,
   measure: 'reps',
   reps: 42,
+  maxReps: 48,
   equipment: [],
   text: {
     en: {

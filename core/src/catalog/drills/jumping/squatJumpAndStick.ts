@@ -14,6 +14,7 @@ export const squatJumpAndStick = drill({
   durationMin: 5,
   measure: 'reps',
   reps: 15,
+  maxReps: 18,
   jumps: 18,
   equipment: [],
   text: {

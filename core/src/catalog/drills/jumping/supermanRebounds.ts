@@ -12,6 +12,7 @@ export const supermanRebounds = drill({
   durationMin: 7,
   measure: 'reps',
   reps: 20,
+  maxReps: 24,
   jumps: 24,
   equipment: ['ball', 'hoop'],
   text: {

@@ -7,6 +7,7 @@ export const threeWayLunges = drill({
   durationMin: 4,
   measure: 'reps',
   reps: 24,
+  maxReps: 24,
   equipment: [],
   text: {
     en: {

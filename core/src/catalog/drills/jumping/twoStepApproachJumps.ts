@@ -7,6 +7,7 @@ export const twoStepApproachJumps = drill({
   durationMin: 6,
   measure: 'reps',
   reps: 10,
+  maxReps: 12,
   jumps: 12,
   equipment: [],
   text: {

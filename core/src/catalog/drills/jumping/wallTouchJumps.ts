@@ -7,6 +7,8 @@ export const wallTouchJumps = drill({
   durationMin: 6,
   measure: 'reps',
   reps: 12,
+  maxReps: 18,
+  benchmark: true,
   jumps: 18,
   equipment: ['wall'],
   text: {

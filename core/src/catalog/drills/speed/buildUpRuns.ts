@@ -9,6 +9,7 @@ export const buildUpRuns = drill({
   durationMin: 5,
   measure: 'reps',
   reps: 6,
+  maxReps: 6,
   equipment: [],
   text: {
     en: {

@@ -9,6 +9,7 @@ export const fallingStarts = drill({
   durationMin: 5,
   measure: 'reps',
   reps: 6,
+  maxReps: 8,
   equipment: [],
   text: {
     en: {

@@ -9,6 +9,7 @@ export const getUpSprints = drill({
   durationMin: 6,
   measure: 'seconds',
   reps: 4,
+  benchmark: true,
   equipment: [],
   text: {
     en: {

@@ -10,6 +10,7 @@ export const speedDribbleSprints = drill({
   durationMin: 7,
   measure: 'seconds',
   reps: 5.5,
+  benchmark: true,
   equipment: ['ball'],
   text: {
     en: {

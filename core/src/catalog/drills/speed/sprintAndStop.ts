@@ -9,6 +9,7 @@ export const sprintAndStop = drill({
   durationMin: 5,
   measure: 'reps',
   reps: 10,
+  maxReps: 12,
   equipment: [],
   text: {
     en: {

@@ -9,6 +9,7 @@ export const sprintMarchAndHighKnees = drill({
   durationMin: 4,
   measure: 'reps',
   reps: 6,
+  maxReps: 6,
   equipment: [],
   text: {
     en: {

@@ -10,6 +10,7 @@ export const threeQuarterCourtSprints = drill({
   durationMin: 7,
   measure: 'seconds',
   reps: 4.2,
+  benchmark: true,
   equipment: [],
   text: {
     en: {

@@ -20,6 +20,7 @@ export const boxOutDuel = drill({
   durationMin: 6,
   measure: 'reps',
   reps: 6,
+  maxReps: 10,
   jumps: 10,
   equipment: ['ball', 'hoop', 'partner'],
   players: 2,

@@ -20,6 +20,7 @@ export const helpAndRecover = drill({
   durationMin: 8,
   measure: 'reps',
   reps: 6,
+  maxReps: 10,
   equipment: ['ball', 'hoop', 'partner'],
   players: 4,
   topic: 'defence',

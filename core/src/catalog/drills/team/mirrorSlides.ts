@@ -10,6 +10,7 @@ export const mirrorSlides = drill({
   durationMin: 5,
   measure: 'reps',
   reps: 4,
+  maxReps: 6,
   equipment: ['partner'],
   players: 2,
   topic: 'defence',

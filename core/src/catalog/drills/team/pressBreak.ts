@@ -26,6 +26,7 @@ export const pressBreak = drill({
   durationMin: 12,
   measure: 'reps',
   reps: 7,
+  maxReps: 10,
   equipment: ['ball', 'hoop', 'partner'],
   players: 10,
   topic: 'transition',

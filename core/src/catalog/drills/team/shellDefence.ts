@@ -10,6 +10,7 @@ export const shellDefence = drill({
   durationMin: 10,
   measure: 'reps',
   reps: 6,
+  maxReps: 8,
   equipment: ['ball', 'hoop', 'partner'],
   players: 8,
   topic: 'defence',

@@ -21,6 +21,7 @@ export const threeOnThreeRebounding = drill({
   durationMin: 8,
   measure: 'reps',
   reps: 7,
+  maxReps: 10,
   jumps: 20,
   equipment: ['ball', 'hoop', 'partner'],
   players: 6,

@@ -24,6 +24,7 @@ export const touchTheLineTransition = drill({
   durationMin: 10,
   measure: 'reps',
   reps: 4,
+  maxReps: 8,
   equipment: ['ball', 'hoop', 'partner'],
   players: 8,
   topic: 'transition',
