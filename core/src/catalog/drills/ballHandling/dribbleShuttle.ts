@@ -6,6 +6,7 @@ export const dribbleShuttle = drill({
   durationMin: 6,
   measure: 'seconds',
   reps: 14,
+  benchmark: true,
   equipment: ['ball'],
   text: {
     en: {

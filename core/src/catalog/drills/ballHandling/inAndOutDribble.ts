@@ -14,6 +14,7 @@ export const inAndOutDribble = drill({
   durationMin: 6,
   measure: 'reps',
   reps: 30,
+  maxReps: 36,
   equipment: ['ball', 'cones'],
   text: {
     en: {

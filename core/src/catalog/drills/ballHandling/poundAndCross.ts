@@ -6,6 +6,7 @@ export const poundAndCross = drill({
   durationMin: 5,
   measure: 'reps',
   reps: 90,
+  benchmark: true,
   equipment: ['ball'],
   text: {
     en: {

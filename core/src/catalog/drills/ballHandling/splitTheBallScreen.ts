@@ -8,6 +8,7 @@ export const splitTheBallScreen = drill({
   durationMin: 7,
   measure: 'reps',
   reps: 16,
+  maxReps: 20,
   equipment: ['ball', 'cones'],
   text: {
     en: {

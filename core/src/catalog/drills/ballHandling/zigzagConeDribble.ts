@@ -13,6 +13,7 @@ export const zigzagConeDribble = drill({
   durationMin: 6,
   measure: 'seconds',
   reps: 10,
+  benchmark: true,
   equipment: ['ball', 'cones'],
   text: {
     en: {

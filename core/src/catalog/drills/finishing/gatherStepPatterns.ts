@@ -8,6 +8,7 @@ export const gatherStepPatterns = drill({
   durationMin: 5,
   measure: 'reps',
   reps: 24,
+  maxReps: 30,
   equipment: ['ball'],
   text: {
     en: {

@@ -21,6 +21,7 @@ export const layupSteps = drill({
   durationMin: 4,
   measure: 'reps',
   reps: 20,
+  maxReps: 24,
   equipment: ['ball'],
   text: {
     en: {

@@ -6,6 +6,7 @@ export const layupsFromBothWings = drill({
   durationMin: 9,
   measure: 'makes',
   reps: 40,
+  benchmark: true,
   equipment: ['ball', 'hoop', 'cones'],
   text: {
     en: {

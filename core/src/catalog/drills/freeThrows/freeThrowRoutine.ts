@@ -23,6 +23,7 @@ export const freeThrowRoutine = drill({
   durationMin: 4,
   measure: 'reps',
   reps: 16,
+  maxReps: 20,
   equipment: ['ball'],
   text: {
     en: {

@@ -6,6 +6,7 @@ export const freeThrowSetsOfTen = drill({
   durationMin: 10,
   measure: 'makes',
   reps: 50,
+  benchmark: true,
   equipment: ['ball', 'hoop'],
   text: {
     en: {

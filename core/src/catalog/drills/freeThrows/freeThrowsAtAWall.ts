@@ -17,6 +17,7 @@ export const freeThrowsAtAWall = drill({
   durationMin: 5,
   measure: 'reps',
   reps: 20,
+  maxReps: 40,
   equipment: ['ball', 'wall'],
   text: {
     en: {

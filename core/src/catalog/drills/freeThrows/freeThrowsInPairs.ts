@@ -6,6 +6,7 @@ export const freeThrowsInPairs = drill({
   durationMin: 10,
   measure: 'makes',
   reps: 40,
+  benchmark: true,
   equipment: ['ball', 'hoop'],
   text: {
     en: {

@@ -7,6 +7,7 @@ export const oneAndOneFreeThrows = drill({
   durationMin: 8,
   measure: 'reps',
   reps: 18,
+  maxReps: 30,
   equipment: ['ball', 'hoop'],
   text: {
     en: {

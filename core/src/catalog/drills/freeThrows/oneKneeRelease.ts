@@ -6,6 +6,7 @@ export const oneKneeRelease = drill({
   durationMin: 5,
   measure: 'reps',
   reps: 28,
+  maxReps: 40,
   equipment: ['ball'],
   text: {
     en: {

@@ -7,6 +7,7 @@ export const behindTheBackPasses = drill({
   durationMin: 5,
   measure: 'reps',
   reps: 28,
+  maxReps: 40,
   equipment: ['ball', 'wall'],
   text: {
     en: {

@@ -7,6 +7,7 @@ export const passOffTheDribble = drill({
   durationMin: 6,
   measure: 'reps',
   reps: 48,
+  maxReps: 60,
   equipment: ['ball', 'wall'],
   text: {
     en: {

@@ -17,6 +17,7 @@ export const pivotAndPass = drill({
   durationMin: 6,
   measure: 'reps',
   reps: 24,
+  maxReps: 30,
   equipment: ['ball', 'wall'],
   text: {
     en: {

@@ -8,6 +8,7 @@ export const pocketPasses = drill({
   durationMin: 7,
   measure: 'reps',
   reps: 22,
+  maxReps: 30,
   equipment: ['ball', 'wall', 'cones'],
   text: {
     en: {

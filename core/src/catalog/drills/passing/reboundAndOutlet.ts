@@ -22,6 +22,7 @@ export const reboundAndOutlet = drill({
   durationMin: 6,
   measure: 'reps',
   reps: 20,
+  maxReps: 24,
   jumps: 24,
   equipment: ['ball', 'wall'],
   text: {

@@ -9,6 +9,7 @@ export const tossAndCatch = drill({
   durationMin: 4,
   measure: 'reps',
   reps: 26,
+  maxReps: 30,
   equipment: ['ball'],
   text: {
     en: {

@@ -6,6 +6,7 @@ export const wallBouncePasses = drill({
   durationMin: 5,
   measure: 'reps',
   reps: 40,
+  maxReps: 50,
   equipment: ['ball', 'wall'],
   text: {
     en: {

@@ -6,6 +6,7 @@ export const wallChestPasses = drill({
   durationMin: 5,
   measure: 'reps',
   reps: 100,
+  benchmark: true,
   equipment: ['ball', 'wall'],
   text: {
     en: {

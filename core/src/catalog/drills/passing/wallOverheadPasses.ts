@@ -6,6 +6,7 @@ export const wallOverheadPasses = drill({
   durationMin: 5,
   measure: 'reps',
   reps: 30,
+  maxReps: 40,
   equipment: ['ball', 'wall'],
   text: {
     en: {

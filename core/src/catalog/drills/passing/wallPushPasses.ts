@@ -6,6 +6,7 @@ export const wallPushPasses = drill({
   durationMin: 5,
   measure: 'reps',
   reps: 48,
+  maxReps: 60,
   equipment: ['ball', 'wall', 'cones'],
   text: {
     en: {

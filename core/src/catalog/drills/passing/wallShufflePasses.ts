@@ -6,6 +6,7 @@ export const wallShufflePasses = drill({
   durationMin: 6,
   measure: 'reps',
   reps: 70,
+  benchmark: true,
   equipment: ['ball', 'wall'],
   text: {
     en: {

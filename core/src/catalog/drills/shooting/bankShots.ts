@@ -9,6 +9,7 @@ export const bankShots = drill({
   durationMin: 8,
   measure: 'makes',
   reps: 40,
+  benchmark: true,
   equipment: ['ball', 'hoop'],
   text: {
     en: {

@@ -6,6 +6,7 @@ export const elbowToElbow = drill({
   durationMin: 8,
   measure: 'makes',
   reps: 40,
+  benchmark: true,
   equipment: ['ball', 'hoop'],
   text: {
     en: {

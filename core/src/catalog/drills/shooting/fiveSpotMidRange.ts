@@ -9,6 +9,7 @@ export const fiveSpotMidRange = drill({
   durationMin: 10,
   measure: 'makes',
   reps: 50,
+  benchmark: true,
   equipment: ['ball', 'hoop'],
   text: {
     en: {

@@ -7,6 +7,7 @@ export const fiveSpotThrees = drill({
   durationMin: 10,
   measure: 'makes',
   reps: 40,
+  benchmark: true,
   equipment: ['ball', 'hoop'],
   text: {
     en: {

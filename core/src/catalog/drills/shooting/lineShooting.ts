@@ -9,6 +9,7 @@ export const lineShooting = drill({
   durationMin: 4,
   measure: 'reps',
   reps: 20,
+  maxReps: 30,
   equipment: ['ball'],
   text: {
     en: {

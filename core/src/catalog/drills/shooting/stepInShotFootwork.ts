@@ -22,6 +22,7 @@ export const stepInShotFootwork = drill({
   durationMin: 5,
   measure: 'reps',
   reps: 24,
+  maxReps: 30,
   equipment: ['ball'],
   text: {
     en: {
