@@ -1,3 +1,4 @@
+import { addDays } from '../dates.ts';
 import { roundTo } from '../input/number.ts';
 import type { Session, SessionItem } from './session.ts';
 
@@ -28,4 +29,12 @@ export function lighten(session: Session): Session {
   const easy = session.items.filter((item) => item.phase === 'warmUp' || !isHard(item));
   const items = easy.some(({ phase }) => phase !== 'warmUp') ? easy : session.items;
   return { ...session, lighter: true, items: items.map(cutDown) };
+}
+
+/** Sessions can be done on any day, which can put jumps on two days in a row after all. */
+export function jumpsTooSoon(session: Session, all: readonly Session[], today: string): boolean {
+  const yesterday = addDays(today, -1);
+  const jumped = ({ completedOn = '', items }: Session): boolean =>
+    completedOn >= yesterday && items.some(({ jumps, outcome }) => jumps > 0 && outcome === 'done');
+  return session.items.some(({ jumps }) => jumps > 0) && all.some(jumped);
 }

@@ -1,5 +1,9 @@
 import { addDays, mondayOf } from '../dates.ts';
-import { isDone, type Plan, type Session } from './session.ts';
+import type { Skill } from '../player/terms.ts';
+import { isDone, minutesOf, type Plan, type Session } from './session.ts';
+
+/** A session left for longer than this no longer leads the home screen. */
+const UNDER_WAY_DAYS = 2;
 
 export function latestPlan(all: readonly Plan[]): Plan | undefined {
   return all.reduce<Plan | undefined>(
@@ -38,4 +42,18 @@ export function calendarWeek(today: string, week: readonly Session[], all: reado
     const waiting = date >= today && week.some((session) => session.day === index + 1 && isOpen(session));
     return { date, state: waiting ? 'planned' : 'free' };
   });
+}
+
+/** The one or two skills that get the most minutes, which name the session. */
+export function mainSkills({ items }: Session): Skill[] {
+  const work = items.filter(({ phase }) => phase !== 'warmUp');
+  const minutes = (skill: Skill): number => minutesOf(work.filter((item) => item.skill === skill));
+  return [...new Set(work.map(({ skill }) => skill))].sort((a, b) => minutes(b) - minutes(a)).slice(0, 2);
+}
+
+/** The started session touched last. It may be a drill on its own, or belong to a plan that has since been replaced. */
+export function sessionUnderWay(all: readonly Session[], today: string): Session | undefined {
+  const since = addDays(today, -UNDER_WAY_DAYS);
+  const started = all.filter(({ status, updatedAt }) => status === 'in_progress' && updatedAt >= since);
+  return started.sort((a, b) => (a.updatedAt < b.updatedAt ? 1 : -1))[0];
 }

@@ -189,3 +189,9 @@ export function progressOf(topics: readonly Topic[], log: TrainingLog): TopicPro
 export function nextStepsOf(topics: readonly Topic[], log: TrainingLog): Partial<Record<Topic, NextStep>> {
   return Object.fromEntries(progressOf(topics, log).map(({ topic, nextStep }) => [topic, nextStep]));
 }
+
+/** Today's aims, then what recent plans aimed at: a weakness that was mended still gets its verdict. */
+export function topicsToFollow(aims: readonly Topic[], { plans, today }: Pick<TrainingLog, 'plans' | 'today'>): Topic[] {
+  const recent = plans.filter(({ weekStart }) => daysBetween(weekStart, today) < PERIOD_DAYS);
+  return [...new Set([...aims, ...recent.flatMap((plan) => [...plan.focusSkills, ...plan.weakCategories])])];
+}
