@@ -31,9 +31,9 @@ export function startClock(item: SessionItem, before: SessionItem | undefined, n
   return enter(drill, 'rest', REST_SECONDS[before.phase] * SECOND_MS, now);
 }
 
-export function nextStage(clock: DrillClock, at: number): DrillClock {
-  if (clock.stage === 'rest') return enter(clock, 'ready', GET_READY_MS, at);
-  return clock.stage === 'ready' ? enter(clock, 'work', clock.workMs, at) : enter(clock, 'entry', 0, at);
+function nextStage(clock: DrillClock, at: number): DrillClock {
+  if (clock.stage === 'rest') return restart(clock, at);
+  return clock.stage === 'ready' ? startWork(clock, at) : endWork(clock, at);
 }
 
 /** The clock as it stands at `now`. Each stage begins at the deadline of the one before, so no time is lost. */
@@ -57,4 +57,18 @@ export function resume(clock: DrillClock, now: number): DrillClock {
 
 export function restart(clock: DrillClock, now: number): DrillClock {
   return enter(clock, 'ready', GET_READY_MS, now);
+}
+
+export function startWork(clock: DrillClock, now: number): DrillClock {
+  return enter(clock, 'work', clock.workMs, now);
+}
+
+export function endWork(clock: DrillClock, now: number): DrillClock {
+  return enter(clock, 'entry', 0, now);
+}
+
+/** When the work begins or began. It stays the same from stage to stage, so the cues can hang on it. */
+export function workStart({ stage, endsAt, workMs }: DrillClock): number {
+  if (stage === 'rest') return endsAt + GET_READY_MS;
+  return stage === 'ready' ? endsAt : endsAt - workMs;
 }

@@ -1,4 +1,4 @@
-import { DAY_MS, SECOND_MS } from '@hoops/core/dates.ts';
+import { DAY_MS, HOUR_MS, SECOND_MS } from '@hoops/core/dates.ts';
 import { LIMITS } from '@hoops/core/limits/limits.ts';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
@@ -42,9 +42,10 @@ export function GenerateButton({ generation, label, hint, disabled, look = 'prim
   const { allowance, busy, failure } = generation;
   const waitMs = generation.blockedUntil - now;
   const blocked = waitMs > 0;
-  const days = Math.ceil(waitMs / DAY_MS) - 1;
-  const clock = clockFace(Math.floor((waitMs - days * DAY_MS) / SECOND_MS));
-  const time = days > 0 ? `${t('days', { count: days })} ${clock}` : clock;
+  const time =
+    waitMs >= 2 * DAY_MS
+      ? t('days', { days: Math.floor(waitMs / DAY_MS), hours: Math.floor((waitMs % DAY_MS) / HOUR_MS) })
+      : clockFace(Math.floor(waitMs / SECOND_MS));
   // A stored allowance may be from last week.
   const left = allowance && (Date.parse(allowance.resetsAt) <= now ? allowance.limit : allowance.remaining);
   const status = [left !== undefined && t('left', { count: left }), offline && common('offline')].filter(Boolean);

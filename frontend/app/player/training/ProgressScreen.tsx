@@ -1,0 +1,44 @@
+import { trainedMinutes } from '@hoops/core/plan/session.ts';
+import sumBy from 'lodash/sumBy.js';
+import type { ReactElement } from 'react';
+import { GameTrends } from '@/components/games/GameTrends';
+import { LatestSessions } from '@/components/progress/LatestSessions';
+import { TopicCard } from '@/components/progress/TopicCard';
+import { CombinePrompt } from '@/components/training/TrainLinks';
+import { Button } from '@/components/ui/Button';
+import { EmptyState, Notice } from '@/components/ui/Notice';
+import { Page } from '@/components/ui/Page';
+import { EvenRow } from '@/components/ui/Stack';
+import { StatTile } from '@/components/ui/StatTile';
+import { useProgress } from '@/hooks/training/useProgress';
+import { useFormat } from '@/i18n/format';
+import { progressStrings } from '@/i18n/progress';
+import { useStrings } from '@/i18n/strings';
+import type { ScreenProps } from '../../navigation/screenTable';
+
+export function ProgressScreen({ navigation }: ScreenProps<'Progress'>): ReactElement {
+  const t = useStrings(progressStrings);
+  const format = useFormat();
+  const { topics, done, retestOn } = useProgress();
+  return (
+    <Page title={t('title')} subtitle={t('period')}>
+      {done.length > 0 ? (
+        <EvenRow gap={14}>
+          <StatTile icon="checkmark-done" accent="green" figure={String(done.length)} label={t('sessions')} />
+          <StatTile icon="time-outline" figure={format.number(sumBy(done, trainedMinutes) / 60, 1)} label={t('hours')} />
+        </EvenRow>
+      ) : (
+        <EmptyState icon="trending-up" title={t('nothingYet')} message={t('nothingYetHint')}>
+          <Button label={t('toTrain')} onPress={() => navigation.popTo('Tabs', { screen: 'Train' })} />
+        </EmptyState>
+      )}
+      <CombinePrompt />
+      {topics.map((progress) => (
+        <TopicCard key={progress.topic} progress={progress} />
+      ))}
+      {!!retestOn && <Notice icon="stopwatch-outline" message={t('retestOn', { date: format.date(retestOn) })} />}
+      <GameTrends />
+      {done.length > 0 && <LatestSessions done={done} />}
+    </Page>
+  );
+}

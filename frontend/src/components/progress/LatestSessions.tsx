@@ -1,0 +1,36 @@
+import { trainedMinutes, type DoneSession } from '@hoops/core/plan/session.ts';
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { useTrainingText } from '@/hooks/training/useTrainingText';
+import { useFormat } from '@/i18n/format';
+import { progressStrings } from '@/i18n/progress';
+import { useStrings } from '@/i18n/strings';
+import { trainStrings } from '@/i18n/train';
+import { Card, Section } from '../ui/Card';
+import { ListRow } from '../ui/ListRow';
+
+const SHOWN = 5;
+
+export function LatestSessions({ done }: { done: DoneSession[] }): ReactElement {
+  const t = useStrings(progressStrings);
+  const train = useStrings(trainStrings);
+  const text = useTrainingText();
+  const format = useFormat();
+  const navigation = useNavigation();
+  return (
+    <Section title={t('history')}>
+      <Card look="group">
+        {done.slice(0, SHOWN).map((session) => (
+          <ListRow
+            key={session.id}
+            icon="checkmark"
+            accent="green"
+            title={text.title(session)}
+            caption={`${format.date(session.completedOn)} · ${train('minutes', { count: trainedMinutes(session) })}`}
+            onPress={() => navigation.navigate('Session', { sessionId: session.id })}
+          />
+        ))}
+      </Card>
+    </Section>
+  );
+}

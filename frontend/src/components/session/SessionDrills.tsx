@@ -1,0 +1,61 @@
+import type { Session, SessionItem } from '@hoops/core/plan/session.ts';
+import { useNavigation } from '@react-navigation/native';
+import { useState, type ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { useDrillSummaries } from '@/hooks/drills/useDrillSummaries';
+import { useItemText } from '@/hooks/training/useItemText';
+import { useWeek } from '@/hooks/training/useWeek';
+import { sessionStrings } from '@/i18n/session';
+import { useStrings } from '@/i18n/strings';
+import { trainStrings } from '@/i18n/train';
+import { DrillCard } from '../drills/DrillCard';
+import { IconButton } from '../ui/Button';
+import { Loaded } from '../ui/Loaded';
+import { Column } from '../ui/Stack';
+import { Txt } from '../ui/Txt';
+import { SwapSheet } from './SwapSheet';
+
+/** A session's drills, each with its target and why it is there. Until the session is begun, each can be swapped. */
+export function SessionDrills({ session }: { session: Session }): ReactElement {
+  const t = useStrings(sessionStrings);
+  const train = useStrings(trainStrings);
+  const text = useItemText();
+  const navigation = useNavigation();
+  const catalogue = useDrillSummaries();
+  const swappable = useWeek().planned.includes(session) && session.status === 'planned';
+  // The item outlasts `open`, so that the sheet keeps its content while it slides away.
+  const [swap, setSwap] = useState<{ item: SessionItem; from: Session; open: boolean }>();
+
+  function captionOf(item: SessionItem): string {
+    if (item.outcome && session.status !== 'skipped') return text.result(item);
+    const target = t('targetIs', { amount: text.target(item) });
+    return `${train('minutes', { count: item.minutes })} · ${target}${item.step ? `, ${t(`step.${item.step}`)}` : ''}`;
+  }
+
+  return (
+    <Column gap={0} style={styles.list}>
+      <Loaded read={catalogue}>
+        {(drills) =>
+          session.items.map((item) => {
+            const drill = drills.find(({ id }) => id === item.drillId);
+            const swapButton = swappable && (
+              <IconButton look="bare" tone="muted" icon="swap-horizontal" label={t('swap', { drill: text.name(item) })} onPress={() => setSwap({ item, from: session, open: true })} />
+            );
+            return (
+              drill && (
+                <DrillCard key={drill.id} drill={drill} caption={captionOf(item)} action={swapButton} onPress={() => navigation.navigate('DrillDetail', { drillId: drill.id })}>
+                  <Txt kind="caption" tone={['warmUp', 'balance'].includes(item.reason) ? 'muted' : 'blueText'}>
+                    {text.why(item)}
+                  </Txt>
+                </DrillCard>
+              )
+            );
+          })
+        }
+      </Loaded>
+      {swap && <SwapSheet session={swap.from} item={swap.item} visible={swap.open} onClose={() => setSwap({ ...swap, open: false })} onHidden={() => setSwap(undefined)} />}
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({ list: { paddingBottom: 6 } });

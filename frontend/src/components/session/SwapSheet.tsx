@@ -1,0 +1,47 @@
+import type { Session, SessionItem } from '@hoops/core/plan/session.ts';
+import { useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useSwap } from '@/hooks/training/useSwap';
+import { sessionStrings } from '@/i18n/session';
+import { useStrings } from '@/i18n/strings';
+import { DrillCard } from '../drills/DrillCard';
+import { Notice } from '../ui/Notice';
+import { Sheet } from '../ui/Sheet';
+import { Txt } from '../ui/Txt';
+
+/** Enough to choose from, and few enough to draw at once. */
+const MOST_OPTIONS = 12;
+
+interface SwapSheetProps {
+  session: Session;
+  item: SessionItem;
+  visible: boolean;
+  onClose: () => void;
+  onHidden: () => void;
+}
+
+export function SwapSheet({ session, item, ...sheet }: SwapSheetProps): ReactElement {
+  const t = useStrings(sessionStrings);
+  const { options, swapFor } = useSwap(session, item);
+  const [offered] = useState(() => options.slice(0, MOST_OPTIONS));
+  return (
+    <Sheet {...sheet} title={t('swapTitle')}>
+      <Txt tone="muted">{t(offered.length > 0 ? 'swapHint' : 'noSwap')}</Txt>
+      {offered.length > 0 && item.reason === 'yardstick' && <Notice accent="amber" message={t('swapYardstick')} />}
+      <View style={styles.options}>
+        {offered.map((drill) => (
+          <DrillCard
+            key={drill.id}
+            drill={drill}
+            onPress={() => {
+              swapFor(drill);
+              sheet.onClose();
+            }}
+          />
+        ))}
+      </View>
+    </Sheet>
+  );
+}
+
+const styles = StyleSheet.create({ options: { marginHorizontal: -14 } });
