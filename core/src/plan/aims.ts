@@ -32,11 +32,14 @@ export function reasonFor(drill: DrillSummary, aims: Aims): Reason {
 function yardstickFaults(drill: DrillSummary): number[] {
   return [
     Number(gearFor(drill).includes('partner')),
-    Number(drill.measure !== 'makes'),
+    Number(!drill.benchmark),
+    // Shots and times are counted more exactly than "clean" repetitions.
+    ['makes', 'seconds', 'reps'].indexOf(drill.measure),
     drill.measure === 'makes' ? Math.max(0, 40 - drill.reps) : 0,
     // A drill far below the player's level leaves no room to improve.
     -LEVELS.indexOf(drill.minLevel),
-    drill.durationMin,
+    drill.measure === 'makes' ? -drill.reps : 0,
+    -drill.durationMin,
   ];
 }
 

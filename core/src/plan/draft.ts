@@ -6,7 +6,7 @@ import { MINUTES_LEEWAY, SESSION_MINUTES, chooseJumpDays, inARow, mayAdd, type T
 import { minutesOf, type SessionItem, type Topic } from './session.ts';
 
 /** Sprints and conditioning stop being useful long before they fill a session. One drill of each always fits. */
-const PHASE_SHARE: Record<Phase, number> = { warmUp: 0, fresh: 0.4, skill: Infinity, conditioning: 0.3 };
+const PHASE_SHARE: Record<Phase, number> = { warmUp: 0, fresh: 0.4, skill: Infinity, conditioning: 0.25 };
 
 /** A session this close to its length takes no more drills, and an optional drill may overshoot by as much. */
 const CLOSE_ENOUGH = 2;
@@ -51,6 +51,16 @@ export class WeekDraft {
   /** One of `options` in each session. */
   addToEach(options: readonly DrillSummary[]): void {
     for (const slot of this.open) this.add(slot, options, CLOSE_ENOUGH);
+  }
+
+  /** Sessions without sprints or jumps may open with any of `options` that is no longer than the warm-up they have. */
+  varyWarmUps(options: readonly DrillSummary[]): void {
+    for (const slot of this.open) {
+      const [warmUp, ...rest] = slot.items;
+      if (warmUp?.phase !== 'warmUp' || rest.some(({ phase }) => phase === 'fresh')) continue;
+      slot.items = rest;
+      this.add(slot, options.filter(({ durationMin }) => durationMin <= warmUp.minutes), Infinity);
+    }
   }
 
   /** One of `options` on a day without the topic: the emptiest, and of equals one with rest in between. */

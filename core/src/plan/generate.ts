@@ -27,6 +27,9 @@ import { itemFor, recentResults } from './targets.ts';
 /** This much of the week is drawn from focus skills and weak categories before anything else. */
 const AIMED_SHARE = 0.6;
 
+/** Their warm-ups ready the legs for sprints and jumps, which a ball routine does not. */
+const LEG_SKILLS: Skill[] = ['speed', 'footwork', 'jumping', 'conditioning'];
+
 export interface PlanRequest extends Trainee {
   focusSkills: readonly Skill[];
   trainingDays: readonly number[];
@@ -103,7 +106,8 @@ export function generateWeek(request: PlanRequest, drills: readonly DrillSummary
   });
 
   // Jumps are rationed, so the warm-up spends none and whatever needs them is placed first.
-  draft.addToEach(pool.filter(({ phase, jumps }) => phase === 'warmUp' && jumps === 0));
+  const warmUps = pool.filter(({ phase, jumps }) => phase === 'warmUp' && jumps === 0);
+  draft.addToEach(warmUps.filter(({ skill }) => LEG_SKILLS.includes(skill)));
   for (const drill of [...yardsticks].sort((a, b) => b.jumps - a.jumps)) coverTopic(draft, drill.skill, [drill]);
   const needsJumps = (topic: Topic): number => Number(optionsFor(topic).every(({ jumps }) => jumps > 0));
   for (const topic of [...topics].sort((a, b) => needsJumps(b) - needsJumps(a)))
@@ -116,6 +120,7 @@ export function generateWeek(request: PlanRequest, drills: readonly DrillSummary
   const aimedMinutes = AIMED_SHARE * SESSIONS_PER_WEEK * SESSION_MINUTES[level];
   draft.fill(work.filter(isAimed), () => minutesOf(draft.items.filter(isAimed)) < aimedMinutes);
   draft.fill(work);
+  draft.varyWarmUps(warmUps);
 
   const notes = topics.flatMap((topic): PlanNote[] => {
     if (optionsFor(topic).length === 0) return [ruledOut(topic, drills, request)];

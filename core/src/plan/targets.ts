@@ -1,6 +1,7 @@
 import type { DrillSummary } from '../catalog/drill.ts';
 import { roundTo } from '../input/number.ts';
 import { LEVELS, type Level, type Skill } from '../player/terms.ts';
+import { MAX_REPS } from './result.ts';
 import {
   doneSessions,
   metTarget,
@@ -55,7 +56,7 @@ function nextTarget(drill: DrillSummary, last: SessionItem, results: SessionItem
 
 function reachable(drill: DrillSummary, target: number): number {
   if (drill.measure === 'seconds') return Math.max(0.01, roundTo(target, 2));
-  return Math.max(1, Math.min(drill.measure === 'makes' ? drill.reps : Infinity, Math.round(target)));
+  return Math.max(1, Math.min(drill.measure === 'makes' ? drill.reps : (drill.maxReps ?? MAX_REPS), Math.round(target)));
 }
 
 export interface TargetBasis {

@@ -35,6 +35,12 @@ it('acts on a verdict', () => {
   expect(after(shot(10), spot, 'easeOff').targetReps).toBe(9);
 });
 
+it('never asks for more clean tries than the drill has', () => {
+  const landings = drill('landings', { measure: 'reps', reps: 15, maxReps: 18 });
+  const allClean = item({ drillId: 'landings', measure: 'reps', targetReps: 18, madeReps: 18 });
+  expect(after([doneOn('2027-01-04', [allClean])], landings).targetReps).toBe(18);
+});
+
 it('takes no notice of a lighter session', () => {
   expect(after(shot(2, { lighter: true }))).toEqual(after([]));
 });

@@ -12,15 +12,18 @@ import { Column, Row } from '../ui/Stack';
 import { Txt } from '../ui/Txt';
 
 /** The diagram and instructions under the timer. The timer runs without them if they were never downloaded. */
-export const DrillGuide = memo(function DrillGuide({ item }: { item: SessionItem }): ReactElement {
+export const DrillGuide = memo(function DrillGuide({ item }: { item: SessionItem }): ReactElement | null {
   const t = useStrings(sessionStrings);
   const text = useItemText();
   const language = useLanguage();
+  const read = useDrill(item.drillId);
+  const { data } = read;
+  if (data === null) return null;
   return (
-    <Loaded read={useDrill(item.drillId)}>
+    <Loaded read={{ ...read, data }}>
       {({ diagram, text: { [language]: guide } }) => (
         <Card>
-          <DiagramPlayer compact frames={diagram} label={guide.name} />
+          <DiagramPlayer compact frames={diagram} />
           <Txt kind="label" tone="blueText">
             {text.why(item)}
           </Txt>

@@ -10,13 +10,12 @@ import { useStayAwake } from '@/hooks/useStayAwake';
 import { sessionStrings } from '@/i18n/session';
 import { useStrings } from '@/i18n/strings';
 import { Button, IconButton } from '../ui/Button';
-import { Card } from '../ui/Card';
 import { Page } from '../ui/Page';
 import { ProgressBar } from '../ui/ProgressBar';
-import { Column, Panes } from '../ui/Stack';
-import { Txt } from '../ui/Txt';
+import { Panes } from '../ui/Stack';
 import { DrillGuide } from './DrillGuide';
-import { ResultFields } from './ResultFields';
+import { EntryCard } from './EntryCard';
+import { RunTimer } from './RunTimer';
 import { TimerCard } from './TimerCard';
 
 /** One drill of a running session: rest, get ready, work, result. Give it the drill as its `key`. */
@@ -50,23 +49,13 @@ export function Runner({ session, item }: { session: Session; item: SessionItem 
     <Page wide closes title={text.name(item)} subtitle={position} footer={mainButton[stage]} actions={<IconButton look="bare" icon="flag-outline" label={t('end')} onPress={() => void confirmEnd()} />}>
       <ProgressBar height={4} share={index / session.items.length} label={position} />
       <Panes>
-        {stage === 'entry' ? (
-          <Card look="outlined">
-            <Column gap={2}>
-              <Txt kind="sheetTitle" centered>
-                {t('howDidItGo')}
-              </Txt>
-              <Txt tone="muted" centered>
-                {t('targetIs', { amount: text.target(item) })}
-              </Txt>
-            </Column>
-            <ResultFields item={item} form={form} />
-            <Button compact look="secondary" label={t('didNotCount')} onPress={() => edits.enter(index, {})} />
-            <Button compact look="link" label={t('backToTimer')} onPress={() => apply(restart)} />
-          </Card>
-        ) : (
-          clock && <TimerCard clock={clock} item={item} apply={apply} onSkip={edits.skipDrill} />
-        )}
+        <RunTimer item={item} form={form} offered={stage === 'work' || stage === 'entry'}>
+          {stage === 'entry' ? (
+            <EntryCard item={item} form={form} onUncounted={() => edits.enter(index, {})} onRestart={() => apply(restart)} />
+          ) : (
+            clock && <TimerCard clock={clock} item={item} apply={apply} onSkip={edits.skipDrill} />
+          )}
+        </RunTimer>
         <DrillGuide item={item} />
       </Panes>
     </Page>

@@ -28,7 +28,7 @@ export function SwapSheet({ session, item, ...sheet }: SwapSheetProps): ReactEle
     <Sheet {...sheet} title={t('swapTitle')}>
       <Txt tone="muted">{t(offered.length > 0 ? 'swapHint' : 'noSwap')}</Txt>
       {offered.length > 0 && item.reason === 'yardstick' && <Notice accent="amber" message={t('swapYardstick')} />}
-      <View style={styles.options}>
+      <View testID="swap-options" style={styles.options}>
         {offered.map((drill) => (
           <DrillCard
             key={drill.id}

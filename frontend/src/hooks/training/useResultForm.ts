@@ -1,8 +1,7 @@
-import { hasProblems } from '@hoops/core/api/errors.ts';
 import { readResult, type DrillResult, type TypedResult } from '@hoops/core/plan/result.ts';
 import { resultOf, type SessionItem } from '@hoops/core/plan/session.ts';
-import { useFormik } from 'formik';
 import { useFormat } from '@/i18n/format';
+import { useProblemForm } from '../useProblemForm';
 
 export interface ResultForm {
   values: TypedResult;
@@ -23,13 +22,13 @@ interface ResultFormOptions {
 export function useResultForm(item: SessionItem, { typed, onTyped, onResult }: ResultFormOptions): ResultForm {
   const format = useFormat();
   const saved = resultOf(item);
-  const { values, errors, dirty, submitCount, setValues, submitForm } = useFormik<TypedResult>({
+  const { values, errors, dirty, submitCount, setValues, submitForm } = useProblemForm<TypedResult>({
     initialValues: typed ?? { result: saved === undefined ? '' : format.number(saved), attempts: String(item.attempts ?? '') },
-    validate: (entered) => {
+    problemsOf: (entered) => {
       const { problems } = readResult(item, entered);
-      return hasProblems(problems) ? { result: problems.madeReps ?? problems.seconds, attempts: problems.attempts } : {};
+      return { result: problems.madeReps ?? problems.seconds, attempts: problems.attempts };
     },
-    onSubmit: async (entered) => onResult(readResult(item, entered).result),
+    submit: (entered) => onResult(readResult(item, entered).result),
   });
   return {
     values,

@@ -1,0 +1,122 @@
+import { DAY_MS } from '@hoops/core/dates.ts';
+import { button, expect, goOffline, goOnline, shownText, tab, test } from './support/fixtures.ts';
+import { PASSWORD } from './support/people.ts';
+import { plannedSessions, sessionRows } from './support/training.ts';
+
+const MONDAY = '2027-03-01T08:00:00Z';
+
+test.beforeEach(({ server }) => server.clock.set(MONDAY));
+
+test('acceptance 1: a new user who skips the combine can generate twice', async ({ server, newPhone }) => {
+  const page = await newPhone();
+  await page.goto(`${server.url}/app/`);
+  SIGNUP
+
+  await expect(button(page, 'Generate plan')).toBeEnabled();
+  await expect(shownText(page, '2 generations left this week')).toBeVisible();
+  await expect(button(page, /^Run your first combine/)).toBeVisible();
+  await expect(sessionRows(page)).toHaveCount(0);
+});
+
+test('acceptance 2: the last generation gives four sessions, a counter at 0 and a cooldown', async ({ server, newPerson, phoneOf }) => {
+  const person = await newPerson();
+  const first = await person.call('POST', '/plans');
+  server.clock.set('2027-03-06T12:00:00Z');
+  const page = await phoneOf(person);
+  await expect(shownText(page, '1 generation left this week')).toBeVisible();
+
+  await button(page, 'Generate plan').tap();
+
+  await expect(shownText(page, '0 generations left this week')).toBeVisible();
+  await expect(sessionRows(page)).toHaveCount(4);
+  // From Saturday 13:00 in Berlin to Monday 00:00.
+  const countdown = button(page, /^Next in 34:5\d:\d\d$/);
+  await expect(countdown).toBeDisabled();
+  await expect(countdown).not.toHaveText(await countdown.innerText());
+  expect((await plannedSessions(person)).filter(({ id }) => first.sessionIds.includes(id))).toEqual([]);
+});
+
+test('the button comes back by itself when a 429 has run out', async ({ server, newPerson, phoneOf }) => {
+  const page = await phoneOf(await newPerson());
+  server.limit({ method: 'POST', path: '/plans', retryAfterSeconds: 4, times: 1 });
+  await button(page, 'Generate plan').tap();
+  await expect(button(page, /^Next in 0:0\d$/)).toBeDisabled();
+  await button(page, 'Generate plan').tap();
+  await expect(sessionRows(page)).toHaveCount(4);
+});
+
+test('generating says so when the server is unreachable or slow, and charges nothing', async ({ server, newPerson, phoneOf }) => {
+  const page = await phoneOf(await newPerson());
+  const offline = page.getByRole('alert').filter({ hasText: "You're offline" });
+  await goOffline(page);
+  await button(page, 'Generate plan').tap();
+  await expect(offline).toBeVisible();
+
+  server.delay(6000, { path: '/health' });
+  await goOnline(page);
+  await button(page, 'Generate plan').tap();
+  await expect(offline).toBeHidden();
+  await expect(offline).toBeVisible();
+
+  server.restore();
+  await button(page, 'Generate plan').tap();
+  await expect(shownText(page, '1 generation left this week')).toBeVisible();
+});
+
+test('a plan whose reply was lost still arrives, for one generation', async ({ server, newPerson, phoneOf }) => {
+  const page = await phoneOf(await newPerson());
+  server.drop('reply', { method: 'POST', path: '/plans' });
+  await button(page, 'Generate plan').tap();
+  await expect(sessionRows(page)).toHaveCount(4);
+  await expect(shownText(page, '1 generation left this week')).toBeVisible();
+});
+
+test('the plan follows the gear and days in Settings, and says what the gear rules out', async ({ newPerson, phoneOf }) => {
+  const person = await newPerson({ focusSkills: ['passing'] });
+  const page = await phoneOf(person, 'settings');
+  const chip = (name: string) => page.getByRole('checkbox', { name, exact: true });
+  await chip('Monday').tap();
+  await expect(shownText(page, /^Keep at least four days/)).toBeVisible();
+  for (const name of ['Sunday', 'Monday', 'Wall']) await chip(name).tap();
+  await button(page, 'Back').tap();
+  await tab(page, 'Train').tap();
+  await button(page, 'Generate plan').tap();
+  await expect(sessionRows(page)).toHaveCount(4);
+
+  const sessions = await plannedSessions(person);
+  const { items: drills } = await person.call('GET', '/drills/summaries');
+  const used = drills.filter(({ id }: { id: string }) => sessions.some(({ items }) => items.some(({ drillId }) => drillId === id)));
+  expect(sessions.map(({ day }) => day)).toEqual([2, 4, 6, 7]);
+  expect(used.flatMap(({ equipment }: { equipment: string[] }) => equipment)).not.toContain('wall');
+});
+
+test('a swap works offline and uses no generation', async ({ newPerson, phoneOf }) => {
+  const person = await newPerson();
+  const [before] = (await person.call('POST', '/plans')).sessions;
+  const page = await phoneOf(person);
+  const swapWarmUp = button(page, /^Swap /).first();
+  await expect(swapWarmUp).toBeVisible();
+  await goOffline(page);
+  await swapWarmUp.tap();
+  await page.getByTestId('swap-options').getByRole('button').first().tap();
+  await expect(shownText(page, 'Your own pick')).toBeVisible();
+  await expect(shownText(page, 'Pending')).toBeVisible();
+
+  await goOnline(page);
+  await expect(shownText(page, 'Pending')).toBeHidden();
+  const [after] = await plannedSessions(person);
+  expect(after.items[0].drillId).not.toBe(before.items[0].drillId);
+  expect(after.items.slice(1)).toEqual(before.items.slice(1));
+  await expect(shownText(page, '1 generation left this week')).toBeVisible();
+});
+
+test("last week's sessions stay open until the next plan", async ({ server, newPerson, phoneOf }) => {
+  const person = await newPerson();
+  await person.call('POST', '/plans');
+  server.clock.advance(8 * DAY_MS);
+  const page = await phoneOf(person);
+  await expect(shownText(page, 'Plan from Mar 1')).toBeVisible();
+  await expect(shownText(page, '2 generations left this week')).toBeVisible();
+  await sessionRows(page).last().getByRole('button').first().tap();
+  await expect(button(page, 'Start session')).toBeEnabled();
+});

@@ -1,0 +1,140 @@
+import { MINUTE_MS } from '@hoops/core/dates.ts';
+import type { Session } from '@hoops/core/plan/session.ts';
+import type { Page } from '@playwright/test';
+import { button, expect, goOffline, goOnline, shownText, test as base } from './support/fixtures.ts';
+import { signIn, type Person } from './support/people.ts';
+import { finishDrill, resultField, storedResults, trainThrough } from './support/training.ts';
+
+/** A player looking at the briefing of a planned session. */
+const test = base.extend<{ training: { page: Page; person: Person; session: Session } }>({
+  training: async ({ server, newPerson, newPhone }, use) => {
+    const person = await newPerson({ level: 'beginner' });
+    const [session] = (await person.call('POST', '/plans')).sessions;
+    const page = await newPhone();
+    await page.clock.install();
+    await signIn(page, server.url, person, `session?sessionId=${session.id}`);
+    await expect(shownText(page, 'Bring')).toBeVisible();
+    await use({ page, person, session });
+  },
+});
+
+async function secondsShown(page: Page) {
+  const [minutes, seconds] = (await page.getByRole('timer').innerText()).split(':').map(Number);
+  return 60 * minutes + seconds;
+}
+
+test('a session done offline shows as pending and then syncs', async ({ training: { page, person, session } }) => {
+  await goOffline(page);
+  await button(page, 'Start session').tap();
+  const results = await trainThrough(page, session);
+  await button(page, 'Back to Train').tap();
+  await expect(page.getByRole('group', { name: 'Sessions done, 1/4' })).toBeVisible();
+  await expect(page.getByRole('group', { name: 'Day streak, 1' })).toBeVisible();
+  await expect(shownText(page, 'Pending')).toBeVisible();
+
+  await goOnline(page);
+  await expect(shownText(page, 'Pending')).toBeHidden();
+  expect(await storedResults(person, session.id)).toEqual({ status: 'done', results });
+});
+
+test('the timer is right after 45 s in the background', async ({ training: { page, session } }) => {
+  const workSeconds = 60 * session.items[0].minutes;
+  await page.clock.pauseAt(Date.now() + MINUTE_MS);
+  await button(page, 'Start session').tap();
+  await page.clock.runFor(1);
+  await expect(page.getByRole('timer')).toHaveText('10');
+
+  // As in a suspended app, time passes and no timer fires.
+  await page.clock.setSystemTime((await page.evaluate(() => Date.now())) + 45_000);
+  await page.clock.runFor(300);
+  await expect.poll(() => secondsShown(page)).toBe(workSeconds - 35);
+
+  await button(page, 'Pause').tap();
+  await page.clock.fastForward(45_000);
+  await button(page, 'Resume').tap();
+  await page.clock.runFor(2000);
+  await expect.poll(() => secondsShown(page)).toBe(workSeconds - 37);
+});
+
+test('a killed app resumes at the same drill, with its timer and what was typed', async ({ server, training }) => {
+  const { session, person } = training;
+  let { page } = training;
+  async function killAndResume(awayMs: number) {
+    // Once the server has the last edit, the writes that were queued before it are on disk too.
+    await expect.poll(async () => (await storedResults(person, session.id)).status).toBe('in_progress');
+    await page.waitForTimeout(500);
+    const context = page.context();
+    await page.close();
+    await context.clock.fastForward(awayMs);
+    page = await context.newPage();
+    await page.goto(`${server.url}/app/`);
+    await button(page, 'Resume session').tap();
+    await expect(shownText(page, `Drill 2 of ${session.items.length}`)).toBeVisible();
+  }
+
+  await button(page, 'Start session').tap();
+  await finishDrill(page);
+  await button(page, 'Start now').tap();
+  const startedAt = Date.now();
+  await killAndResume(MINUTE_MS);
+  const expected = 60 * session.items[1].minutes - 60 - (Date.now() - startedAt) / 1000;
+  expect(Math.abs((await secondsShown(page)) - expected)).toBeLessThan(5);
+
+  await button(page, 'Finish drill').tap();
+  await resultField(page).fill('7');
+  await killAndResume(0);
+  await expect(resultField(page)).toHaveValue('7');
+});
+
+test('a drill on its own refuses impossible results, counts for the streak and can be corrected', async ({ newPerson, phoneOf }) => {
+  const person = await newPerson();
+  const page = await phoneOf(person, 'session?drillId=free-throw-sets-of-ten');
+  await button(page, 'Start session').tap();
+  await finishDrill(page);
+  for (const [typed, message] of [['51', /more shots than you take/], ['9,5', /whole number/], ['abc', /not a number/]] as const) {
+    await resultField(page).fill(typed);
+    await button(page, 'Save result').tap();
+    await expect(page.getByRole('alert')).toHaveText(message);
+  }
+  await resultField(page).fill(' 13 ');
+  await button(page, 'Save result').tap();
+
+  await button(page, /13 of 50/).tap();
+  await resultField(page).fill('31');
+  await button(page, 'Save result').tap();
+  await expect(button(page, /31 of 50/)).toBeVisible();
+  await button(page, 'Back to Train').tap();
+  await expect(page.getByRole('group', { name: 'Day streak, 1' })).toBeVisible();
+  await expect.poll(async () => (await person.call('GET', '/sessions')).items).toMatchObject([{ planId: null, items: [{ madeReps: 31 }] }]);
+});
+
+test("a timed drill's stopwatch fills in the best run", async ({ newPerson, phoneOf }) => {
+  const page = await phoneOf(await newPerson(), 'session?drillId=three-quarter-court-sprints');
+  await button(page, 'Start session').tap();
+  await button(page, 'Start now').tap();
+  const now = Date.now();
+  for (const seconds of [4.2, 3.9, 4.5]) {
+    await page.clock.setFixedTime(now);
+    await button(page, 'Time a run').tap();
+    await page.clock.setFixedTime(now + 5000 + 1000 * seconds);
+    await button(page, 'Stop').tap();
+  }
+  await button(page, 'Finish drill').tap();
+  await expect(resultField(page)).toHaveValue('3.90');
+});
+
+test('a tired player gets less to do and ends early', async ({ training: { page, person, session } }) => {
+  await page.getByRole('switch', { name: 'Tired today' }).tap();
+  await button(page, 'Start session').tap();
+  await finishDrill(page);
+  await button(page, 'End session').tap();
+  await button(page, 'Keep going').tap();
+  await button(page, 'End session').tap();
+  await button(page.getByRole('alertdialog'), 'End session').tap();
+
+  await expect(shownText(page, 'Lighter session')).toBeVisible();
+  await expect.poll(async () => (await storedResults(person, session.id)).status).toBe('done');
+  const [{ items, lighter }] = (await person.call('GET', '/plans/current')).sessions as Session[];
+  expect([lighter, items[0].outcome, items[1].outcome]).toEqual([true, 'done', 'skipped']);
+  expect(items[1].minutes).toBeLessThan(session.items.find(({ drillId }) => drillId === items[1].drillId)!.minutes);
+});

@@ -1,0 +1,40 @@
+import { resultOf, targetOf, type Session } from '@hoops/core/plan/session.ts';
+import type { Page } from '@playwright/test';
+import { button, expect, shownText } from './fixtures.ts';
+import type { Person } from './people.ts';
+
+export const sessionRows = (page: Page) => page.getByTestId('session');
+export const resultField = (page: Page) => page.getByRole('textbox', { name: /^(Shots made|Clean reps|Best time)$/ });
+
+export async function plannedSessions(person: Person): Promise<Session[]> {
+  return (await person.call('GET', '/plans/current')).sessions;
+}
+
+export async function storedResults(person: Person, sessionId: string) {
+  const { items }: { items: Session[] } = await person.call('GET', '/sessions');
+  const session = items.find(({ id }) => id === sessionId);
+  return { status: session?.status, results: session?.items.map(resultOf) };
+}
+
+/** From the rest or the get-ready count to the result field, or past a warm-up. */
+export async function finishDrill(page: Page) {
+  await button(page, 'Start now').tap();
+  await button(page, 'Finish drill').tap();
+}
+
+/** Goes through a running session, making `share` of the shots and meeting the other targets. Gives what it typed. */
+export async function trainThrough(page: Page, { items }: Session, share = 0.5) {
+  const results = items.map((item) => {
+    if (item.phase === 'warmUp') return undefined;
+    return item.attempts ? Math.round(item.attempts * share) : targetOf(item);
+  });
+  for (const [index, result] of results.entries()) {
+    await expect(shownText(page, `Drill ${index + 1} of ${items.length}`)).toBeVisible();
+    await finishDrill(page);
+    if (result === undefined) continue;
+    await resultField(page).fill(String(result));
+    await button(page, 'Save result').tap();
+  }
+  await expect(shownText(page, 'Session complete')).toBeVisible();
+  return results;
+}
