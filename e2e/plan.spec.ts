@@ -10,7 +10,15 @@ test.beforeEach(({ server }) => server.clock.set(MONDAY));
 test('acceptance 1: a new user who skips the combine can generate twice', async ({ server, newPhone }) => {
   const page = await newPhone();
   await page.goto(`${server.url}/app/`);
-  SIGNUP
+  await button(page, 'New here? Sign up').tap();
+  const answers = { Name: 'Sample Rookie', Handle: 'rookie', Email: 'rookie@example.com', Password: PASSWORD };
+  for (const [label, text] of Object.entries(answers)) await page.getByLabel(label, { exact: true }).fill(text);
+  await page.getByRole('radio', { name: 'Under 16' }).tap();
+  await button(page, 'Create account').tap();
+  for (const name of [/^PF/, 'Beginner']) await page.getByRole('radio', { name }).tap();
+  await page.getByRole('checkbox', { name: 'Finishing' }).tap();
+  await button(page, 'Continue').tap();
+  await button(page, 'Skip').tap();
 
   await expect(button(page, 'Generate plan')).toBeEnabled();
   await expect(shownText(page, '2 generations left this week')).toBeVisible();
@@ -71,7 +79,7 @@ test('a plan whose reply was lost still arrives, for one generation', async ({ s
   await expect(shownText(page, '1 generation left this week')).toBeVisible();
 });
 
-test('the plan follows the gear and days in Settings, and says what the gear rules out', async ({ newPerson, phoneOf }) => {
+test('the plan follows the gear and days in Settings', async ({ newPerson, phoneOf }) => {
   const person = await newPerson({ focusSkills: ['passing'] });
   const page = await phoneOf(person, 'settings');
   const chip = (name: string) => page.getByRole('checkbox', { name, exact: true });

@@ -130,7 +130,7 @@ test('a tired player gets less to do and ends early', async ({ training: { page,
   await button(page, 'End session').tap();
   await button(page, 'Keep going').tap();
   await button(page, 'End session').tap();
-  await button(page.getByRole('alertdialog'), 'End session').tap();
+  await button(page.getByRole('dialog'), 'End session').tap();
 
   await expect(shownText(page, 'Lighter session')).toBeVisible();
   await expect.poll(async () => (await storedResults(person, session.id)).status).toBe('done');

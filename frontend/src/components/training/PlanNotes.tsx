@@ -21,8 +21,8 @@ export function PlanNotes({ notes }: { notes: PlanNote[] }): ReactElement {
   });
   return (
     <>
-      {changes.length > 0 && <Notice icon="git-compare-outline" message={changes.join(' ')} onPress={() => navigation.navigate('Progress')} />}
-      {limits.length > 0 && <Notice accent="amber" message={limits.join(' ')} onPress={() => navigation.navigate('Settings')} />}
+      {changes.length > 0 && <Notice icon="git-compare-outline" message={changes.join('\n')} onPress={() => navigation.navigate('Progress')} />}
+      {limits.length > 0 && <Notice accent="amber" message={limits.join('\n')} onPress={() => navigation.navigate('Settings')} />}
     </>
   );
 }
