@@ -6,7 +6,11 @@ import { plannedSessions, sessionRows, trainThrough } from './support/training.t
 const FIRST_MONDAY = '2027-03-01';
 const SHARE_MADE_BY_WEEK = [0.36, 0.4, 0.56, 0.6];
 
-test('five weeks, from the first combine to a verdict and a plan that acts on it', async ({ server, newPerson, phoneOf }) => {
+test('five weeks, from the first combine to a verdict and a plan that acts on it', async ({
+  server,
+  newPerson,
+  phoneOf,
+}) => {
   test.setTimeout(600_000);
   server.clock.set(`${FIRST_MONDAY}T15:00:00Z`);
   const person = await newPerson({ level: 'beginner', focusSkills: ['freeThrows'] });
@@ -18,7 +22,12 @@ test('five weeks, from the first combine to a verdict and a plan that acts on it
     await expect(shownText(page, 'Pending')).toHaveCount(0);
     server.clock.set(`${date}T15:00:00Z`);
     await page.goto(`${server.url}/app/train`);
-    const dateLine = new Date(date).toLocaleDateString('en', { weekday: 'long', month: 'long', day: 'numeric', timeZone: 'UTC' });
+    const dateLine = new Date(date).toLocaleDateString('en', {
+      weekday: 'long',
+      month: 'long',
+      day: 'numeric',
+      timeZone: 'UTC',
+    });
     await expect(shownText(page, dateLine)).toBeVisible();
   }
 
@@ -34,7 +43,11 @@ test('five weeks, from the first combine to a verdict and a plan that acts on it
   }
 
   await button(page, /^Run your first combine/).tap();
-  await runCombine([[/^3\/4 court sprint,/, 'Time', '5,1'], [/^T-test,/, 'Time', '15'], [/^Free throws,/, 'Makes', '10']]);
+  await runCombine([
+    [/^3\/4 court sprint,/, 'Time', '5,1'],
+    [/^T-test,/, 'Time', '15'],
+    [/^Free throws,/, 'Makes', '10'],
+  ]);
 
   for (const [week, share] of SHARE_MADE_BY_WEEK.entries()) {
     if (week > 0) await openOnDay(7 * week);
@@ -63,7 +76,10 @@ test('five weeks, from the first combine to a verdict and a plan that acts on it
 
   await openOnDay(28);
   await button(page, /^Time to re-test/).tap();
-  await runCombine([[/^3\/4 court sprint,/, 'Time', '5,05'], [/^Free throws,/, 'Makes', '15']]);
+  await runCombine([
+    [/^3\/4 court sprint,/, 'Time', '5,05'],
+    [/^Free throws,/, 'Makes', '15'],
+  ]);
   await expect(button(page, /^Time to re-test/)).toBeHidden();
 
   await button(page, /^Progress/).tap();

@@ -26,7 +26,11 @@ test('acceptance 1: a new user who skips the combine can generate twice', async 
   await expect(sessionRows(page)).toHaveCount(0);
 });
 
-test('acceptance 2: the last generation gives four sessions, a counter at 0 and a cooldown', async ({ server, newPerson, phoneOf }) => {
+test('acceptance 2: the last generation gives four sessions, a counter at 0 and a cooldown', async ({
+  server,
+  newPerson,
+  phoneOf,
+}) => {
   const person = await newPerson();
   const first = await person.call('POST', '/plans');
   server.clock.set('2027-03-06T12:00:00Z');
@@ -53,7 +57,11 @@ test('the button comes back by itself when a 429 has run out', async ({ server, 
   await expect(sessionRows(page)).toHaveCount(4);
 });
 
-test('generating says so when the server is unreachable or slow, and charges nothing', async ({ server, newPerson, phoneOf }) => {
+test('generating says so when the server is unreachable or slow, and charges nothing', async ({
+  server,
+  newPerson,
+  phoneOf,
+}) => {
   const page = await phoneOf(await newPerson());
   const offline = page.getByRole('alert').filter({ hasText: "You're offline" });
   await goOffline(page);
@@ -93,7 +101,9 @@ test('the plan follows the gear and days in Settings', async ({ newPerson, phone
 
   const sessions = await plannedSessions(person);
   const { items: drills } = await person.call('GET', '/drills/summaries');
-  const used = drills.filter(({ id }: { id: string }) => sessions.some(({ items }) => items.some(({ drillId }) => drillId === id)));
+  const used = drills.filter(({ id }: { id: string }) =>
+    sessions.some(({ items }) => items.some(({ drillId }) => drillId === id)),
+  );
   expect(sessions.map(({ day }) => day)).toEqual([2, 4, 6, 7]);
   expect(used.flatMap(({ equipment }: { equipment: string[] }) => equipment)).not.toContain('wall');
 });

@@ -86,12 +86,19 @@ test('a killed app resumes at the same drill, with its timer and what was typed'
   await expect(resultField(page)).toHaveValue('7');
 });
 
-test('a drill on its own refuses impossible results, counts for the streak and can be corrected', async ({ newPerson, phoneOf }) => {
+test('a drill on its own refuses impossible results, counts for the streak and can be corrected', async ({
+  newPerson,
+  phoneOf,
+}) => {
   const person = await newPerson();
   const page = await phoneOf(person, 'session?drillId=free-throw-sets-of-ten');
   await button(page, 'Start session').tap();
   await finishDrill(page);
-  for (const [typed, message] of [['51', /more shots than you take/], ['9,5', /whole number/], ['abc', /not a number/]] as const) {
+  for (const [typed, message] of [
+    ['51', /more shots than you take/],
+    ['9,5', /whole number/],
+    ['abc', /not a number/],
+  ] as const) {
     await resultField(page).fill(typed);
     await button(page, 'Save result').tap();
     await expect(page.getByRole('alert')).toHaveText(message);
@@ -105,7 +112,9 @@ test('a drill on its own refuses impossible results, counts for the streak and c
   await expect(button(page, /31 of 50/)).toBeVisible();
   await button(page, 'Back to Train').tap();
   await expect(page.getByRole('group', { name: 'Day streak, 1' })).toBeVisible();
-  await expect.poll(async () => (await person.call('GET', '/sessions')).items).toMatchObject([{ planId: null, items: [{ madeReps: 31 }] }]);
+  await expect
+    .poll(async () => (await person.call('GET', '/sessions')).items)
+    .toMatchObject([{ planId: null, items: [{ madeReps: 31 }] }]);
 });
 
 test("a timed drill's stopwatch fills in the best run", async ({ newPerson, phoneOf }) => {

@@ -59,7 +59,11 @@ export class WeekDraft {
       const [warmUp, ...rest] = slot.items;
       if (warmUp?.phase !== 'warmUp' || rest.some(({ phase }) => phase === 'fresh')) continue;
       slot.items = rest;
-      this.add(slot, options.filter(({ durationMin }) => durationMin <= warmUp.minutes), Infinity);
+      this.add(
+        slot,
+        options.filter(({ durationMin }) => durationMin <= warmUp.minutes),
+        Infinity,
+      );
     }
   }
 

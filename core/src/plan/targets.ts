@@ -56,7 +56,10 @@ function nextTarget(drill: DrillSummary, last: SessionItem, results: SessionItem
 
 function reachable(drill: DrillSummary, target: number): number {
   if (drill.measure === 'seconds') return Math.max(0.01, roundTo(target, 2));
-  return Math.max(1, Math.min(drill.measure === 'makes' ? drill.reps : (drill.maxReps ?? MAX_REPS), Math.round(target)));
+  return Math.max(
+    1,
+    Math.min(drill.measure === 'makes' ? drill.reps : (drill.maxReps ?? MAX_REPS), Math.round(target)),
+  );
 }
 
 export interface TargetBasis {

@@ -191,7 +191,10 @@ export function nextStepsOf(topics: readonly Topic[], log: TrainingLog): Partial
 }
 
 /** Today's aims, then what recent plans aimed at: a weakness that was mended still gets its verdict. */
-export function topicsToFollow(aims: readonly Topic[], { plans, today }: Pick<TrainingLog, 'plans' | 'today'>): Topic[] {
+export function topicsToFollow(
+  aims: readonly Topic[],
+  { plans, today }: Pick<TrainingLog, 'plans' | 'today'>,
+): Topic[] {
   const recent = plans.filter(({ weekStart }) => daysBetween(weekStart, today) < PERIOD_DAYS);
   return [...new Set([...aims, ...recent.flatMap((plan) => [...plan.focusSkills, ...plan.weakCategories])])];
 }

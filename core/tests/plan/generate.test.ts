@@ -99,7 +99,11 @@ describe('for every position, level and choice of gear', () => {
 
   it('sprints and jumps follow a warm-up for the legs', () => {
     expectOfEveryone((_asked, { days }) =>
-      days.filter(({ items }) => items.some(({ phase }) => phase === 'fresh') && !['speed', 'footwork', 'jumping', 'conditioning'].includes(items[0]!.skill)),
+      days.filter(
+        ({ items }) =>
+          items.some(({ phase }) => phase === 'fresh') &&
+          !['speed', 'footwork', 'jumping', 'conditioning'].includes(items[0]!.skill),
+      ),
     );
   });
 

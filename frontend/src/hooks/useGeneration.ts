@@ -30,7 +30,9 @@ interface GenerationOptions<Result> {
 }
 
 /** A `POST` that spends a weekly generation. It syncs first, so that the server works from the latest records. */
-export function useGeneration<Result extends { allowance?: Allowance }>(options: GenerationOptions<Result>): Generation {
+export function useGeneration<Result extends { allowance?: Allowance }>(
+  options: GenerationOptions<Result>,
+): Generation {
   const { path, allowancePath, body, onResult } = options;
   const { sync, queries } = useWorkspace();
   const allowance = useServerRead<Allowance>(allowancePath).data;
@@ -41,7 +43,8 @@ export function useGeneration<Result extends { allowance?: Allowance }>(options:
     mutationFn: async () => {
       await requireConnection();
       await sync();
-      if (!attempt.current || Date.now() - attempt.current.at > REPEAT_WITHIN_MS) attempt.current = { key: newId(), at: Date.now() };
+      if (!attempt.current || Date.now() - attempt.current.at > REPEAT_WITHIN_MS)
+        attempt.current = { key: newId(), at: Date.now() };
       return server.post<Result>(path, body, { headers: { 'Idempotency-Key': attempt.current.key } });
     },
     onSuccess: async (result) => {
@@ -50,7 +53,12 @@ export function useGeneration<Result extends { allowance?: Allowance }>(options:
       await onResult(result);
     },
     onError: (failure) => {
-      if (isRefusal(failure, 429)) setRefusal({ until: serverNow() + (failure.retryAfterSeconds ?? 0) * SECOND_MS, path, limit: allowance?.limit });
+      if (isRefusal(failure, 429))
+        setRefusal({
+          until: serverNow() + (failure.retryAfterSeconds ?? 0) * SECOND_MS,
+          path,
+          limit: allowance?.limit,
+        });
       // The server may have done the work although its reply was lost.
       else if (attempt.current) sync().catch(() => undefined);
     },

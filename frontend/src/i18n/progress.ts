@@ -7,7 +7,8 @@ export const progressStrings = defineStrings('progress', {
     sessions: 'Sessions',
     hours: 'Hours trained',
     nothingYet: 'Nothing to judge yet',
-    nothingYetHint: 'Train for two to four weeks and count your results. Then this page tells you whether the plan is working.',
+    nothingYetHint:
+      'Train for two to four weeks and count your results. Then this page tells you whether the plan is working.',
     toTrain: 'Go to Train',
     'kind.focus': 'Focus skill',
     'kind.weak': 'Weak category',
@@ -63,9 +64,12 @@ export const progressStrings = defineStrings('progress', {
     'verdict.noClearChange': 'Kein klarer Trend',
     'verdict.slipping': 'Lässt nach',
     'verdict.tooEarly': 'Noch zu früh',
-    'meaning.improving': 'Deine neueren Ergebnisse sind besser als die älteren, und zwar deutlicher, als Zufall meist erklärt.',
-    'meaning.noClearChange': 'Deine Ergebnisse schwanken nicht stärker als durch Zufall. Ein kleiner Fortschritt kann darin untergehen.',
-    'meaning.slipping': 'Deine neueren Ergebnisse sind schlechter als die älteren, und zwar deutlicher, als Zufall meist erklärt.',
+    'meaning.improving':
+      'Deine neueren Ergebnisse sind besser als die älteren, und zwar deutlicher, als Zufall meist erklärt.',
+    'meaning.noClearChange':
+      'Deine Ergebnisse schwanken nicht stärker als durch Zufall. Ein kleiner Fortschritt kann darin untergehen.',
+    'meaning.slipping':
+      'Deine neueren Ergebnisse sind schlechter als die älteren, und zwar deutlicher, als Zufall meist erklärt.',
     'needed.shots': 'Es fehlen noch etwa {{count}} gezählte Würfe in denselben Übungen.',
     'needed.results_one': 'Es fehlt noch etwa ein gezähltes Ergebnis in denselben Übungen.',
     'needed.results_other': 'Es fehlen noch etwa {{count}} gezählte Ergebnisse in denselben Übungen.',

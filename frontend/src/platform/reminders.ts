@@ -31,7 +31,10 @@ export function scheduleReminders(notices: TimedNotice[]): Promise<void> {
   const change = lastChange.then(async () => {
     await cancelAllScheduledNotificationsAsync();
     for (const { at, ...content } of notices) {
-      await scheduleNotificationAsync({ content, trigger: { type: SchedulableTriggerInputTypes.DATE, date: at, channelId: CHANNEL } });
+      await scheduleNotificationAsync({
+        content,
+        trigger: { type: SchedulableTriggerInputTypes.DATE, date: at, channelId: CHANNEL },
+      });
     }
   });
   lastChange = change.catch(() => undefined);

@@ -16,5 +16,7 @@ export async function scheduleReminders(notices: TimedNotice[]): Promise<void> {
   timers.forEach((timer) => clearTimeout(timer));
   timers = notices
     .filter(({ at }) => at - Date.now() <= LONGEST_WAIT_MS)
-    .map(({ at, title, body }) => setTimeout(() => new Notification(title, { body, tag: `${title} ${at}` }), at - Date.now()));
+    .map(({ at, title, body }) =>
+      setTimeout(() => new Notification(title, { body, tag: `${title} ${at}` }), at - Date.now()),
+    );
 }

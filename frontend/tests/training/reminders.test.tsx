@@ -22,7 +22,12 @@ jest.mock('expo-notifications', () => {
 
 const { scheduled, requestPermissionsAsync } = notifications;
 const toggle = (name) => act(async () => fireEvent.press(screen.getByRole('switch', { name })));
-const run = { id: 'run', date: TODAY, takenAt: new Date().toISOString(), results: [{ testId: 'sprint', value: 4, unit: 's' }] };
+const run = {
+  id: 'run',
+  date: TODAY,
+  takenAt: new Date().toISOString(),
+  results: [{ testId: 'sprint', value: 4, unit: 's' }],
+};
 
 function openSettings(granted) {
   requestPermissionsAsync.mockReset().mockResolvedValue({ granted });
@@ -48,10 +53,14 @@ test('reminders fall on the training days at the chosen hour, and four weeks aft
   await openSettings(true);
   await toggle('Training reminders');
   await act(async () => fireEvent.press(screen.getByRole('radio', { name: '19:00' })));
-  const moments = scheduled.map(({ trigger }) => `${weekdayOf(localDate(trigger.date))} ${new Date(trigger.date).getHours()}`);
+  const moments = scheduled.map(
+    ({ trigger }) => `${weekdayOf(localDate(trigger.date))} ${new Date(trigger.date).getHours()}`,
+  );
   expect([...new Set(moments)].sort()).toEqual(['1 19', '2 19', '4 19', '6 19']);
 
   await toggle('Re-test reminder');
   await toggle('Training reminders');
-  expect(scheduled.map(({ content, trigger }) => [content.title, localDate(trigger.date)])).toEqual([['Time to re-test', addDays(TODAY, 28)]]);
+  expect(scheduled.map(({ content, trigger }) => [content.title, localDate(trigger.date)])).toEqual([
+    ['Time to re-test', addDays(TODAY, 28)],
+  ]);
 });

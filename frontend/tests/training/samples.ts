@@ -7,7 +7,11 @@ export const TODAY = localDate(Date.now());
 const updatedAt = '2020-01-01T00:00:00.000Z';
 
 export const sampleItem = (drillId, reason = 'focus') =>
-  itemFor(DRILLS.find(({ id }) => id === drillId), reason, { level: 'intermediate', recent: new Map() });
+  itemFor(
+    DRILLS.find(({ id }) => id === drillId),
+    reason,
+    { level: 'intermediate', recent: new Map() },
+  );
 
 export const SESSIONS = [1, 2, 4, 6].map((day) => ({
   id: `session-${day}`,
@@ -15,7 +19,11 @@ export const SESSIONS = [1, 2, 4, 6].map((day) => ({
   planId: 'plan',
   day,
   status: 'planned',
-  items: [sampleItem('carioca', 'warmUp'), sampleItem('five-spot-mid-range', 'yardstick'), sampleItem('line-runs', 'weakness')],
+  items: [
+    sampleItem('carioca', 'warmUp'),
+    sampleItem('five-spot-mid-range', 'yardstick'),
+    sampleItem('line-runs', 'weakness'),
+  ],
 }));
 
 export const PLAN = {
@@ -29,6 +37,9 @@ export const PLAN = {
   notes: [],
 };
 
-export const changesOf = (plan, sessions) => [{ kind: 'plan', record: plan }, ...sessions.map((record) => ({ kind: 'session', record }))];
+export const changesOf = (plan, sessions) => [
+  { kind: 'plan', record: plan },
+  ...sessions.map((record) => ({ kind: 'session', record })),
+];
 
 export const CATALOGUE_ANSWERS = { 'GET /drills/summaries': { items: DRILLS }, 'GET /drills': { items: DRILLS } };

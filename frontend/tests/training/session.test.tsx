@@ -39,7 +39,11 @@ test('a session runs to its summary without the catalogue, and keeps the screen 
   for (const name of ['One less', 'Save result', 'Skip']) await press(name);
 
   expect(screen.getByText('Session complete')).toBeOnTheScreen();
-  expect(stored()).toMatchObject({ status: 'done', completedOn: TODAY, items: [{ outcome: 'done' }, { madeReps: 50 }, { outcome: 'skipped' }] });
+  expect(stored()).toMatchObject({
+    status: 'done',
+    completedOn: TODAY,
+    items: [{ outcome: 'done' }, { madeReps: 50 }, { outcome: 'skipped' }],
+  });
 });
 
 test('the timer has moved on after 45 s in the background', async () => {

@@ -17,7 +17,8 @@ test('generating syncs first, then shows four sessions and the cooldown', async 
       'GET /health': {},
       'GET /plans/allowance': () => left,
       'GET /sync': () => calls.push('sync') && { items: [], cursor: '1', user: SAMPLE_ACCOUNT, serverTime: inHours(0) },
-      'POST /plans': () => calls.push('generate') && { ...PLAN, sessions: SESSIONS, allowance: (left = allowance(1, inHours(23.5))) },
+      'POST /plans': () =>
+        calls.push('generate') && { ...PLAN, sessions: SESSIONS, allowance: (left = allowance(1, inHours(23.5))) },
     },
   });
   await screen.findByText('2 generations left this week');

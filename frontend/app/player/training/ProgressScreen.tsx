@@ -25,7 +25,11 @@ export function ProgressScreen({ navigation }: ScreenProps<'Progress'>): ReactEl
       {done.length > 0 ? (
         <EvenRow gap={14}>
           <StatTile icon="checkmark-done" accent="green" figure={String(done.length)} label={t('sessions')} />
-          <StatTile icon="time-outline" figure={format.number(sumBy(done, trainedMinutes) / 60, 1)} label={t('hours')} />
+          <StatTile
+            icon="time-outline"
+            figure={format.number(sumBy(done, trainedMinutes) / 60, 1)}
+            label={t('hours')}
+          />
         </EvenRow>
       ) : (
         <EmptyState icon="trending-up" title={t('nothingYet')} message={t('nothingYetHint')}>

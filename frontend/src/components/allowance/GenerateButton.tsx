@@ -31,7 +31,15 @@ interface GenerateButtonProps {
 }
 
 /** The button with what is left of the week's allowance, a live countdown while it is blocked, and its failures. */
-export function GenerateButton({ generation, label, hint, disabled, look = 'primary', strings, teamId }: GenerateButtonProps): ReactElement {
+export function GenerateButton({
+  generation,
+  label,
+  hint,
+  disabled,
+  look = 'primary',
+  strings,
+  teamId,
+}: GenerateButtonProps): ReactElement {
   const t = useStrings(allowanceStrings);
   const common = useStrings(commonStrings);
   const errorText = useErrorText(strings);
@@ -75,7 +83,12 @@ export function GenerateButton({ generation, label, hint, disabled, look = 'prim
         </Txt>
       )}
       {blocked && allowance && allowance.limit < LIMITS.pro.plansPerWeek && (
-        <Button compact look={onBlue ? 'primary' : 'link'} label={t('upgrade')} onPress={() => navigation.navigate('Paywall', teamId ? { teamId } : undefined)} />
+        <Button
+          compact
+          look={onBlue ? 'primary' : 'link'}
+          label={t('upgrade')}
+          onPress={() => navigation.navigate('Paywall', teamId ? { teamId } : undefined)}
+        />
       )}
     </Column>
   );

@@ -17,16 +17,24 @@ export function DrillTrends({ trends: [main, ...others] }: { trends: DrillTrend[
   const latest = main?.points.at(-1)?.item;
   if (!main || !latest) return null;
 
-  const figure = (value: number): string => ({ makes: `${format.number(value, 0)}%`, reps: format.number(value, 0), seconds: `${format.number(value, 2)} s` })[latest.measure];
+  const figure = (value: number): string =>
+    ({ makes: `${format.number(value, 0)}%`, reps: format.number(value, 0), seconds: `${format.number(value, 2)} s` })[
+      latest.measure
+    ];
   const points = main.points.map(({ date, item }) => ({ date, value: figureOf(item) }));
   const alsoCounted = others.filter(({ change }) => change).length;
-  const remarks = [latest.measure === 'seconds' && t('lowerIsBetter'), alsoCounted > 0 && t('otherDrills', { count: alsoCounted })].filter(Boolean);
+  const remarks = [
+    latest.measure === 'seconds' && t('lowerIsBetter'),
+    alsoCounted > 0 && t('otherDrills', { count: alsoCounted }),
+  ].filter(Boolean);
 
   return (
     <Column gap={4}>
       <Txt kind="label">{text.name(latest)}</Txt>
       <Txt kind="rowTitle">
-        {main.change ? t('halves', { before: figure(main.change.before), after: figure(main.change.after) }) : t('soFar', { count: points.length, latest: text.result(latest) })}
+        {main.change
+          ? t('halves', { before: figure(main.change.before), after: figure(main.change.after) })
+          : t('soFar', { count: points.length, latest: text.result(latest) })}
       </Txt>
       {points.length > 1 && <TimeChart points={points} label={text.name(latest)} formatValue={figure} />}
       {remarks.length > 0 && <Txt kind="caption">{remarks.join(' ')}</Txt>}

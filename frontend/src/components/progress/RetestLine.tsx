@@ -11,14 +11,20 @@ import { Txt } from '../ui/Txt';
 
 const TONES = { better: 'greenText', worse: 'redText', within: 'muted' } as const;
 
-export function RetestLine({ retest: { testId, before, after, change, typicalError } }: { retest: Retest }): ReactElement {
+export function RetestLine({
+  retest: { testId, before, after, change, typicalError },
+}: {
+  retest: Retest;
+}): ReactElement {
   const t = useStrings(progressStrings);
   const test = useStrings(testStrings);
   const result = useResultText();
   const format = useFormat();
   const { unit } = after;
   const size = (value: number): string =>
-    unit === 'makes' ? t('points', { value: format.number(value, 0) }) : result.full({ unit, value: roundTo(value, { s: 2, cm: 1, m: 0, count: 0 }[unit]) });
+    unit === 'makes'
+      ? t('points', { value: format.number(value, 0) })
+      : result.full({ unit, value: roundTo(value, { s: 2, cm: 1, m: 0, count: 0 }[unit]) });
   const direction = change > 0 ? 'better' : 'worse';
   const reading = Math.abs(change) > typicalError ? direction : 'within';
   return (

@@ -26,7 +26,10 @@ export function TopicCard({ progress }: { progress: FollowedTopic }): ReactEleme
   const text = useTrainingText();
   const styles = useStyles();
   const { topic, kind, verdict, needed, attendance, trends, retests, nextStep } = progress;
-  const lacking = needed && [t(`needed.${needed.unit}`, { count: needed.amount }), needed.days > 0 && t('needed.days', { count: needed.days })];
+  const lacking = needed && [
+    t(`needed.${needed.unit}`, { count: needed.amount }),
+    needed.days > 0 && t('needed.days', { count: needed.days }),
+  ];
 
   return (
     <Card look="outlined" testID={`topic-${topic}`} style={styles.card}>

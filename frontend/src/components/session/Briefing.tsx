@@ -35,7 +35,9 @@ export function Briefing({ session, onStarted, onSkipped }: BriefingProps): Reac
   const { end } = useSessionEdits(session);
 
   const drills = useDrillSummaries().data?.filter(({ id }) => chosen.items.some(({ drillId }) => drillId === id));
-  const things = new Set(drills?.flatMap(({ equipment, players }) => (players > 1 ? [...equipment, 'partner' as const] : equipment)));
+  const things = new Set(
+    drills?.flatMap(({ equipment, players }) => (players > 1 ? [...equipment, 'partner' as const] : equipment)),
+  );
   const bring = [...things].map((thing) => term(`gear.${thing}`)).join(', ') || t('bringNothing');
 
   function begin(): void {
@@ -49,18 +51,33 @@ export function Briefing({ session, onStarted, onSkipped }: BriefingProps): Reac
   }
 
   return (
-    <Page title={text.title(session)} subtitle={text.size(chosen)} footer={<Button icon="play" label={train('start')} onPress={begin} />}>
+    <Page
+      title={text.title(session)}
+      subtitle={text.size(chosen)}
+      footer={<Button icon="play" label={train('start')} onPress={begin} />}
+    >
       {jumpsTooSoon(chosen, all, today) && <Notice accent="amber" message={t('jumpsTooSoon')} />}
       <Card look="group">
         {drills && <ListRow icon="bag-handle-outline" title={t('bring')} caption={bring} />}
-        {!session.lighter && <SwitchRow icon="battery-half-outline" accent="amber" title={t('lighter')} caption={t('lighterHint')} value={tired} onChange={setTired} />}
+        {!session.lighter && (
+          <SwitchRow
+            icon="battery-half-outline"
+            accent="amber"
+            title={t('lighter')}
+            caption={t('lighterHint')}
+            value={tired}
+            onChange={setTired}
+          />
+        )}
       </Card>
       <Section title={t('drills')}>
         <Card look="group">
           <SessionDrills session={chosen} />
         </Card>
       </Section>
-      {session.planId !== null && session.status === 'planned' && <Button look="destructive" label={t('skipSession')} onPress={skip} />}
+      {session.planId !== null && session.status === 'planned' && (
+        <Button look="destructive" label={t('skipSession')} onPress={skip} />
+      )}
     </Page>
   );
 }

@@ -11,7 +11,15 @@ import { Sheet } from '../ui/Sheet';
 import { ResultFields } from './ResultFields';
 
 /** A mistyped result would bend targets and verdicts for weeks, so it can be put right. */
-export function CorrectionSheet({ session, item, onHidden }: { session: Session; item: SessionItem; onHidden: () => void }): ReactElement {
+export function CorrectionSheet({
+  session,
+  item,
+  onHidden,
+}: {
+  session: Session;
+  item: SessionItem;
+  onHidden: () => void;
+}): ReactElement {
   const t = useStrings(sessionStrings);
   const text = useItemText();
   const { enter } = useSessionEdits(session);
@@ -28,7 +36,13 @@ export function CorrectionSheet({ session, item, onHidden }: { session: Session;
   }
 
   return (
-    <Sheet visible={visible} title={text.name(item)} onClose={() => void close()} onHidden={onHidden} footer={<Button label={t('saveResult')} onPress={form.submit} />}>
+    <Sheet
+      visible={visible}
+      title={text.name(item)}
+      onClose={() => void close()}
+      onHidden={onHidden}
+      footer={<Button label={t('saveResult')} onPress={form.submit} />}
+    >
       <ResultFields item={item} form={form} />
     </Sheet>
   );

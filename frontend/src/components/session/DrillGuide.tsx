@@ -1,49 +1,35 @@
+import type { Drill } from '@hoops/core/catalog/drill.ts';
 import type { SessionItem } from '@hoops/core/plan/session.ts';
 import { memo, type ReactElement } from 'react';
 import { useDrill } from '@/hooks/drills/useDrill';
+import { useDrillText } from '@/hooks/drills/useDrillText';
 import { useItemText } from '@/hooks/training/useItemText';
-import { sessionStrings } from '@/i18n/session';
-import { useLanguage, useStrings } from '@/i18n/strings';
-import { DiagramPlayer } from '../court/DiagramPlayer';
+import { DrillAnimation } from '../drills/DrillAnimation';
+import { DrillInstructions } from '../drills/DrillInstructions';
 import { Card } from '../ui/Card';
-import { Icon } from '../ui/Icon';
 import { Loaded } from '../ui/Loaded';
-import { Column, Row } from '../ui/Stack';
+import { Column } from '../ui/Stack';
 import { Txt } from '../ui/Txt';
 
-/** The diagram and instructions under the timer. The timer runs without them if they were never downloaded. */
-export const DrillGuide = memo(function DrillGuide({ item }: { item: SessionItem }): ReactElement | null {
-  const t = useStrings(sessionStrings);
-  const text = useItemText();
-  const language = useLanguage();
-  const read = useDrill(item.drillId);
-  const { data } = read;
-  if (data === null) return null;
+function Guide({ drill, why }: { drill: Drill; why: string }): ReactElement {
   return (
-    <Loaded read={{ ...read, data }}>
-      {({ diagram, text: { [language]: guide } }) => (
-        <Card>
-          <DiagramPlayer compact frames={diagram} />
+    <Column>
+      <Card>
+        <Column gap={4}>
           <Txt kind="label" tone="blueText">
-            {text.why(item)}
+            {why}
           </Txt>
-          <Txt kind="heading" role="heading">
-            {t('howTo')}
-          </Txt>
-          <Txt tone="muted">{guide.setUp}</Txt>
-          {guide.steps.map((step, index) => (
-            <Txt key={step}>{`${index + 1}. ${step}`}</Txt>
-          ))}
-          {guide.cues.map((cue) => (
-            <Row key={cue} gap={8}>
-              <Icon name="checkmark-circle" size={18} tone="greenText" />
-              <Column grow>
-                <Txt kind="strong">{cue}</Txt>
-              </Column>
-            </Row>
-          ))}
-        </Card>
-      )}
-    </Loaded>
+          <Txt>{useDrillText(drill).description}</Txt>
+        </Column>
+      </Card>
+      <DrillAnimation compact drill={drill} />
+      <DrillInstructions drill={drill} />
+    </Column>
   );
+}
+
+/** The diagram and instructions under the timer. The timer runs without them if they were never downloaded. */
+export const DrillGuide = memo(function DrillGuide({ item }: { item: SessionItem }): ReactElement {
+  const { why } = useItemText();
+  return <Loaded read={useDrill(item.drillId)}>{(drill) => drill && <Guide drill={drill} why={why(item)} />}</Loaded>;
 });

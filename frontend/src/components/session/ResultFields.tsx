@@ -36,7 +36,8 @@ export function ResultFields({ item, form }: { item: SessionItem; form: ResultFo
     form.change('result', String(value === undefined ? item.targetReps : Math.max(0, value + by)));
   }
 
-  if (item.measure === 'seconds') return <Field {...field('result')} label={t('ask.seconds')} unit="s" inputMode="decimal" />;
+  if (item.measure === 'seconds')
+    return <Field {...field('result')} label={t('ask.seconds')} unit="s" inputMode="decimal" />;
   return (
     <>
       <Field

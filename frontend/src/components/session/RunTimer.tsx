@@ -31,7 +31,8 @@ export function RunTimer({ item, form, offered, children }: RunTimerProps): Reac
   const best = readSeconds(form.values.result).value;
 
   if (clock.zero !== null) {
-    const keepBest = (seconds: number): void => form.change('result', format.number(Math.min(seconds, best ?? Infinity), 2));
+    const keepBest = (seconds: number): void =>
+      form.change('result', format.number(Math.min(seconds, best ?? Infinity), 2));
     return (
       <Card>
         <Stopwatch clock={clock} label={t('targetIs', { amount: text.target(item) })} onTime={keepBest} />

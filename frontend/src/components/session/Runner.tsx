@@ -29,7 +29,12 @@ export function Runner({ session, item }: { session: Session; item: SessionItem 
   useStayAwake();
 
   async function confirmEnd(): Promise<void> {
-    const question = { title: t('endTitle'), message: t('endMessage'), confirmLabel: t('end'), cancelLabel: t('keepGoing') };
+    const question = {
+      title: t('endTitle'),
+      message: t('endMessage'),
+      confirmLabel: t('end'),
+      cancelLabel: t('keepGoing'),
+    };
     if (await ask(question)) edits.end();
   }
 
@@ -46,12 +51,24 @@ export function Runner({ session, item }: { session: Session; item: SessionItem 
   const position = t('position', { at: index + 1, of: session.items.length });
 
   return (
-    <Page wide closes title={text.name(item)} subtitle={position} footer={mainButton[stage]} actions={<IconButton look="bare" icon="flag-outline" label={t('end')} onPress={() => void confirmEnd()} />}>
+    <Page
+      wide
+      closes
+      title={text.name(item)}
+      subtitle={position}
+      footer={mainButton[stage]}
+      actions={<IconButton look="bare" icon="flag-outline" label={t('end')} onPress={() => void confirmEnd()} />}
+    >
       <ProgressBar height={4} share={index / session.items.length} label={position} />
       <Panes>
         <RunTimer item={item} form={form} offered={stage === 'work' || stage === 'entry'}>
           {stage === 'entry' ? (
-            <EntryCard item={item} form={form} onUncounted={() => edits.enter(index, {})} onRestart={() => apply(restart)} />
+            <EntryCard
+              item={item}
+              form={form}
+              onUncounted={() => edits.enter(index, {})}
+              onRestart={() => apply(restart)}
+            />
           ) : (
             clock && <TimerCard clock={clock} item={item} apply={apply} onSkip={edits.skipDrill} />
           )}

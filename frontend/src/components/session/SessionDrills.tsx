@@ -1,5 +1,4 @@
 import type { Session, SessionItem } from '@hoops/core/plan/session.ts';
-import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { useDrillSummaries } from '@/hooks/drills/useDrillSummaries';
@@ -20,7 +19,6 @@ export function SessionDrills({ session }: { session: Session }): ReactElement {
   const t = useStrings(sessionStrings);
   const train = useStrings(trainStrings);
   const text = useItemText();
-  const navigation = useNavigation();
   const catalogue = useDrillSummaries();
   const swappable = useWeek().planned.includes(session) && session.status === 'planned';
   // The item outlasts `open`, so that the sheet keeps its content while it slides away.
@@ -39,11 +37,17 @@ export function SessionDrills({ session }: { session: Session }): ReactElement {
           session.items.map((item) => {
             const drill = drills.find(({ id }) => id === item.drillId);
             const swapButton = swappable && (
-              <IconButton look="bare" tone="muted" icon="swap-horizontal" label={t('swap', { drill: text.name(item) })} onPress={() => setSwap({ item, from: session, open: true })} />
+              <IconButton
+                look="bare"
+                tone="muted"
+                icon="swap-horizontal"
+                label={t('swap', { drill: text.name(item) })}
+                onPress={() => setSwap({ item, from: session, open: true })}
+              />
             );
             return (
               drill && (
-                <DrillCard key={drill.id} drill={drill} caption={captionOf(item)} action={swapButton} onPress={() => navigation.navigate('DrillDetail', { drillId: drill.id })}>
+                <DrillCard key={drill.id} drill={drill} caption={captionOf(item)} action={swapButton}>
                   <Txt kind="caption" tone={['warmUp', 'balance'].includes(item.reason) ? 'muted' : 'blueText'}>
                     {text.why(item)}
                   </Txt>
@@ -53,7 +57,15 @@ export function SessionDrills({ session }: { session: Session }): ReactElement {
           })
         }
       </Loaded>
-      {swap && <SwapSheet session={swap.from} item={swap.item} visible={swap.open} onClose={() => setSwap({ ...swap, open: false })} onHidden={() => setSwap(undefined)} />}
+      {swap && (
+        <SwapSheet
+          session={swap.from}
+          item={swap.item}
+          visible={swap.open}
+          onClose={() => setSwap({ ...swap, open: false })}
+          onHidden={() => setSwap(undefined)}
+        />
+      )}
     </Column>
   );
 }

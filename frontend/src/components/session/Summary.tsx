@@ -28,7 +28,12 @@ export function Summary({ session, onDone }: { session: DoneSession; onDone: () 
   const counted = session.items.filter((item) => resultOf(item) !== undefined);
 
   return (
-    <Page closes title={title(session)} subtitle={format.date(session.completedOn, 'long')} footer={<Button label={t('toTrain')} onPress={onDone} />}>
+    <Page
+      closes
+      title={title(session)}
+      subtitle={format.date(session.completedOn, 'long')}
+      footer={<Button label={t('toTrain')} onPress={onDone} />}
+    >
       <Column gap={10} style={styles.cheer}>
         <IconTile name="trophy" accent="amber" size={88} />
         <Txt kind="title" centered>
@@ -41,7 +46,12 @@ export function Summary({ session, onDone }: { session: DoneSession; onDone: () 
       </Column>
       <EvenRow gap={14}>
         <StatTile icon="time-outline" figure={format.number(trainedMinutes(session), 0)} label={t('minutesTrained')} />
-        <StatTile icon="locate-outline" accent="green" figure={counted.length > 0 ? `${counted.filter(metTarget).length}/${counted.length}` : BLANK} label={t('targetsMet')} />
+        <StatTile
+          icon="locate-outline"
+          accent="green"
+          figure={counted.length > 0 ? `${counted.filter(metTarget).length}/${counted.length}` : BLANK}
+          label={t('targetsMet')}
+        />
       </EvenRow>
       <Section title={t('results')}>
         <Card look="group">

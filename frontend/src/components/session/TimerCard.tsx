@@ -56,11 +56,28 @@ export function TimerCard({ clock, item, apply, onSkip }: TimerCardProps): React
       <Ring clock={clock} target={text.target(item)} />
       <Row gap={10}>
         <IconButton round size={56} icon="refresh" label={t('restart')} onPress={() => apply(restart)} />
-        <IconButton round size={56} look={paused ? 'amber' : 'tinted'} icon={paused ? 'play' : 'pause'} label={t(paused ? 'resume' : 'pause')} onPress={() => apply(paused ? resume : pause)} />
-        <Button compact look="destructive" icon="play-skip-forward" label={t('skip')} onPress={onSkip} style={styles.skip} />
+        <IconButton
+          round
+          size={56}
+          look={paused ? 'amber' : 'tinted'}
+          icon={paused ? 'play' : 'pause'}
+          label={t(paused ? 'resume' : 'pause')}
+          onPress={() => apply(paused ? resume : pause)}
+        />
+        <Button
+          compact
+          look="destructive"
+          icon="play-skip-forward"
+          label={t('skip')}
+          onPress={onSkip}
+          style={styles.skip}
+        />
       </Row>
     </Card>
   );
 }
 
-const styles = StyleSheet.create({ card: { gap: 16 }, skip: { flex: 1, minHeight: 56, borderRadius: 16, paddingHorizontal: 8 } });
+const styles = StyleSheet.create({
+  card: { gap: 16 },
+  skip: { flex: 1, minHeight: 56, borderRadius: 16, paddingHorizontal: 8 },
+});

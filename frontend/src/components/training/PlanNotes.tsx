@@ -13,7 +13,9 @@ export function PlanNotes({ notes }: { notes: PlanNote[] }): ReactElement {
   const term = useStrings(termStrings);
   const text = useTrainingText();
   const navigation = useNavigation();
-  const changes = notes.flatMap((note) => (note.kind === 'adjusted' ? t(`note.${note.step}`, { topic: text.topic(note.topic) }) : []));
+  const changes = notes.flatMap((note) =>
+    note.kind === 'adjusted' ? t(`note.${note.step}`, { topic: text.topic(note.topic) }) : [],
+  );
   const limits = notes.flatMap((note) => {
     if (note.kind !== 'ruledOut') return note.kind === 'shorter' ? t('note.shorter') : [];
     const gear = note.missing.map((id) => term(`gear.${id}`)).join(', ');
@@ -21,8 +23,16 @@ export function PlanNotes({ notes }: { notes: PlanNote[] }): ReactElement {
   });
   return (
     <>
-      {changes.length > 0 && <Notice icon="git-compare-outline" message={changes.join('\n')} onPress={() => navigation.navigate('Progress')} />}
-      {limits.length > 0 && <Notice accent="amber" message={limits.join('\n')} onPress={() => navigation.navigate('Settings')} />}
+      {changes.length > 0 && (
+        <Notice
+          icon="git-compare-outline"
+          message={changes.join('\n')}
+          onPress={() => navigation.navigate('Progress')}
+        />
+      )}
+      {limits.length > 0 && (
+        <Notice accent="amber" message={limits.join('\n')} onPress={() => navigation.navigate('Settings')} />
+      )}
     </>
   );
 }

@@ -26,12 +26,30 @@ export function ReminderSettings(): ReactElement {
   return (
     <>
       <Card look="group">
-        <SwitchRow icon="notifications-outline" title={t('training')} caption={t('trainingHint')} value={choice.training} onChange={(on) => void toggle('training', on)} />
-        <SwitchRow icon="stopwatch-outline" accent="amber" title={t('retest')} caption={t('retestHint')} value={choice.retest} onChange={(on) => void toggle('retest', on)} />
+        <SwitchRow
+          icon="notifications-outline"
+          title={t('training')}
+          caption={t('trainingHint')}
+          value={choice.training}
+          onChange={(on) => void toggle('training', on)}
+        />
+        <SwitchRow
+          icon="stopwatch-outline"
+          accent="amber"
+          title={t('retest')}
+          caption={t('retestHint')}
+          value={choice.retest}
+          onChange={(on) => void toggle('retest', on)}
+        />
         {(choice.training || choice.retest) && (
           <Card>
             <Labelled label={t('time')} hint={REMINDERS_NEED_OPEN_APP ? t('browserHint') : undefined}>
-              <ChipChoice label={t('time')} value={choice.hour} onChange={(hour) => choose({ ...choice, hour })} options={HOURS.map((hour) => ({ value: hour, label: `${hour}:00` }))} />
+              <ChipChoice
+                label={t('time')}
+                value={choice.hour}
+                onChange={(hour) => choose({ ...choice, hour })}
+                options={HOURS.map((hour) => ({ value: hour, label: `${hour}:00` }))}
+              />
             </Labelled>
           </Card>
         )}

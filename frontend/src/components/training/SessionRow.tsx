@@ -46,7 +46,16 @@ export function SessionRow({ session, isNext = false }: { session: Session; isNe
         title={text.title(session)}
         caption={caption}
         onPress={() => navigation.navigate('Session', { sessionId: id })}
-        action={<IconButton look="bare" tone="muted" icon={open ? 'chevron-up' : 'chevron-down'} label={t('showDrills', { day })} aria-expanded={open} onPress={() => setOpen(!open)} />}
+        action={
+          <IconButton
+            look="bare"
+            tone="muted"
+            icon={open ? 'chevron-up' : 'chevron-down'}
+            label={t('showDrills', { day })}
+            aria-expanded={open}
+            onPress={() => setOpen(!open)}
+          />
+        }
       />
       {isPending && (
         <Row style={styles.pending}>

@@ -16,7 +16,15 @@ export function CombinePrompt(): ReactElement | null {
   const dueOn = retestDate(useRecords(COMBINE_RUNS));
   if (dueOn && dueOn > today) return null;
   const prompt = dueOn ? 'retest' : 'firstCombine';
-  return <ListRow icon="stopwatch-outline" accent="amber" title={t(prompt)} caption={t(`${prompt}Hint`)} onPress={() => navigation.navigate('Tabs', { screen: 'Combine' }, { pop: true })} />;
+  return (
+    <ListRow
+      icon="stopwatch-outline"
+      accent="amber"
+      title={t(prompt)}
+      caption={t(`${prompt}Hint`)}
+      onPress={() => navigation.navigate('Tabs', { screen: 'Combine' }, { pop: true })}
+    />
+  );
 }
 
 export function TrainLinks(): ReactElement {
@@ -24,8 +32,19 @@ export function TrainLinks(): ReactElement {
   const navigation = useNavigation();
   return (
     <>
-      <ListRow icon="trending-up" accent="green" title={t('progress')} caption={t('progressHint')} onPress={() => navigation.navigate('Progress')} />
-      <ListRow icon="basketball-outline" title={t('library')} caption={t('libraryHint')} onPress={() => navigation.navigate('DrillLibrary')} />
+      <ListRow
+        icon="trending-up"
+        accent="green"
+        title={t('progress')}
+        caption={t('progressHint')}
+        onPress={() => navigation.navigate('Progress')}
+      />
+      <ListRow
+        icon="basketball-outline"
+        title={t('library')}
+        caption={t('libraryHint')}
+        onPress={() => navigation.navigate('DrillLibrary')}
+      />
     </>
   );
 }

@@ -35,14 +35,25 @@ export function TrainingSettings(): ReactElement {
         <Labelled label={t('gear')} hint={t('gearHint')}>
           <Row wrap gap={8}>
             {GEAR.map((id) => (
-              <Chip key={id} label={term(`gear.${id}`)} selected={gear.includes(id)} onPress={() => changeSettings({ gear: xor(gear, [id]) })} />
+              <Chip
+                key={id}
+                label={term(`gear.${id}`)}
+                selected={gear.includes(id)}
+                onPress={() => changeSettings({ gear: xor(gear, [id]) })}
+              />
             ))}
           </Row>
         </Labelled>
         <Labelled label={t('days')} hint={t('daysHint')} error={tooFewDays ? t('tooFewDays') : undefined}>
           <Row wrap gap={8}>
             {WEEKDAYS.map((day) => (
-              <Chip key={day} label={format.weekday(day)} short={format.weekday(day, 'shortWeekday')} selected={trainingDays.includes(day)} onPress={() => toggleDay(day)} />
+              <Chip
+                key={day}
+                label={format.weekday(day)}
+                short={format.weekday(day, 'shortWeekday')}
+                selected={trainingDays.includes(day)}
+                onPress={() => toggleDay(day)}
+              />
             ))}
           </Row>
         </Labelled>

@@ -54,8 +54,18 @@ function SessionHero({ session, weekday }: { session: Session; weekday: number }
   // A day that has passed is not named, since no session is ever overdue.
   const day = session.day > weekday ? format.weekday(session.day) : t('today');
   return (
-    <Hero eyebrow={t(started ? 'underWay' : 'nextUp')} badge={started || session.day < weekday ? undefined : day} title={text.title(session)} caption={text.size(session)}>
-      <Button look="onBlue" icon="play" label={t(started ? 'resume' : 'start')} onPress={() => navigation.navigate('Session', { sessionId: session.id })} />
+    <Hero
+      eyebrow={t(started ? 'underWay' : 'nextUp')}
+      badge={started || session.day < weekday ? undefined : day}
+      title={text.title(session)}
+      caption={text.size(session)}
+    >
+      <Button
+        look="onBlue"
+        icon="play"
+        label={t(started ? 'resume' : 'start')}
+        onPress={() => navigation.navigate('Session', { sessionId: session.id })}
+      />
     </Hero>
   );
 }
@@ -67,20 +77,34 @@ export function WeekHero({ week, generation }: { week: Week; generation: Generat
   const navigation = useNavigation();
   const { focusSkills } = useAccount();
   const weekday = weekdayOf(week.today);
-  const session = sessionUnderWay(week.all, week.today) ?? (week.isCurrent ? nextSession(week.planned, weekday) : undefined);
+  const session =
+    sessionUnderWay(week.all, week.today) ?? (week.isCurrent ? nextSession(week.planned, weekday) : undefined);
   const allDone = week.planned.every(isDone);
 
   return (
     <>
       {session && <SessionHero session={session} weekday={weekday} />}
       {!week.isCurrent && (
-        <Hero eyebrow={t(week.plan ? 'newWeek' : 'firstWeek')} title={t('pitch')} caption={focusSkills.length > 0 ? t('aimedAt', { topics: focusSkills.map(text.topic).join(', ') }) : ''}>
+        <Hero
+          eyebrow={t(week.plan ? 'newWeek' : 'firstWeek')}
+          title={t('pitch')}
+          caption={focusSkills.length > 0 ? t('aimedAt', { topics: focusSkills.map(text.topic).join(', ') }) : ''}
+        >
           <GenerateButton look="onBlue" label={t('generate')} generation={generation} strings={trainStrings} />
         </Hero>
       )}
       {week.isCurrent && !session && (
-        <Hero eyebrow={t('thisWeek')} title={t(allDone ? 'weekDone' : 'weekOver')} caption={allDone ? t('weekDoneHint') : ''}>
-          <Button look="onBlue" icon="trending-up" label={t('seeProgress')} onPress={() => navigation.navigate('Progress')} />
+        <Hero
+          eyebrow={t('thisWeek')}
+          title={t(allDone ? 'weekDone' : 'weekOver')}
+          caption={allDone ? t('weekDoneHint') : ''}
+        >
+          <Button
+            look="onBlue"
+            icon="trending-up"
+            label={t('seeProgress')}
+            onPress={() => navigation.navigate('Progress')}
+          />
         </Hero>
       )}
     </>

@@ -12,7 +12,10 @@ import { Section } from '../ui/Card';
 import { lazyPart } from '../ui/lazyPart';
 import { SessionRow } from './SessionRow';
 
-const PlanNotes = lazyPart(async () => (await import('./PlanNotes')).PlanNotes, () => null);
+const PlanNotes = lazyPart(
+  async () => (await import('./PlanNotes')).PlanNotes,
+  () => null,
+);
 
 export function WeekPlan({ plan, week, generation }: { plan: Plan; week: Week; generation: Generation }): ReactElement {
   const t = useStrings(trainStrings);

@@ -21,7 +21,12 @@ export function WeekTiles({ week: { all, today, plan, isCurrent } }: { week: Wee
   const done = isCurrent ? all.filter((session) => session.planId === plan?.id && isDone(session)).length : 0;
   return (
     <EvenRow gap={14}>
-      <StatTile icon="checkmark-done" accent="green" figure={`${done}/${Math.max(done, SESSIONS_PER_WEEK)}`} label={t('sessionsDone')} />
+      <StatTile
+        icon="checkmark-done"
+        accent="green"
+        figure={`${done}/${Math.max(done, SESSIONS_PER_WEEK)}`}
+        label={t('sessionsDone')}
+      />
       <StatTile icon="flame-outline" accent="amber" figure={String(streak)} label={t('streak')} />
     </EvenRow>
   );
@@ -32,7 +37,12 @@ function Day({ date, state, isToday }: CalendarDay & { isToday: boolean }): Reac
   const format = useFormat();
   const styles = useStyles();
   return (
-    <View accessible role="img" aria-label={`${format.date(date, 'long')}, ${t(`day.${state}`)}`} style={[styles.day, isToday && styles.today]}>
+    <View
+      accessible
+      role="img"
+      aria-label={`${format.date(date, 'long')}, ${t(`day.${state}`)}`}
+      style={[styles.day, isToday && styles.today]}
+    >
       <Txt kind="tab" tone={isToday ? 'blueText' : 'muted'}>
         {format.date(date, 'shortWeekday').slice(0, 2)}
       </Txt>

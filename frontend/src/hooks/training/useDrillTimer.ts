@@ -39,7 +39,8 @@ export function useDrillTimer(sessionId: string, item: SessionItem, before: Sess
 
   // Leaving the screen is a choice to stop. Going to the background or being killed is not.
   useEffect(
-    () => navigation.addListener('beforeRemove', () => state && keep({ ...state, clock: pause(state.clock, Date.now()) })),
+    () =>
+      navigation.addListener('beforeRemove', () => state && keep({ ...state, clock: pause(state.clock, Date.now()) })),
     [navigation, state, keep],
   );
 

@@ -21,7 +21,8 @@ export function useItemText(): ItemText {
   const format = useFormat();
   const language = useLanguage();
   const drills = useDrillSummaries().data;
-  const amount = ({ measure, attempts = 0 }: SessionItem, value: number): string => t(`amount.${measure}`, { value: format.number(value), attempts });
+  const amount = ({ measure, attempts = 0 }: SessionItem, value: number): string =>
+    t(`amount.${measure}`, { value: format.number(value), attempts });
   return {
     name: (item) => drills?.find(({ id }) => id === item.drillId)?.names[language] ?? topic(item.skill),
     target: (item) => amount(item, targetOf(item)),

@@ -39,7 +39,9 @@ export function useProgress(): Progress {
       topics: progressOf(topicsToFollow(aims, log), log)
         .map((progress, index) => ({ ...progress, kind: kindOf(index) }))
         .filter(({ kind, verdict }) => kind !== 'earlier' || verdict !== 'tooEarly'),
-      done: doneSessions(everySession).filter(({ completedOn }) => daysBetween(completedOn, today) < PERIOD_DAYS).reverse(),
+      done: doneSessions(everySession)
+        .filter(({ completedOn }) => daysBetween(completedOn, today) < PERIOD_DAYS)
+        .reverse(),
       retestOn: dueOn && dueOn > today ? dueOn : undefined,
     };
   }, [focusSkills, runs, card, today, everySession, everyPlan]);

@@ -23,7 +23,10 @@ export function useResultForm(item: SessionItem, { typed, onTyped, onResult }: R
   const format = useFormat();
   const saved = resultOf(item);
   const { values, errors, dirty, submitCount, setValues, submitForm } = useProblemForm<TypedResult>({
-    initialValues: typed ?? { result: saved === undefined ? '' : format.number(saved), attempts: String(item.attempts ?? '') },
+    initialValues: typed ?? {
+      result: saved === undefined ? '' : format.number(saved),
+      attempts: String(item.attempts ?? ''),
+    },
     problemsOf: (entered) => {
       const { problems } = readResult(item, entered);
       return { result: problems.madeReps ?? problems.seconds, attempts: problems.attempts };

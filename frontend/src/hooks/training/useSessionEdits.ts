@@ -1,4 +1,12 @@
-import { begin, currentIndex, finish, finishIfThrough, withDrillResult, withDrillSkipped, type LocalMoment } from '@hoops/core/plan/perform.ts';
+import {
+  begin,
+  currentIndex,
+  finish,
+  finishIfThrough,
+  withDrillResult,
+  withDrillSkipped,
+  type LocalMoment,
+} from '@hoops/core/plan/perform.ts';
 import type { DrillResult } from '@hoops/core/plan/result.ts';
 import { sessions, type Session } from '@hoops/core/plan/session.ts';
 import { localDate } from '@/i18n/format';

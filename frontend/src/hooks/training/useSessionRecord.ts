@@ -27,7 +27,14 @@ export function useSessionRecord({ sessionId, drillId }: { sessionId?: string; d
   const single = useMemo((): Session | undefined => {
     if (!drill) return undefined;
     const items = [itemFor(drill, 'chosen', { level, recent: recentResults(history) })];
-    return { id, updatedAt: new Date(serverNow()).toISOString(), planId: null, day: weekdayOf(today), status: 'planned', items };
+    return {
+      id,
+      updatedAt: new Date(serverNow()).toISOString(),
+      planId: null,
+      day: weekdayOf(today),
+      status: 'planned',
+      items,
+    };
   }, [drill, history, id, level, today]);
 
   return { session: stored ?? single, catalogue };

@@ -9,7 +9,10 @@ import { useRecordWriter } from '../useRecords';
 import { useWeek } from './useWeek';
 
 /** A swap is an edit of the session, so it works offline and uses no generation. */
-export function useSwap(session: Session, item: SessionItem): { options: DrillSummary[]; swapFor: (drill: DrillSummary) => void } {
+export function useSwap(
+  session: Session,
+  item: SessionItem,
+): { options: DrillSummary[]; swapFor: (drill: DrillSummary) => void } {
   const player = usePlayer();
   const { plan, planned, all } = useWeek();
   const drills = useDrillSummaries().data ?? [];
@@ -18,7 +21,9 @@ export function useSwap(session: Session, item: SessionItem): { options: DrillSu
     options: plan ? swapOptions({ plan, week: planned, session, item }, drills, player) : [],
     swapFor: (drill) => {
       haptic('select');
-      void save(withSwap(session, item.drillId, itemFor(drill, 'chosen', { level: player.level, recent: recentResults(all) })));
+      void save(
+        withSwap(session, item.drillId, itemFor(drill, 'chosen', { level: player.level, recent: recentResults(all) })),
+      );
     },
   };
 }

@@ -16,7 +16,8 @@ export interface TrainingText {
 export function useTrainingText(): TrainingText {
   const t = useStrings(trainStrings);
   const term = useStrings(termStrings);
-  const topic: TrainingText['topic'] = (id) => term(id in SKILL_CATEGORY ? `skill.${id as Skill}` : `category.${id as Category}`);
+  const topic: TrainingText['topic'] = (id) =>
+    term(id in SKILL_CATEGORY ? `skill.${id as Skill}` : `category.${id as Category}`);
   return {
     topic,
     title: (session) => mainSkills(session).map(topic).join(' & ') || t('warmUp'),
