@@ -23,7 +23,7 @@ const SIDE_PANE = 400;
 const BENCH_PADDING = 6;
 
 /** Metres of floor shown, from behind the baseline. Below the least, the top of the key would be cut off. */
-const DEPTH = { least: 11.5, good: 13.2, most: 15.9 };
+const DEPTH = { least: 11.5, good: 13.2, picture: 14.6, most: 15.9 };
 
 /** Metres from the floor's top left corner, PG to C. Seen from the point guard, the wings and posts face the basket. */
 const SPOTS: Point[] = [
@@ -53,10 +53,20 @@ export interface BoardLayout {
   wide: boolean;
 }
 
+/** How much larger than on the bench a token is drawn on this court. */
+export function zoomOn(court: Size): number {
+  return court.width >= 520 ? 1.3 : 1;
+}
+
+/** A court on its own, for looking at. */
+export function pictureCourt(width: number): Box {
+  return { x: 0, y: 0, width, height: (DEPTH.picture * width) / FLOOR.width };
+}
+
 /** On a short court the rows keep a token's height apart, and stay inside. */
 export function spotsOn(court: Box): Point[] {
   const scale = court.width / FLOOR.width;
-  const lowest = court.height - TOKEN.below;
+  const lowest = court.height - TOKEN.below * zoomOn(court);
   const highestWing = Math.min(lowest, (SPOTS[1]?.y ?? 0) * scale);
   return SPOTS.map(({ x, y }, spot) => ({
     x: court.x + x * scale,
@@ -83,7 +93,7 @@ function stacked({ width, height }: Size): Omit<BoardLayout, 'spots'> {
 
 function sideBySide({ width, height }: Size): Omit<BoardLayout, 'spots'> {
   const gap = 16;
-  const pane = Math.min(SIDE_PANE, width * 0.42);
+  const pane = Math.min(SIDE_PANE, Math.max(280, width * 0.34));
   const courtWidth = Math.min(width - pane - gap, (height / DEPTH.least) * FLOOR.width);
   const courtHeight = Math.min(height, (DEPTH.most * courtWidth) / FLOOR.width);
   const side = { x: courtWidth + gap, width: width - courtWidth - gap };
@@ -96,9 +106,8 @@ function sideBySide({ width, height }: Size): Omit<BoardLayout, 'spots'> {
   };
 }
 
-/** Two panes need a screen that is wider than tall. An upright tablet gets a larger court from the stack. */
 export function layOutBoard(size: Size): BoardLayout {
-  const boxes = size.width >= 720 && size.width > size.height * 0.7 ? sideBySide(size) : stacked(size);
+  const boxes = size.width >= 720 ? sideBySide(size) : stacked(size);
   return { ...boxes, spots: spotsOn(boxes.court) };
 }
 

@@ -11,7 +11,24 @@ export type TeamRoutes = {
 };
 
 export const teamArea: Area<TeamRoutes> = {
+  tabs: { Team: lazyPart(async () => (await import('./TeamScreen')).TeamScreen) },
   screens: {
     NewTeam: { path: 'new-team', screen: lazyPart(async () => (await import('./NewTeamScreen')).NewTeamScreen) },
+    JoinTeam: { path: 'join/:code?', screen: lazyPart(async () => (await import('./JoinTeamScreen')).JoinTeamScreen) },
+    TeamSettings: {
+      path: 'teams/:teamId/settings',
+      screen: lazyPart(async () => (await import('./TeamSettingsScreen')).TeamSettingsScreen),
+    },
+    RosterEntry: {
+      path: 'teams/:teamId/roster/:entryId?',
+      screen: lazyPart(async () => (await import('./RosterEntryScreen')).RosterEntryScreen),
+    },
+    Lineup: {
+      path: 'teams/:teamId/lineup',
+      screen: lazyPart(async () => (await import('./LineupScreen')).LineupScreen),
+      // A drag that starts near the edge must not be taken for a swipe back.
+      options: { gestureEnabled: false },
+    },
+    MyTeam: { path: 'my-teams/:teamId', screen: lazyPart(async () => (await import('./MyTeamScreen')).MyTeamScreen) },
   },
 };

@@ -1,0 +1,21 @@
+import type { ReactElement } from 'react';
+import { EntryForm } from '@/components/teams/EntryForm';
+import { Loaded } from '@/components/ui/Loaded';
+import { Page } from '@/components/ui/Page';
+import { useCoachedTeam } from '@/hooks/teams/useTeams';
+import { useStrings } from '@/i18n/strings';
+import { teamStrings } from '@/i18n/teams';
+import type { ScreenProps } from '../../navigation/screenTable';
+
+export function RosterEntryScreen({ route }: ScreenProps<'RosterEntry'>): ReactElement {
+  const t = useStrings(teamStrings);
+  const { teamId, entryId } = route.params;
+  const { data: team, error, refetch } = useCoachedTeam(teamId);
+  const entry = team?.roster.find(({ id }) => id === entryId);
+  if (team && (entry || !entryId)) return <EntryForm team={team} entry={entry} />;
+  return (
+    <Page title={t('roster')}>
+      <Loaded read={{ data: undefined, error: team ? 'notFound' : error, refetch }}>{() => null}</Loaded>
+    </Page>
+  );
+}

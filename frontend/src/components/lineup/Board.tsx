@@ -1,0 +1,127 @@
+import type { Point } from '@hoops/core/court/diagram.ts';
+import { layOutBoard, seatBench, zoomOn, type Size } from '@hoops/core/lineup/layout.ts';
+import { startersOf, type Lineup } from '@hoops/core/lineup/lineup.ts';
+import type { Tapped } from '@hoops/core/lineup/taps.ts';
+import { POSITIONS } from '@hoops/core/player/terms.ts';
+import type { CoachedTeam, RosterEntry } from '@hoops/core/teams/team.ts';
+import clamp from 'lodash/clamp.js';
+import { useCallback, useEffect, useLayoutEffect, useMemo, useRef, type ReactElement } from 'react';
+import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { useDrag, type Landing } from '@/hooks/lineup/useDrag';
+import type { LineupEditor } from '@/hooks/lineup/useLineupEditor';
+import { useLineupWords } from '@/hooks/lineup/useLineupWords';
+import { lineupStrings } from '@/i18n/lineup';
+import { useStrings } from '@/i18n/strings';
+import { Bench } from './Bench';
+import { CarriedToken } from './CarriedToken';
+import { Floor } from './Floor';
+import { Gliding } from './Gliding';
+import { ProfilePanel } from './ProfilePanel';
+import { Spot } from './Spot';
+import { COURT_TOKEN_WIDTH, Token } from './Token';
+
+function benchOf(roster: RosterEntry[], lineup: Lineup): RosterEntry[] {
+  const waiting = roster.filter(({ id }) => !lineup.includes(id));
+  return [...waiting.filter(({ available }) => available), ...waiting.filter(({ available }) => !available)];
+}
+
+/** Profile, court and bench, filling a space of the given size. */
+export function Board({
+  team,
+  editor,
+  width,
+  height,
+}: Size & { team: CoachedTeam; editor: LineupEditor }): ReactElement {
+  const t = useStrings(lineupStrings);
+  const { roster } = team;
+  const { lineup, selected, lastMove } = editor;
+  const words = useLineupWords(roster);
+  const layout = useMemo(() => layOutBoard({ width, height }), [width, height]);
+  const zoom = zoomOn(layout.court);
+  const bench = benchOf(roster, lineup);
+  const seating = seatBench(layout, bench.length);
+  const starters = startersOf(lineup, roster);
+
+  function restingPlace(entryId: string, after: Lineup, scrolled: Point): Landing {
+    const spot = layout.spots[after.indexOf(entryId)];
+    if (spot) return { ...spot, scale: zoom };
+    const waiting = benchOf(roster, after);
+    const { seats, view } = seatBench(layout, waiting.length);
+    const { x, y } = seats[waiting.findIndex(({ id }) => id === entryId)] ?? { x: 0, y: 0 };
+    return {
+      x: view.x + clamp(x - scrolled.x, 0, view.width),
+      y: view.y + clamp(y - scrolled.y, 0, view.height),
+      scale: 1,
+    };
+  }
+
+  const [drag, carriedId] = useDrag(({ entryId, over, tapped }, scrolled): Landing => {
+    if (tapped) editor.tap({ entryId });
+    return restingPlace(entryId, over === null ? lineup : editor.move(entryId, over), scrolled);
+  });
+  const carried = roster.find(({ id }) => id === carriedId);
+
+  // One function for good, so that a move renders only the tokens that it concerns.
+  const latestTap = useRef(editor.tap);
+  useLayoutEffect(() => void (latestTap.current = editor.tap));
+  const onTap = useCallback((tapped: Tapped) => latestTap.current(tapped), []);
+
+  const selectedId = selected && 'entryId' in selected ? selected.entryId : undefined;
+  const selectedSpot = selected && 'spot' in selected ? selected.spot : lineup.indexOf(selectedId ?? '');
+  const done = lastMove && words.move(lastMove);
+  useEffect(() => {
+    if (done) AccessibilityInfo.announceForAccessibility(done);
+  }, [done]);
+
+  function hint(): string {
+    if (selectedId) return t('pickSpot', { name: words.shortName(selectedId) });
+    return selected ? t('pickPlayer', { spot: POSITIONS[selectedSpot]! }) : (done ?? t('dragHint'));
+  }
+
+  const benchMiddle = { x: layout.bench.x + layout.bench.width / 2, y: layout.bench.y };
+  return (
+    <View style={StyleSheet.absoluteFill}>
+      <ProfilePanel team={team} lineup={lineup} layout={layout} carry={drag.carry} words={words} />
+      <Floor box={layout.court} />
+      {POSITIONS.map((position, index) => (
+        <Spot
+          key={position}
+          {...{ index, layout, drag, onTap }}
+          entryId={lineup[index] ?? null}
+          label={words.spot(position, starters[index] ?? null)}
+          selected={index === selectedSpot}
+          inviting={!!(selectedId ?? carriedId)}
+        />
+      ))}
+      <Bench {...{ layout, drag, words, onTap, seating, selectedId, carriedId }} players={bench} hint={hint()} />
+      <View style={styles.starters}>
+        {roster.map((entry) => {
+          const index = lineup.indexOf(entry.id);
+          const isCarried = entry.id === carriedId;
+          return index < 0 ? null : (
+            <Gliding
+              key={entry.id}
+              to={layout.spots[index]!}
+              from={benchMiddle}
+              width={COURT_TOKEN_WIDTH}
+              zoom={zoom}
+              jump={isCarried}
+            >
+              {!isCarried && (
+                <Token
+                  player={entry}
+                  name={words.shortName(entry.id)}
+                  spot={POSITIONS[index]}
+                  active={entry.id === selectedId}
+                />
+              )}
+            </Gliding>
+          );
+        })}
+      </View>
+      {carried && <CarriedToken drag={drag} player={carried} name={words.shortName(carried.id)} />}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ starters: { ...StyleSheet.absoluteFill, pointerEvents: 'none' } });

@@ -1,0 +1,74 @@
+import { startersOf } from '@hoops/core/lineup/lineup.ts';
+import { POSITIONS } from '@hoops/core/player/terms.ts';
+import type { CoachedTeam } from '@hoops/core/teams/team.ts';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { useLineup } from '@/hooks/lineup/useLineup';
+import { useLineupWords } from '@/hooks/lineup/useLineupWords';
+import { lineupStrings } from '@/i18n/lineup';
+import { useStrings } from '@/i18n/strings';
+import { teamStrings } from '@/i18n/teams';
+import { themedStyles } from '@/theme/usePalette';
+import { Avatar } from '../ui/Avatar';
+import { Card } from '../ui/Card';
+import { Icon } from '../ui/Icon';
+import { Column, Row } from '../ui/Stack';
+import { Tap } from '../ui/Tap';
+import { Txt } from '../ui/Txt';
+
+/** The five at a glance, and the way to the court. */
+export function LineupHero({ team, onPress }: { team: CoachedTeam; onPress: () => void }): ReactElement {
+  const t = useStrings(teamStrings);
+  const title = useStrings(lineupStrings)('title');
+  const styles = useStyles();
+  const [lineup] = useLineup(team);
+  const { shortName } = useLineupWords(team.roster);
+  const starters = startersOf(lineup, team.roster);
+  const count = starters.filter(Boolean).length;
+  const state = count > 0 ? t('fiveSet', { count }) : t('setFive');
+  return (
+    <Tap label={`${title}, ${state}`} onPress={onPress}>
+      <Card look="hero" style={styles.card}>
+        <Row>
+          <Column grow gap={2}>
+            <Txt kind="sheetTitle" tone="onBlue">
+              {title}
+            </Txt>
+            <Txt tone="onBlueMuted">{state}</Txt>
+          </Column>
+          <Icon name="chevron-forward" tone="onBlue" />
+        </Row>
+        <Row gap={4}>
+          {starters.map((starter, index) => (
+            <Column key={index} grow gap={4} style={styles.starter}>
+              {starter ? (
+                <Avatar name={starter.name} url={starter.avatarUrl} />
+              ) : (
+                <View style={styles.open}>
+                  <Icon name="add" tone="onBlue" />
+                </View>
+              )}
+              <Txt kind="tab" tone="onBlue" numberOfLines={1} style={styles.name}>
+                {starter ? shortName(starter.id) : POSITIONS[index]}
+              </Txt>
+            </Column>
+          ))}
+        </Row>
+      </Card>
+    </Tap>
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  card: { gap: 14 },
+  starter: { alignItems: 'center' },
+  name: { maxWidth: '100%' },
+  open: {
+    width: 44,
+    height: 44,
+    borderRadius: 22,
+    alignItems: 'center',
+    justifyContent: 'center',
+    backgroundColor: colors.blueWell,
+  },
+}));

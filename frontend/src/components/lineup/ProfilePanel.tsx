@@ -1,0 +1,120 @@
+import type { BoardLayout } from '@hoops/core/lineup/layout.ts';
+import { movePlayer, sameLineup, type Lineup } from '@hoops/core/lineup/lineup.ts';
+import { profileOf, type FiveProfile } from '@hoops/core/lineup/profile.ts';
+import type { Category } from '@hoops/core/player/terms.ts';
+import type { CoachedTeam } from '@hoops/core/teams/team.ts';
+import { memo, type ReactElement } from 'react';
+import { View } from 'react-native';
+import type { Drag } from '@/hooks/lineup/useDrag';
+import type { LineupWords } from '@/hooks/lineup/useLineupWords';
+import { useObserved } from '@/hooks/useObserved';
+import { lineupStrings } from '@/i18n/lineup';
+import { useStrings } from '@/i18n/strings';
+import { termStrings } from '@/i18n/terms';
+import { themedStyles } from '@/theme/usePalette';
+import { Row } from '../ui/Stack';
+import { Txt } from '../ui/Txt';
+import { placed } from './placement';
+import { ProfileBars } from './ProfileBars';
+
+const ONE_LINE = { numberOfLines: 1, maxFontSizeMultiplier: 1.15 };
+
+function Verdict({ profile: { strength, weakness, starters, ratedStarters } }: { profile: FiveProfile }): ReactElement {
+  const t = useStrings(lineupStrings);
+  const term = useStrings(termStrings);
+  const styles = useStyles();
+  if (!strength || !weakness) {
+    const reason = ratedStarters > 0 ? 'even' : starters > 0 ? 'unrated' : 'empty';
+    return (
+      <Txt kind="caption" {...ONE_LINE}>
+        {t(`profile.${reason}`)}
+      </Txt>
+    );
+  }
+  const named = (category: Category): Record<string, string> => ({ category: term(`category.${category}`) });
+  return (
+    <Row spread gap={6}>
+      <Txt kind="strong" tone="greenText" {...ONE_LINE} style={styles.verdict}>
+        {t('profile.strength', named(strength))}
+      </Txt>
+      <Txt kind="strong" tone="amberText" {...ONE_LINE} style={styles.verdict}>
+        {t('profile.weakness', named(weakness))}
+      </Txt>
+    </Row>
+  );
+}
+
+interface ProfilePanelProps {
+  team: CoachedTeam;
+  lineup: Lineup;
+  layout: BoardLayout;
+  carry: Drag['carry'];
+  words: LineupWords;
+}
+
+/** While a player hovers over a place, it shows the five as they would be after the drop. */
+export const ProfilePanel = memo(function ProfilePanel({
+  team,
+  lineup,
+  layout,
+  carry,
+  words,
+}: ProfilePanelProps): ReactElement {
+  const t = useStrings(lineupStrings);
+  const level = useStrings(termStrings)(`level.${team.level}`);
+  const styles = useStyles();
+  const held = useObserved(carry);
+  const move =
+    held && !held.dropped && held.over !== null ? { from: lineup, entryId: held.entryId, to: held.over } : null;
+  const next = move ? movePlayer(lineup, move.entryId, move.to) : lineup;
+  const preview = move && !sameLineup(next, lineup) ? move : null;
+  const profile = profileOf(next, team.roster);
+  const basis = t('profile.basis', { rated: profile.ratedStarters, starters: profile.starters, level });
+
+  return (
+    <View
+      role="group"
+      aria-label={t('profile.title')}
+      style={[placed(layout.profile), styles.panel, layout.wide && styles.roomy, preview && styles.previewing]}
+    >
+      <Row spread gap={8} style={styles.heading}>
+        <Txt
+          kind={preview ? 'strong' : 'label'}
+          tone={preview ? 'blueText' : 'muted'}
+          {...ONE_LINE}
+          style={styles.title}
+        >
+          {preview ? words.move(preview) : t('profile.short')}
+        </Txt>
+        {!preview && (
+          <Txt kind="caption" {...ONE_LINE}>
+            {profile.starters > 0 ? basis : level}
+          </Txt>
+        )}
+      </Row>
+      <ProfileBars
+        profile={profile}
+        before={preview ? profileOf(lineup, team.roster) : undefined}
+        roomy={layout.wide}
+      />
+      <Verdict profile={profile} />
+    </View>
+  );
+});
+
+const useStyles = themedStyles((colors) => ({
+  panel: {
+    justifyContent: 'space-between',
+    paddingHorizontal: 12,
+    paddingVertical: 7,
+    borderRadius: 22,
+    borderWidth: 2,
+    borderColor: colors.card,
+    backgroundColor: colors.card,
+  },
+  roomy: { paddingHorizontal: 16, paddingVertical: 12 },
+  previewing: { borderColor: colors.blueText },
+  heading: { height: 20 },
+  title: { flexShrink: 1 },
+  verdict: { flexShrink: 1, fontSize: 12, lineHeight: 17 },
+}));

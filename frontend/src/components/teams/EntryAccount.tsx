@@ -1,0 +1,53 @@
+import type { CoachedTeam, RosterEntry } from '@hoops/core/teams/team.ts';
+import type { ReactElement } from 'react';
+import { useAttempt, useTeamActions } from '@/hooks/teams/useTeamActions';
+import { useStrings } from '@/i18n/strings';
+import { teamStrings } from '@/i18n/teams';
+import { Avatar } from '../ui/Avatar';
+import { Button } from '../ui/Button';
+import { Section } from '../ui/Card';
+import { ListRow } from '../ui/ListRow';
+import { Txt } from '../ui/Txt';
+
+/** Links an entry that a coach typed in to the account of a member who joined later. */
+export function EntryAccount({ team, entry }: { team: CoachedTeam; entry: RosterEntry }): ReactElement {
+  const t = useStrings(teamStrings);
+  const { linkEntry } = useTeamActions().of(team.id);
+  const { attempt, busy } = useAttempt();
+
+  if (entry.handle) {
+    const { handle } = entry;
+    const question = { title: t('unlinkTitle', { handle }), message: t('unlinkBody'), confirmLabel: t('unlink') };
+    const unlink = (): Promise<void> => attempt(() => linkEntry(entry.id, null), question);
+    return (
+      <Section title={t('account')}>
+        <ListRow
+          title={t('linkedTo', { handle })}
+          action={<Button compact look="secondary" label={t('unlink')} busy={busy} onPress={unlink} />}
+        />
+      </Section>
+    );
+  }
+
+  const members = team.roster.filter(({ userId }) => userId);
+  const link = ({ userId, handle, name }: RosterEntry): Promise<void> =>
+    attempt(() => linkEntry(entry.id, userId), {
+      title: t('linkTitle', { handle: handle ?? '', name: entry.name }),
+      message: t('linkBody', { other: name }),
+      confirmLabel: t('link'),
+    });
+  return (
+    <Section title={t('account')}>
+      <Txt tone="muted">{t(members.length > 0 ? 'linkHint' : 'nobodyToLink')}</Txt>
+      {members.map((member) => (
+        <ListRow
+          key={member.id}
+          leading={<Avatar tile name={member.name} url={member.avatarUrl} />}
+          title={member.name}
+          caption={`@${member.handle}`}
+          onPress={() => link(member)}
+        />
+      ))}
+    </Section>
+  );
+}

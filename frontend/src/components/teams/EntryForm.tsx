@@ -1,0 +1,130 @@
+import { nameProblem } from '@hoops/core/player/credentials.ts';
+import { LEVELS, POSITIONS } from '@hoops/core/player/terms.ts';
+import { readShirtNumber, shirtNumberProblem } from '@hoops/core/teams/roster.ts';
+import type { CoachedTeam, RosterEntry } from '@hoops/core/teams/team.ts';
+import { useNavigation } from '@react-navigation/native';
+import { FormikProvider } from 'formik';
+import { useRef, type ReactElement } from 'react';
+import type { TextInput } from 'react-native';
+import { toast } from '@/context/overlays';
+import { useAttempt, useTeamActions } from '@/hooks/teams/useTeamActions';
+import { useLeaveGuard } from '@/hooks/useLeaveGuard';
+import { useProblemForm } from '@/hooks/useProblemForm';
+import { commonStrings } from '@/i18n/common';
+import { useStrings } from '@/i18n/strings';
+import { teamStrings } from '@/i18n/teams';
+import { termStrings } from '@/i18n/terms';
+import { Button } from '../ui/Button';
+import { ChipChoice, Segmented } from '../ui/Choice';
+import { Labelled } from '../ui/Field';
+import { FormFailure } from '../ui/FormFailure';
+import { FormField } from '../ui/FormField';
+import { SwitchRow } from '../ui/ListRow';
+import { Page } from '../ui/Page';
+import { EntryAccount } from './EntryAccount';
+
+/** Adds a player, or with `entry` edits one. */
+export function EntryForm({ team, entry }: { team: CoachedTeam; entry?: RosterEntry }): ReactElement {
+  const t = useStrings(teamStrings);
+  const term = useStrings(termStrings);
+  const common = useStrings(commonStrings);
+  const navigation = useNavigation();
+  const { addEntry, changeEntry, removeEntry } = useTeamActions().of(team.id);
+  const { attempt, busy } = useAttempt();
+  const nameInput = useRef<TextInput>(null);
+  const addingMore = useRef(false);
+
+  const form = useProblemForm({
+    initialValues: {
+      name: entry?.name ?? '',
+      number: String(entry?.number ?? ''),
+      position: entry?.position ?? 'PG',
+      level: entry?.level ?? team.level,
+      available: entry?.available ?? true,
+    },
+    problemsOf: ({ name, number }) => ({ name: nameProblem(name), number: shirtNumberProblem(number) }),
+    submit: async (typed) => {
+      const details = { ...typed, number: readShirtNumber(typed.number) };
+      await (entry ? changeEntry(entry.id, details) : addEntry(details));
+      if (!addingMore.current) return leave();
+      toast(t('added', { name: typed.name.trim() }), 'success');
+      form.resetForm({ values: { ...typed, name: '', number: '' } });
+      nameInput.current?.focus();
+    },
+  });
+  const { values, setFieldValue, isSubmitting } = form;
+  const allowLeaving = useLeaveGuard(form.dirty);
+
+  function leave(): void {
+    allowLeaving();
+    navigation.goBack();
+  }
+
+  function save(more: boolean): void {
+    addingMore.current = more;
+    void form.submitForm();
+  }
+
+  const remove = ({ id, name, userId }: RosterEntry): Promise<void> =>
+    attempt(() => removeEntry(id).then(leave), {
+      title: t('removeTitle', { name }),
+      message: t(userId ? 'removeMemberBody' : 'removeEntryBody'),
+      confirmLabel: t('remove'),
+      destructive: true,
+    });
+
+  return (
+    <FormikProvider value={form}>
+      <Page
+        title={t(entry ? 'editPlayer' : 'addPlayer')}
+        subtitle={team.name}
+        footer={
+          <>
+            <FormFailure strings={teamStrings} />
+            <Button label={common('save')} busy={isSubmitting} onPress={() => save(false)} />
+          </>
+        }
+      >
+        <FormField
+          ref={nameInput}
+          name="name"
+          label={t('name')}
+          autoFocus={!entry}
+          autoCapitalize="words"
+          autoCorrect={false}
+        />
+        <FormField name="number" label={t('number')} hint={t('numberHint')} strings={teamStrings} inputMode="numeric" />
+        <Labelled label={term('position')} hint={term(`position.${values.position}`)}>
+          <Segmented
+            label={term('position')}
+            value={values.position}
+            onChange={(position) => setFieldValue('position', position)}
+            options={POSITIONS.map((value) => ({ value, label: value }))}
+          />
+        </Labelled>
+        <Labelled label={term('level')}>
+          <ChipChoice
+            label={term('level')}
+            value={values.level}
+            onChange={(level) => setFieldValue('level', level)}
+            options={LEVELS.map((value) => ({ value, label: term(`level.${value}`) }))}
+          />
+        </Labelled>
+        {entry ? (
+          <>
+            <SwitchRow
+              title={t('available')}
+              caption={t('availableHint')}
+              value={values.available}
+              onChange={(available) => setFieldValue('available', available)}
+            />
+            <EntryAccount team={team} entry={entry} />
+            <Button look="destructive" label={t('removePlayer')} busy={busy} onPress={() => remove(entry)} />
+          </>
+        ) : (
+          <Button look="tinted" label={t('addAnother')} disabled={isSubmitting} onPress={() => save(true)} />
+        )}
+      </Page>
+    </FormikProvider>
+  );
+}

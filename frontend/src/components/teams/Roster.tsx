@@ -1,0 +1,76 @@
+import type { CoachedTeam, RosterEntry, Teammate } from '@hoops/core/teams/team.ts';
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { lineupStrings } from '@/i18n/lineup';
+import { useStrings } from '@/i18n/strings';
+import { teamStrings } from '@/i18n/teams';
+import { termStrings } from '@/i18n/terms';
+import { Avatar } from '../ui/Avatar';
+import { Button } from '../ui/Button';
+import { Section } from '../ui/Card';
+import { ListRow } from '../ui/ListRow';
+import { EmptyState } from '../ui/Notice';
+import { Pill } from '../ui/Pill';
+import { Column } from '../ui/Stack';
+import { Txt } from '../ui/Txt';
+import { InviteCard } from './InviteCard';
+
+export function shirtAndPosition({ number, position }: Teammate): string {
+  return number === null ? position : `#${number} · ${position}`;
+}
+
+function RosterRow({ entry, onPress }: { entry: RosterEntry; onPress: () => void }): ReactElement {
+  const t = useStrings(teamStrings);
+  const say = useStrings(lineupStrings);
+  const { name, overall, available } = entry;
+  const caption = `${shirtAndPosition(entry)} · ${useStrings(termStrings)(`level.${entry.level}`)}`;
+  const unrated = entry.userId ? say('unrated') : t('noAccount');
+  const spoken = [name, caption, overall === null ? unrated : say('say.rating', { rating: overall })];
+  return (
+    <ListRow
+      leading={<Avatar tile name={name} url={entry.avatarUrl} />}
+      title={name}
+      caption={overall === null ? `${caption} · ${unrated}` : caption}
+      label={[...spoken, ...(available ? [] : [say('say.unavailable')])].join(', ')}
+      trailing={
+        <Column gap={2} style={styles.status}>
+          {overall !== null && <Txt kind="sheetTitle">{overall}</Txt>}
+          {!available && <Pill outlined accent="red" label={say('unavailable')} />}
+        </Column>
+      }
+      onPress={onPress}
+    />
+  );
+}
+
+export function Roster({ team }: { team: CoachedTeam }): ReactElement {
+  const t = useStrings(teamStrings);
+  const navigation = useNavigation();
+  const open = (entryId?: string): void => navigation.navigate('RosterEntry', { teamId: team.id, entryId });
+  const invite = <InviteCard teamName={team.name} code={team.inviteCode} role="player" />;
+
+  if (team.roster.length === 0) {
+    return (
+      <Column gap={16}>
+        {invite}
+        <EmptyState icon="shirt-outline" message={t('emptyRoster')}>
+          <Button icon="person-add-outline" label={t('addPlayer')} onPress={() => open()} />
+        </EmptyState>
+      </Column>
+    );
+  }
+  return (
+    <Section
+      title={`${t('roster')} · ${team.roster.length}`}
+      action={<Button compact look="tinted" icon="add" label={t('addPlayer')} onPress={() => open()} />}
+    >
+      {team.roster.map((entry) => (
+        <RosterRow key={entry.id} entry={entry} onPress={() => open(entry.id)} />
+      ))}
+      {invite}
+    </Section>
+  );
+}
+
+const styles = StyleSheet.create({ status: { alignItems: 'flex-end' } });

@@ -1,0 +1,83 @@
+import type { Point } from '@hoops/core/court/diagram.ts';
+import type { Place } from '@hoops/core/lineup/lineup.ts';
+import { useEffect, useEffectEvent, useMemo, useState, useSyncExternalStore } from 'react';
+import { Easing, useSharedValue, withTiming, type SharedValue } from 'react-native-reanimated';
+import { observable, type Observable } from '@/observable';
+import { haptic } from '@/platform/haptics';
+import { lockScrollingWhile } from '@/platform/scrollLock';
+
+const LANDING = { duration: 200, easing: Easing.out(Easing.back(1.1)) };
+
+export interface Carry {
+  entryId: string;
+  /** Where it would land now. */
+  over: Place | null;
+  dropped: boolean;
+  /** Lifted by holding and put straight down again, which is a slow tap. */
+  tapped?: boolean;
+}
+
+/** A drag's frames run on shared values. React hears only of a lift, a new place below the token, and the drop. */
+export interface Drag {
+  x: SharedValue<number>;
+  y: SharedValue<number>;
+  scale: SharedValue<number>;
+  /** From the finger to where the token was picked up. `slack` of it remains, which eases the token to the finger. */
+  grip: SharedValue<Point>;
+  slack: SharedValue<number>;
+  over: SharedValue<Place | null>;
+  /** Whose gesture counts, should two fingers be down. */
+  holder: SharedValue<string | null>;
+  /** How far the bench has scrolled. */
+  scrolled: SharedValue<Point>;
+  carry: Observable<Carry | null>;
+}
+
+export interface Landing extends Point {
+  scale: number;
+}
+
+/** `onDrop` makes the move and says where the token comes to rest. The id is that of the player in the air. */
+export function useDrag(onDrop: (carry: Carry, scrolled: Point) => Landing): [Drag, string | undefined] {
+  const x = useSharedValue(0);
+  const y = useSharedValue(0);
+  const scale = useSharedValue(1);
+  const grip = useSharedValue({ x: 0, y: 0 });
+  const slack = useSharedValue(0);
+  const over = useSharedValue<Place | null>(null);
+  const holder = useSharedValue<string | null>(null);
+  const scrolled = useSharedValue({ x: 0, y: 0 });
+  const [carry] = useState(() => observable<Carry | null>(null));
+
+  const land = useEffectEvent((dropped: Carry) => {
+    const rest = onDrop(dropped, scrolled.get());
+    const settle = (): void => {
+      if (carry.get() === dropped) carry.set(null);
+    };
+    // The next player may be in the air already.
+    if (holder.get()) return;
+    x.set(withTiming(rest.x, LANDING));
+    y.set(withTiming(rest.y, LANDING));
+    scale.set(withTiming(rest.scale, LANDING));
+    setTimeout(settle, LANDING.duration);
+  });
+
+  useEffect(() => {
+    let before: Carry | null = null;
+    return carry.subscribe(() => {
+      const now = carry.get();
+      const lifted = !before || before.dropped;
+      before = now;
+      if (now?.dropped) land(now);
+      else if (now && (lifted || now.over !== null)) haptic(lifted ? 'lift' : 'select');
+    });
+  }, [carry]);
+
+  useEffect(() => lockScrollingWhile(() => holder.get() !== null), [holder]);
+
+  const drag = useMemo(
+    () => ({ x, y, scale, grip, slack, over, holder, scrolled, carry }),
+    [x, y, scale, grip, slack, over, holder, scrolled, carry],
+  );
+  return [drag, useSyncExternalStore(carry.subscribe, () => carry.get()?.entryId)];
+}

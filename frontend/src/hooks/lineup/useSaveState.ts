@@ -1,0 +1,11 @@
+import { lineups } from '@hoops/core/lineup/lineup.ts';
+import { useIsOffline } from '../useIsOffline';
+import { usePendingEdit } from '../useRecords';
+
+export function useSaveState(teamId: string): 'saved' | 'saving' | 'waiting' | 'refused' {
+  const edit = usePendingEdit(lineups, teamId);
+  const offline = useIsOffline();
+  if (!edit) return 'saved';
+  if (edit.refusal) return 'refused';
+  return offline ? 'waiting' : 'saving';
+}
