@@ -107,7 +107,10 @@ export function useTokenGesture(
           scheduleOnRN(tell, { entryId: id, over: tapped ? null : place, dropped: true, tapped });
         });
 
-    return Gesture.Race(carrying(swipeFor(bench), 'swipe'), carrying(Gesture.Pan().activateAfterLongPress(HOLD_MS), 'hold'));
+    return Gesture.Race(
+      carrying(swipeFor(bench), 'swipe'),
+      carrying(Gesture.Pan().activateAfterLongPress(HOLD_MS), 'hold'),
+    );
   }, [drag, layout, entryId, homeX, homeY, width, zoom, bench, droppedAt]);
 
   // Another coach's change can take a token away in mid-drag, and its gesture then never ends.

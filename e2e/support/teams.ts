@@ -1,9 +1,11 @@
 import { randomUUID } from 'node:crypto';
-import { LEVELS, POSITIONS } from '../core/src/player/terms.ts';
-import { createPerson, type Person } from './support/people.ts';
+import { LEVELS, POSITIONS } from '../../core/src/player/terms.ts';
+import type { Page } from '@playwright/test';
+import { createPerson, type Person } from './people.ts';
 
 /** Sample names. Each first name is used once, so a token shows it alone. */
-export const NAMES = `Mia Vogel, Jonas Weber, Aylin Demir, Noah Fischer, Lena Hartmann, Elias Okafor, Sofia Marino, Ben Krause,
+export const NAMES =
+  `Mia Vogel, Jonas Weber, Aylin Demir, Noah Fischer, Lena Hartmann, Elias Okafor, Sofia Marino, Ben Krause,
   Maximiliane-Charlotte von Hohenzollern-Sigmaringen, Tariq Aziz, Emma Lindqvist, Luca Brandt, Ida Novak, Omar Haddad,
   Greta Sommer, Finn Keller, Zoe Martin, Paul Richter, Nele Busch, Kofi Mensah, Hanna Roth, Yusuf Kaya, Clara Engel,
   Theo Lang, Ruby Stone`.split(/,\s+/);
@@ -61,3 +63,12 @@ export async function createTeam(url: string, { players = 7, rated = 0, coach: s
       }),
   };
 }
+
+const SPOT_NAMES = { PG: 'Point guard', SG: 'Shooting guard', SF: 'Small forward', PF: 'Power forward', C: 'Center' };
+
+export const spot = (page: Page, position: keyof typeof SPOT_NAMES) =>
+  page.getByRole('button', { name: new RegExp(`^${SPOT_NAMES[position]}:`) });
+
+export const bench = (page: Page) => page.getByRole('group', { name: 'Bench' });
+
+export const substitute = (page: Page, first: string) => bench(page).getByRole('button', { name: first });
