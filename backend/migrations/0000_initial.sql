@@ -1,3 +1,30 @@
+CREATE TABLE "challenge_sides" (
+	"challenge_id" uuid NOT NULL,
+	"user_id" uuid NOT NULL,
+	"baseline" jsonb NOT NULL,
+	"gain" integer,
+	CONSTRAINT "challenge_sides_challenge_id_user_id_pk" PRIMARY KEY("challenge_id","user_id")
+);
+--> statement-breakpoint
+CREATE TABLE "challenges" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"from_id" uuid NOT NULL,
+	"to_id" uuid NOT NULL,
+	"category" text NOT NULL,
+	"days" integer NOT NULL,
+	"status" text NOT NULL,
+	"sent_at" timestamp (3) with time zone NOT NULL,
+	"start_at" timestamp (3) with time zone,
+	"closes_at" timestamp (3) with time zone NOT NULL,
+	"winner_id" uuid
+);
+--> statement-breakpoint
+CREATE TABLE "follows" (
+	"follower_id" uuid NOT NULL,
+	"followee_id" uuid NOT NULL,
+	CONSTRAINT "follows_follower_id_followee_id_pk" PRIMARY KEY("follower_id","followee_id")
+);
+--> statement-breakpoint
 CREATE TABLE "secrets" (
 	"name" text PRIMARY KEY NOT NULL,
 	"value" text NOT NULL
@@ -135,6 +162,12 @@ CREATE TABLE "teams" (
 	CONSTRAINT "teams_inviteCode_unique" UNIQUE("invite_code")
 );
 --> statement-breakpoint
+ALTER TABLE "challenge_sides" ADD CONSTRAINT "challenge_sides_challenge_id_challenges_id_fk" FOREIGN KEY ("challenge_id") REFERENCES "public"."challenges"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "challenge_sides" ADD CONSTRAINT "challenge_sides_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "challenges" ADD CONSTRAINT "challenges_from_id_users_id_fk" FOREIGN KEY ("from_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "challenges" ADD CONSTRAINT "challenges_to_id_users_id_fk" FOREIGN KEY ("to_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "follows" ADD CONSTRAINT "follows_follower_id_users_id_fk" FOREIGN KEY ("follower_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "follows" ADD CONSTRAINT "follows_followee_id_users_id_fk" FOREIGN KEY ("followee_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sign_ins" ADD CONSTRAINT "sign_ins_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "images" ADD CONSTRAINT "images_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "plays" ADD CONSTRAINT "plays_team_id_teams_id_fk" FOREIGN KEY ("team_id") REFERENCES "public"."teams"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -149,6 +182,11 @@ ALTER TABLE "roster_entries" ADD CONSTRAINT "roster_entries_team_id_teams_id_fk"
 ALTER TABLE "roster_entries" ADD CONSTRAINT "roster_entries_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "staff_invites" ADD CONSTRAINT "staff_invites_team_id_teams_id_fk" FOREIGN KEY ("team_id") REFERENCES "public"."teams"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "teams" ADD CONSTRAINT "teams_owner_id_users_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+CREATE INDEX "challenge_sides_user" ON "challenge_sides" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "challenges_from" ON "challenges" USING btree ("from_id");--> statement-breakpoint
+CREATE INDEX "challenges_to" ON "challenges" USING btree ("to_id");--> statement-breakpoint
+CREATE INDEX "challenges_due" ON "challenges" USING btree ("closes_at") WHERE status in ('pending', 'active');--> statement-breakpoint
+CREATE INDEX "follows_followee" ON "follows" USING btree ("followee_id");--> statement-breakpoint
 CREATE INDEX "sign_ins_user" ON "sign_ins" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "plays_team" ON "plays" USING btree ("team_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "records_unique_id" ON "records" USING btree ("unique_id","kind");--> statement-breakpoint
