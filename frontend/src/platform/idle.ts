@@ -1,4 +1,9 @@
+const LONGEST_WAIT_MS = 200;
+
 export function whenIdle(): Promise<void> {
-  // Safari has no requestIdleCallback.
-  return new Promise((resolve) => (globalThis.requestIdleCallback ?? setTimeout)(() => resolve()));
+  return new Promise((resolve) => {
+    // Safari has no requestIdleCallback.
+    if (typeof requestIdleCallback === 'undefined') setTimeout(resolve, 16);
+    else requestIdleCallback(() => resolve(), { timeout: LONGEST_WAIT_MS });
+  });
 }
