@@ -9,7 +9,7 @@ import { readSettings, type Environment, type Settings } from '../settings.ts';
 import { backUp } from './backup.ts';
 import { restore } from './restore.ts';
 
-const USAGE = `Commands, which use DATA_DIR or DATABASE_URL as the server does:
+const USAGE = `With no command, the server starts. These use DATA_DIR or DATABASE_URL as the server does:
   backup <file>           Writes everything to a new file
   restore <file>          Fills a new database from a backup
   reset-password <email>  Gives an account a new password, and signs its devices out`;

@@ -1,34 +1,40 @@
 import type { AccountSettings } from '@hoops/core/player/account.ts';
 import type { Gear, Language, LengthUnit, Level, Position, Skill } from '@hoops/core/player/terms.ts';
-import { bigint, boolean, jsonb, pgTable, text, uuid } from 'drizzle-orm/pg-core';
+import { bigint, boolean, index, jsonb, pgTable, text, uuid } from 'drizzle-orm/pg-core';
+import { nameWordsColumn } from '../arena/nameWords.ts';
 import { instantColumn } from '../db/columns.ts';
 
-export const users = pgTable('users', {
-  id: uuid().primaryKey().defaultRandom(),
-  email: text().notNull().unique(),
-  handle: text().notNull().unique(),
-  passwordHash: text().notNull(),
-  under16: boolean().notNull(),
-  createdAt: instantColumn().notNull(),
-  proUntil: instantColumn(),
+export const users = pgTable(
+  'users',
+  {
+    id: uuid().primaryKey().defaultRandom(),
+    email: text().notNull().unique(),
+    handle: text().notNull().unique(),
+    passwordHash: text().notNull(),
+    under16: boolean().notNull(),
+    createdAt: instantColumn().notNull(),
+    proUntil: instantColumn(),
 
-  displayName: text().notNull(),
-  position: text().$type<Position>(),
-  level: text().$type<Level>(),
-  focusSkills: jsonb().$type<Skill[]>().notNull().default([]),
-  coachModeOn: boolean().notNull().default(false),
-  locale: text().$type<Language>().notNull().default('en'),
-  units: text().$type<LengthUnit>().notNull().default('cm'),
-  timeZone: text().notNull().default('UTC'),
-  gear: jsonb().$type<Gear[]>().notNull().default(['hoop', 'wall', 'cones']),
-  trainingDays: jsonb().$type<number[]>().notNull().default([1, 2, 4, 6]),
-  arenaVisible: boolean().notNull().default(true),
-  avatarUrl: text(),
-  /** When each setting was last edited, in milliseconds. */
-  settingsEditedAt: jsonb().$type<Partial<Record<keyof AccountSettings, number>>>().notNull().default({}),
+    displayName: text().notNull(),
+    nameWords: nameWordsColumn,
+    position: text().$type<Position>(),
+    level: text().$type<Level>(),
+    focusSkills: jsonb().$type<Skill[]>().notNull().default([]),
+    coachModeOn: boolean().notNull().default(false),
+    locale: text().$type<Language>().notNull().default('en'),
+    units: text().$type<LengthUnit>().notNull().default('cm'),
+    timeZone: text().notNull().default('UTC'),
+    gear: jsonb().$type<Gear[]>().notNull().default(['hoop', 'wall', 'cones']),
+    trainingDays: jsonb().$type<number[]>().notNull().default([1, 2, 4, 6]),
+    arenaVisible: boolean().notNull().default(true),
+    avatarUrl: text(),
+    /** When each setting was last edited, in milliseconds. */
+    settingsEditedAt: jsonb().$type<Partial<Record<keyof AccountSettings, number>>>().notNull().default({}),
 
-  /** The last version given to one of the account's records. */
-  recordVersion: bigint({ mode: 'number' }).notNull().default(0),
-});
+    /** The last version given to one of the account's records. */
+    recordVersion: bigint({ mode: 'number' }).notNull().default(0),
+  },
+  (table) => [index('users_name_words').using('gin', table.nameWords)],
+);
 
 export type User = typeof users.$inferSelect;

@@ -9,13 +9,14 @@ import { promisify } from 'node:util';
 const MAIN = fileURLToPath(new URL('../../src/main.ts', import.meta.url));
 
 /** The real server in a process of its own. It sees none of the settings of the shell that runs the tests. */
-export function spawnServer(env: Record<string, string>) {
-  const child = spawn(process.execPath, ['--import', 'tsx', MAIN], {
+export function spawnServer(env: Record<string, string>, program = ['--import', 'tsx', MAIN]) {
+  const child = spawn(process.execPath, program, {
     env: { PORT: '0', LOG_LEVEL: 'silent', WRITES_PER_MINUTE: '1000000', ...env },
     stdio: ['ignore', 'pipe', 'inherit'],
   });
   const exited = once(child, 'exit');
   return {
+    pid: child.pid!,
     ready: () =>
       new Promise<string>((resolve, reject) => {
         child.stdout.once('data', (line) => resolve(String(line).match(/http\S+/)![0]));
