@@ -55,6 +55,7 @@ CREATE TABLE "users" (
 	"created_at" timestamp (3) with time zone NOT NULL,
 	"pro_until" timestamp (3) with time zone,
 	"display_name" text NOT NULL,
+	"name_words" "tsvector" GENERATED ALWAYS AS (array_to_tsvector(string_to_array(trim(regexp_replace(regexp_replace(lower(translate(regexp_replace(regexp_replace(normalize(display_name || ' ' || handle, NFKD), '[\u0300-\u036f\u0027\u2019]', '', 'g'), '[ßẞ]', 'ss', 'g'), 'ΑΒΓΔΕΖΗΘΙΚΛΜΝΞΟΠΡΣΤΥΦΧΨΩАБВГДЕЖЗИКЛМНОПРСТУФХЦЧШЩЪЫЬЭЮЯЂЄІЈЉЊЋЏҐŁłØøĐđÐðıÆæŒœς', 'αβγδεζηθικλμνξοπρστυφχψωабвгдежзиклмнопрстуфхцчшщъыьэюяђєіјљњћџґllooddddiaaooσ')), '([aou])e', '\1', 'g'), '[^a-z0-9\u00c0-\u1fff\u3040-\ud7ff]+', ' ', 'g')), ' '))) STORED,
 	"position" text,
 	"level" text,
 	"focus_skills" jsonb DEFAULT '[]'::jsonb NOT NULL,
@@ -188,6 +189,7 @@ CREATE INDEX "challenges_to" ON "challenges" USING btree ("to_id");--> statement
 CREATE INDEX "challenges_due" ON "challenges" USING btree ("closes_at") WHERE status in ('pending', 'active');--> statement-breakpoint
 CREATE INDEX "follows_followee" ON "follows" USING btree ("followee_id");--> statement-breakpoint
 CREATE INDEX "sign_ins_user" ON "sign_ins" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "users_name_words" ON "users" USING gin ("name_words");--> statement-breakpoint
 CREATE INDEX "plays_team" ON "plays" USING btree ("team_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "records_unique_id" ON "records" USING btree ("unique_id","kind");--> statement-breakpoint
 CREATE INDEX "records_changes" ON "records" USING btree ("user_id","version");--> statement-breakpoint
