@@ -1,0 +1,36 @@
+import type { FieldProblems } from '../api/errors.ts';
+import { nameProblem } from '../player/credentials.ts';
+import { isRate, SHOTS, STATS, TARGETS, type BoxScore, type Game, type Season, type Target } from './game.ts';
+
+/** For any figure of a box score, a team's included. */
+export const STAT_MAX = 300;
+
+export function pointsFromShots(box: BoxScore): number {
+  return SHOTS.reduce((points, { made, worth }) => points + worth * box[made], 0);
+}
+
+export function targetMax(target: Target): number {
+  return isRate(target) ? 100 : STAT_MAX;
+}
+
+/** Points that differ from the shots are no problem: a scoresheet often has the one without the other. */
+export function gameProblems(game: BoxScore & Pick<Game, 'opponent' | 'opponentPts'>): FieldProblems {
+  const problems: FieldProblems = { opponent: game.opponent.trim() ? nameProblem(game.opponent) : undefined };
+  for (const { made, taken } of SHOTS) if (game[made] > game[taken]) problems[made] = 'makesAboveAttempts';
+  for (const stat of [...STATS, 'opponentPts'] as const) if ((game[stat] ?? 0) > STAT_MAX) problems[stat] = 'tooBig';
+  return problems;
+}
+
+export function targetProblems(targets: Season['targets']): FieldProblems {
+  return Object.fromEntries(
+    TARGETS.map((target) => [target, (targets[target] ?? 0) > targetMax(target) ? 'tooBig' : undefined]),
+  );
+}
+
+export function seasonProblems({
+  name,
+  startDate,
+  endDate,
+}: Pick<Season, 'name' | 'startDate' | 'endDate'>): FieldProblems {
+  return { name: nameProblem(name), endDate: endDate && endDate < startDate ? 'endBeforeStart' : undefined };
+}
