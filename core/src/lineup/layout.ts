@@ -13,25 +13,26 @@ export interface Size {
 export type Box = Point & Size;
 
 /** A token's place is the centre of its disc. The name hangs below. */
-export const TOKEN = { disc: 50, above: 31, below: 55 };
+export const TOKEN = { disc: 48, above: 27, below: 65 };
 export const SEAT_HEIGHT = TOKEN.above + TOKEN.below;
 export const BENCH_HEADING = 32;
 
-const SEAT_WIDTH = { phone: 72, wide: 96 };
-const PROFILE_HEIGHT = { phone: 112, wide: 190 };
-const SIDE_PANE = 400;
+const SEAT_WIDTH = 72;
+const PROFILE_HEIGHT = { phone: 112, tablet: 216 };
 const BENCH_PADDING = 6;
+const BENCH_FRAME = BENCH_HEADING + BENCH_PADDING;
+const GAP = { phone: 8, tablet: 16 };
 
 /** Metres of floor shown, from behind the baseline. Below the least, the top of the key would be cut off. */
-const DEPTH = { least: 11.5, good: 13.2, picture: 14.6, most: 15.9 };
+const DEPTH = { least: 11.5, good: 13, most: 15.9 };
 
 /** Metres from the floor's top left corner, PG to C. Seen from the point guard, the wings and posts face the basket. */
 const SPOTS: Point[] = [
-  { x: 8.5, y: 10.9 },
-  { x: 14.3, y: 7.9 },
-  { x: 2.7, y: 7.9 },
-  { x: 4.9, y: 2.9 },
-  { x: 12.1, y: 2.9 },
+  { x: 8.5, y: 10.6 },
+  { x: 14.2, y: 8.3 },
+  { x: 2.8, y: 8.3 },
+  { x: 4.6, y: 3 },
+  { x: 12.4, y: 3 },
 ];
 
 export interface Seating {
@@ -50,87 +51,103 @@ export interface BoardLayout {
   court: Box;
   bench: Box;
   spots: Point[];
-  wide: boolean;
+  form: 'phone' | 'uprightTablet' | 'wideTablet';
 }
 
 /** How much larger than on the bench a token is drawn on this court. */
 export function zoomOn(court: Size): number {
-  return court.width >= 520 ? 1.3 : 1;
+  return Math.max(1, Math.min(1.5, court.width / 480));
 }
 
 /** A court on its own, for looking at. */
 export function pictureCourt(width: number): Box {
-  return { x: 0, y: 0, width, height: (DEPTH.picture * width) / FLOOR.width };
+  return { x: 0, y: 0, width, height: (DEPTH.most * width) / FLOOR.width };
 }
 
 /** On a short court the rows keep a token's height apart, and stay inside. */
 export function spotsOn(court: Box): Point[] {
   const scale = court.width / FLOOR.width;
-  const lowest = court.height - TOKEN.below * zoomOn(court);
-  const highestWing = Math.min(lowest, (SPOTS[1]?.y ?? 0) * scale);
+  const zoom = zoomOn(court);
+  const lowest = court.height - TOKEN.below * zoom;
+  const wingLine = Math.min(lowest, (SPOTS[1]?.y ?? 0) * scale);
   return SPOTS.map(({ x, y }, spot) => ({
     x: court.x + x * scale,
-    y: court.y + Math.max(TOKEN.above, Math.min(y * scale, spot > 2 ? highestWing - SEAT_HEIGHT : lowest)),
+    y: court.y + Math.max(TOKEN.above, Math.min(y * scale, spot > 2 ? wingLine - SEAT_HEIGHT * zoom : lowest)),
   }));
 }
 
-function stacked({ width, height }: Size): Omit<BoardLayout, 'spots'> {
-  const gap = 8;
-  const scale = width / FLOOR.width;
-  const free = height - PROFILE_HEIGHT.phone - BENCH_HEADING - BENCH_PADDING - 2 * gap;
-  const rows = Math.max(1, Math.min(3, Math.floor((free - DEPTH.good * scale) / SEAT_HEIGHT)));
-  const courtHeight = Math.min(DEPTH.most * scale, free - rows * SEAT_HEIGHT);
-  const courtWidth = Math.min(width, (courtHeight / DEPTH.least) * FLOOR.width);
-  const court = { x: (width - courtWidth) / 2, y: PROFILE_HEIGHT.phone + gap, width: courtWidth, height: courtHeight };
-  const benchTop = court.y + court.height + gap;
+/** The largest court within a space. It loses depth before it loses width. */
+function courtWithin(space: Box): Box {
+  const width = Math.min(space.width, (space.height / DEPTH.least) * FLOOR.width);
+  const height = Math.min(space.height, (DEPTH.most * width) / FLOOR.width);
+  return { x: space.x + (space.width - width) / 2, y: space.y, width, height };
+}
+
+/** The profile is on top, where no thumb covers it during a drag. */
+function phone({ width, height }: Size): Omit<BoardLayout, 'spots'> {
+  const top = PROFILE_HEIGHT.phone + GAP.phone;
+  const free = height - top - GAP.phone - BENCH_FRAME;
+  const rows = free - 2 * SEAT_HEIGHT >= (DEPTH.good * width) / FLOOR.width ? 2 : 1;
+  const court = courtWithin({ x: 0, y: top, width, height: free - rows * SEAT_HEIGHT });
+  const y = top + court.height + GAP.phone;
   return {
+    form: 'phone',
     profile: { x: 0, y: 0, width, height: PROFILE_HEIGHT.phone },
     court,
-    bench: { x: 0, y: benchTop, width, height: height - benchTop },
-    wide: false,
+    bench: { x: 0, y, width, height: height - y },
   };
 }
 
-function sideBySide({ width, height }: Size): Omit<BoardLayout, 'spots'> {
-  const gap = 16;
-  const pane = Math.min(SIDE_PANE, Math.max(280, width * 0.34));
-  const courtWidth = Math.min(width - pane - gap, (height / DEPTH.least) * FLOOR.width);
-  const courtHeight = Math.min(height, (DEPTH.most * courtWidth) / FLOOR.width);
-  const side = { x: courtWidth + gap, width: width - courtWidth - gap };
-  const benchTop = PROFILE_HEIGHT.wide + gap;
+const sidePane = (width: number): number => Math.max(290, Math.min(400, width * 0.34));
+
+function uprightTablet({ width, height }: Size): Omit<BoardLayout, 'spots'> {
+  const court = courtWithin({ x: 0, y: 0, width, height: height - GAP.tablet - BENCH_FRAME - 3 * SEAT_HEIGHT });
+  const below = { y: court.height + GAP.tablet, height: height - court.height - GAP.tablet };
+  const x = sidePane(width) + GAP.tablet;
   return {
-    profile: { ...side, y: 0, height: PROFILE_HEIGHT.wide },
-    court: { x: 0, y: 0, width: courtWidth, height: courtHeight },
-    bench: { ...side, y: benchTop, height: height - benchTop },
-    wide: true,
+    form: 'uprightTablet',
+    profile: { ...below, x: 0, width: sidePane(width) },
+    court,
+    bench: { ...below, x, width: width - x },
+  };
+}
+
+function wideTablet({ width, height }: Size): Omit<BoardLayout, 'spots'> {
+  const side = { x: width - sidePane(width), width: sidePane(width) };
+  const y = PROFILE_HEIGHT.tablet + GAP.tablet;
+  return {
+    form: 'wideTablet',
+    profile: { ...side, y: 0, height: PROFILE_HEIGHT.tablet },
+    court: courtWithin({ x: 0, y: 0, width: side.x - GAP.tablet, height }),
+    bench: { ...side, y, height: height - y },
   };
 }
 
 export function layOutBoard(size: Size): BoardLayout {
-  const boxes = size.width >= 720 ? sideBySide(size) : stacked(size);
+  const tablet = size.width > size.height ? wideTablet : uprightTablet;
+  const boxes = (size.width >= 700 ? tablet : phone)(size);
   return { ...boxes, spots: spotsOn(boxes.court) };
 }
 
 /** The bench always scrolls across the way to the court, so the direction of a swipe tells a scroll from a drag. */
-export function seatBench({ bench, wide }: BoardLayout, players: number): Seating {
-  const view = { ...bench, y: bench.y + BENCH_HEADING, height: bench.height - BENCH_HEADING - BENCH_PADDING };
+export function seatBench({ bench, form }: BoardLayout, players: number): Seating {
+  const view = { ...bench, y: bench.y + BENCH_HEADING, height: bench.height - BENCH_FRAME };
   const room = view.width - 2 * BENCH_PADDING;
-  const across = Math.max(1, Math.floor(room / SEAT_WIDTH[wide ? 'wide' : 'phone'] + 0.2));
-  const down = Math.max(1, Math.floor(view.height / SEAT_HEIGHT));
+  const across = Math.max(1, Math.floor(room / SEAT_WIDTH + 0.2));
+  const down = Math.max(1, Math.floor((view.height + 1) / SEAT_HEIGHT));
   const scrolls = players > across * down;
-  const sideways = scrolls && !wide;
+  const scrollsSideways = form !== 'wideTablet';
+  const runsOn = scrolls && scrollsSideways;
+  const columns = runsOn ? Math.ceil(players / down) : across;
   // Half a token at the edge shows that there is more.
-  const seatWidth = sideways ? room / (Math.round(room / SEAT_WIDTH.phone - 0.5) + 0.5) : room / across;
-  const seats = Array.from({ length: players }, (_, index) => {
-    const [column, row] = sideways
-      ? [Math.floor(index / down), index % down]
-      : [index % across, Math.floor(index / across)];
-    return { x: BENCH_PADDING + (column + 0.5) * seatWidth, y: row * SEAT_HEIGHT + TOKEN.above };
-  });
-  const content = sideways
-    ? { width: Math.ceil(players / down) * seatWidth + 2 * BENCH_PADDING, height: view.height }
-    : { width: view.width, height: Math.ceil(players / across) * SEAT_HEIGHT };
-  return { view, scrollsSideways: !wide, scrolls, content, seatWidth, seats };
+  const seatWidth = room / (runsOn ? across - 0.5 : across);
+  const rowHeight = Math.min(SEAT_HEIGHT + 14, Math.max(SEAT_HEIGHT, view.height / down));
+  const seats = Array.from({ length: players }, (_, index) => ({
+    x: BENCH_PADDING + ((index % columns) + 0.5) * seatWidth,
+    y: Math.floor(index / columns) * rowHeight + TOKEN.above + (rowHeight - SEAT_HEIGHT) / 2,
+  }));
+  const content = { width: columns * seatWidth + 2 * BENCH_PADDING, height: Math.ceil(players / columns) * rowHeight };
+  return { view, scrollsSideways, scrolls, content, seatWidth, seats };
 }
 
 export function contains(box: Box, { x, y }: Point): boolean {

@@ -22,6 +22,10 @@ export function readShirtNumber(typed: string): ShirtNumber | null {
   return digits === '00' ? digits : Number(digits);
 }
 
+export function shirtAndPosition(number: ShirtNumber | null, position: string): string {
+  return number === null ? position : `#${number} · ${position}`;
+}
+
 /** Guards first, and by name within a position. */
 export function inRosterOrder<Entry extends Teammate>(roster: readonly Entry[]): Entry[] {
   return [...roster].sort(

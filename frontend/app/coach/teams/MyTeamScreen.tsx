@@ -1,9 +1,9 @@
+import { shirtAndPosition } from '@hoops/core/teams/roster.ts';
 import type { Team } from '@hoops/core/teams/team.ts';
 import type { ReactElement } from 'react';
 import { EndorsedDrills } from '@/components/endorsements/EndorsedDrills';
 import { LineupPicture } from '@/components/lineup/LineupPicture';
 import { SharedPlays } from '@/components/plays/SharedPlays';
-import { shirtAndPosition } from '@/components/teams/Roster';
 import { TeamExits } from '@/components/teams/TeamExits';
 import { Avatar } from '@/components/ui/Avatar';
 import { Section } from '@/components/ui/Card';
@@ -42,7 +42,7 @@ function PlayerView({ team }: { team: Team }): ReactElement {
             key={mate.id}
             leading={<Avatar tile name={mate.name} url={mate.avatarUrl} />}
             title={mate.id === team.myEntryId ? t('you', { name: mate.name }) : mate.name}
-            caption={shirtAndPosition(mate)}
+            caption={shirtAndPosition(mate.number, mate.position)}
           />
         ))}
       </Section>

@@ -14,7 +14,6 @@ import { TabPage } from '@/components/ui/TabPage';
 import { useCurrentTeam } from '@/hooks/teams/useCurrentTeam';
 import { useStrings } from '@/i18n/strings';
 import { teamStrings } from '@/i18n/teams';
-import { termStrings } from '@/i18n/terms';
 
 function TeamOverview({ team }: { team: CoachedTeam }): ReactElement {
   const t = useStrings(teamStrings);
@@ -41,15 +40,14 @@ function TeamOverview({ team }: { team: CoachedTeam }): ReactElement {
 
 export function TeamScreen(): ReactElement {
   const t = useStrings(teamStrings);
-  const term = useStrings(termStrings);
   const navigation = useNavigation();
   const current = useCurrentTeam();
   const team = current.data;
   return (
     <TabPage
       wide
-      eyebrow={team ? `${t('team')} · ${term(`level.${team.level}`)}` : undefined}
-      title={team?.name ?? t('team')}
+      eyebrow={team?.name}
+      title={t('team')}
       actions={
         team && (
           <IconButton

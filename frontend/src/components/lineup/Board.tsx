@@ -15,10 +15,9 @@ import { useStrings } from '@/i18n/strings';
 import { Bench } from './Bench';
 import { CarriedToken } from './CarriedToken';
 import { Floor } from './Floor';
-import { Gliding } from './Gliding';
 import { ProfilePanel } from './ProfilePanel';
 import { Spot } from './Spot';
-import { COURT_TOKEN_WIDTH, Token } from './Token';
+import { Starter } from './Starter';
 
 function benchOf(roster: RosterEntry[], lineup: Lineup): RosterEntry[] {
   const waiting = roster.filter(({ id }) => !lineup.includes(id));
@@ -37,14 +36,13 @@ export function Board({
   const { lineup, selected, lastMove } = editor;
   const words = useLineupWords(roster);
   const layout = useMemo(() => layOutBoard({ width, height }), [width, height]);
-  const zoom = zoomOn(layout.court);
   const bench = benchOf(roster, lineup);
   const seating = seatBench(layout, bench.length);
   const starters = startersOf(lineup, roster);
 
   function restingPlace(entryId: string, after: Lineup, scrolled: Point): Landing {
     const spot = layout.spots[after.indexOf(entryId)];
-    if (spot) return { ...spot, scale: zoom };
+    if (spot) return { ...spot, scale: zoomOn(layout.court) };
     const waiting = benchOf(roster, after);
     const { seats, view } = seatBench(layout, waiting.length);
     const { x, y } = seats[waiting.findIndex(({ id }) => id === entryId)] ?? { x: 0, y: 0 };
@@ -78,7 +76,6 @@ export function Board({
     return selected ? t('pickPlayer', { spot: POSITIONS[selectedSpot]! }) : (done ?? t('dragHint'));
   }
 
-  const benchMiddle = { x: layout.bench.x + layout.bench.width / 2, y: layout.bench.y };
   return (
     <View style={StyleSheet.absoluteFill}>
       <ProfilePanel team={team} lineup={lineup} layout={layout} carry={drag.carry} words={words} />
@@ -90,32 +87,23 @@ export function Board({
           entryId={lineup[index] ?? null}
           label={words.spot(position, starters[index] ?? null)}
           selected={index === selectedSpot}
-          inviting={!!(selectedId ?? carriedId)}
+          vacant={!lineup[index] || lineup[index] === carriedId}
+          inviting={selectedId !== undefined}
         />
       ))}
       <Bench {...{ layout, drag, words, onTap, seating, selectedId, carriedId }} players={bench} hint={hint()} />
       <View style={styles.starters}>
         {roster.map((entry) => {
           const index = lineup.indexOf(entry.id);
-          const isCarried = entry.id === carriedId;
           return index < 0 ? null : (
-            <Gliding
+            <Starter
               key={entry.id}
-              to={layout.spots[index]!}
-              from={benchMiddle}
-              width={COURT_TOKEN_WIDTH}
-              zoom={zoom}
-              jump={isCarried}
-            >
-              {!isCarried && (
-                <Token
-                  player={entry}
-                  name={words.shortName(entry.id)}
-                  spot={POSITIONS[index]}
-                  active={entry.id === selectedId}
-                />
-              )}
-            </Gliding>
+              {...{ entry, index, layout }}
+              name={words.shortName(entry.id)}
+              over={drag.over}
+              selected={entry.id === selectedId}
+              carried={entry.id === carriedId}
+            />
           );
         })}
       </View>

@@ -34,11 +34,16 @@ const Bar = memo(function Bar({ category, rating, change, tone, roomy }: BarProp
       style={roomy ? styles.third : styles.sixth}
     >
       <View style={styles.figures}>
-        <Txt kind="heading" tone={rating === null ? 'muted' : 'text'} allowFontScaling={false}>
+        <Txt
+          kind={roomy ? 'figure' : 'heading'}
+          style={!roomy && styles.rating}
+          tone={rating === null ? 'muted' : 'text'}
+          allowFontScaling={false}
+        >
           {rating ?? BLANK}
         </Txt>
         {change !== 0 && (
-          <Txt kind="strong" tone={`${accent}Text`} allowFontScaling={false} style={styles.change}>
+          <Txt kind="strong" tone={`${accent}Text`} allowFontScaling={false} style={!roomy && styles.change}>
             {moved}
           </Txt>
         )}
@@ -47,7 +52,7 @@ const Bar = memo(function Bar({ category, rating, change, tone, roomy }: BarProp
         <View style={{ width: share((rating ?? 0) - Math.max(0, change)), backgroundColor: colors[tone] }} />
         <View style={{ width: share(Math.abs(change)), backgroundColor: colors[accent] }} />
       </View>
-      <Txt kind="tab" tone="muted" numberOfLines={1} allowFontScaling={false}>
+      <Txt kind="tab" style={!roomy && styles.name} tone="muted" numberOfLines={1} allowFontScaling={false}>
         {roomy ? name : t(`short.${category}`)}
       </Txt>
     </View>
@@ -89,7 +94,9 @@ const useStyles = themedStyles((colors) => ({
   bars: { flexDirection: 'row', flexWrap: 'wrap', rowGap: 10, marginHorizontal: -3 },
   sixth: { ...cell, width: '16.66%' },
   third: { ...cell, width: '33.33%' },
-  figures: { flexDirection: 'row', alignItems: 'baseline', gap: 2 },
-  change: { fontSize: 11, lineHeight: 14 },
+  figures: { flexDirection: 'row', alignItems: 'baseline', gap: 1.5 },
+  rating: { fontSize: 17, letterSpacing: -0.4 },
+  change: { fontSize: 10, lineHeight: 14, letterSpacing: -0.4 },
+  name: { fontSize: 10 },
   track: { flexDirection: 'row', height: 6, borderRadius: 3, overflow: 'hidden', backgroundColor: colors.border },
 }));

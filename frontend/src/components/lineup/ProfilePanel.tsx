@@ -63,6 +63,7 @@ export const ProfilePanel = memo(function ProfilePanel({
   const t = useStrings(lineupStrings);
   const level = useStrings(termStrings)(`level.${team.level}`);
   const styles = useStyles();
+  const roomy = layout.form !== 'phone';
   const held = useObserved(carry);
   const move =
     held && !held.dropped && held.over !== null ? { from: lineup, entryId: held.entryId, to: held.over } : null;
@@ -75,7 +76,7 @@ export const ProfilePanel = memo(function ProfilePanel({
     <View
       role="group"
       aria-label={t('profile.title')}
-      style={[placed(layout.profile), styles.panel, layout.wide && styles.roomy, preview && styles.previewing]}
+      style={[placed(layout.profile), styles.panel, roomy && styles.roomy, preview && styles.previewing]}
     >
       <Row spread gap={8} style={styles.heading}>
         <Txt
@@ -92,11 +93,7 @@ export const ProfilePanel = memo(function ProfilePanel({
           </Txt>
         )}
       </Row>
-      <ProfileBars
-        profile={profile}
-        before={preview ? profileOf(lineup, team.roster) : undefined}
-        roomy={layout.wide}
-      />
+      <ProfileBars profile={profile} before={preview ? profileOf(lineup, team.roster) : undefined} roomy={roomy} />
       <Verdict profile={profile} />
     </View>
   );
@@ -112,7 +109,7 @@ const useStyles = themedStyles((colors) => ({
     borderColor: colors.card,
     backgroundColor: colors.card,
   },
-  roomy: { paddingHorizontal: 16, paddingVertical: 12 },
+  roomy: { paddingHorizontal: 16, paddingVertical: 14 },
   previewing: { borderColor: colors.blueText },
   heading: { height: 20 },
   title: { flexShrink: 1 },

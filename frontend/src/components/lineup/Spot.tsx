@@ -21,6 +21,8 @@ interface SpotProps {
   entryId: string | null;
   label: string;
   selected: boolean;
+  /** Nobody stands here, or they are in the air. */
+  vacant: boolean;
   /** A player is in hand, and may go here. */
   inviting: boolean;
   layout: BoardLayout;
@@ -34,6 +36,7 @@ export const Spot = memo(function Spot({
   entryId,
   label,
   selected,
+  vacant,
   inviting,
   layout,
   drag,
@@ -64,7 +67,7 @@ export const Spot = memo(function Spot({
         <View style={styles.tint} />
       </Animated.View>
       <View style={[tokenAt(home, COURT_TOKEN_WIDTH), styles.passive, { transform: [{ scale: zoom }] }]}>
-        <OpenSpot spot={POSITIONS[index]!} inviting={inviting || selected} />
+        {vacant && <OpenSpot spot={POSITIONS[index]!} inviting={inviting || selected} />}
       </View>
       <GestureDetector gesture={gesture}>
         <View collapsable={false} style={tokenAt(home, width, zoom)}>

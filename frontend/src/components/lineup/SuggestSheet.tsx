@@ -10,7 +10,7 @@ import { useStrings } from '@/i18n/strings';
 import { termStrings } from '@/i18n/terms';
 import { Avatar } from '../ui/Avatar';
 import { Button } from '../ui/Button';
-import { ChipChoice } from '../ui/Choice';
+import { Chip } from '../ui/Choice';
 import { Notice } from '../ui/Notice';
 import { Sheet } from '../ui/Sheet';
 import { Column, Row } from '../ui/Stack';
@@ -74,12 +74,18 @@ export function SuggestSheet({ team, lineup, visible, onClose, onUse }: Suggesti
       }
     >
       <Column gap={6}>
-        <ChipChoice
-          label={t('style')}
-          value={style}
-          onChange={setStyle}
-          options={STYLES.map((value) => ({ value, label: t(`style.${value}`) }))}
-        />
+        <Row gap={6} role="radiogroup" aria-label={t('style')}>
+          {STYLES.map((option) => (
+            <Chip
+              key={option}
+              role="radio"
+              label={t(`style.${option}`)}
+              selected={option === style}
+              onPress={() => setStyle(option)}
+              style={styles.style}
+            />
+          ))}
+        </Row>
         <Txt kind="caption">{t(`aim.${style}`)}</Txt>
       </Column>
       {profile.ratedStarters > 0 && <ProfileBars profile={profile} before={profileOf(lineup, roster)} />}
@@ -96,4 +102,7 @@ export function SuggestSheet({ team, lineup, visible, onClose, onUse }: Suggesti
   );
 }
 
-const styles = StyleSheet.create({ spot: { minWidth: 24 } });
+const styles = StyleSheet.create({
+  spot: { minWidth: 24 },
+  style: { flexGrow: 1, flexShrink: 1, justifyContent: 'center', paddingHorizontal: 2 },
+});

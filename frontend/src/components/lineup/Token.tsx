@@ -1,13 +1,15 @@
 import { TOKEN } from '@hoops/core/lineup/layout.ts';
+import { initialsOf } from '@hoops/core/player/initials.ts';
 import type { Position } from '@hoops/core/player/terms.ts';
-import { memo, type ReactElement } from 'react';
-import { View, type TextProps } from 'react-native';
+import { shirtAndPosition } from '@hoops/core/teams/roster.ts';
+import { memo, type ComponentProps, type ReactElement } from 'react';
+import { View } from 'react-native';
 import type { TokenPlayer } from '@/hooks/lineup/useLineupWords';
 import { lineupStrings } from '@/i18n/lineup';
 import { useStrings } from '@/i18n/strings';
 import { themedStyles } from '@/theme/usePalette';
 import { Avatar } from '../ui/Avatar';
-import { Txt, type Tone } from '../ui/Txt';
+import { Txt } from '../ui/Txt';
 
 export const COURT_TOKEN_WIDTH = 88;
 const RING = 3;
@@ -22,7 +24,7 @@ interface TokenProps {
 }
 
 /** A token's size is fixed by the court. Its button's label has everything for those who need larger text. */
-function Print(props: TextProps & { tone: Tone }): ReactElement {
+function Print(props: ComponentProps<typeof Txt>): ReactElement {
   return <Txt kind="strong" numberOfLines={1} allowFontScaling={false} {...props} />;
 }
 
@@ -50,40 +52,29 @@ function Rating({ player: { overall, available } }: Pick<TokenProps, 'player'>):
 }
 
 export const Token = memo(function Token({ player, name, spot, active }: TokenProps): ReactElement {
+  const t = useStrings(lineupStrings);
   const styles = useStyles();
-  const misplaced = spot !== undefined && spot !== player.position;
+  const { number, position, avatarUrl } = player;
+  const raised = spot !== undefined || active;
+  const misplaced = spot !== undefined && spot !== position;
   return (
     <View aria-hidden style={styles.token}>
-      <View style={[styles.disc, spot && styles.starting, active && styles.active]}>
-        <Avatar name={player.name} url={player.avatarUrl} size={TOKEN.disc - 2 * RING} />
-        {player.number !== null && (
-          <View style={[styles.badge, styles.number]}>
-            <Print tone="text" style={styles.small}>
-              {player.number}
-            </Print>
-          </View>
-        )}
-        <View style={[styles.badge, styles.position, misplaced && styles.misplaced]}>
-          <Print tone={misplaced ? 'amberText' : 'muted'} style={styles.small}>
-            {player.position}
+      <View style={[styles.disc, raised && styles.raised, active && styles.active]}>
+        {raised && !avatarUrl ? (
+          <Print kind="rowTitle" tone="onBlue">
+            {initialsOf(player.name)}
           </Print>
-        </View>
+        ) : (
+          <Avatar name={player.name} url={avatarUrl} size={TOKEN.disc - 2 * RING} />
+        )}
       </View>
       <Rating player={player} />
-      <View
-        style={[
-          styles.plate,
-          (spot || active) && styles.raisedPlate,
-          player.overall === undefined && styles.plainPlate,
-        ]}
-      >
-        {spot && (
-          <Print tone="blueText" style={styles.small}>
-            {spot}
-          </Print>
-        )}
+      <View style={[styles.plate, raised && styles.raisedPlate, player.overall === undefined && styles.plainPlate]}>
         <Print tone="text" style={styles.name}>
           {name}
+        </Print>
+        <Print kind="tab" tone={misplaced ? 'amberText' : 'muted'} style={styles.small}>
+          {shirtAndPosition(number, misplaced ? t('playsAs', { position, spot }) : position)}
         </Print>
       </View>
     </View>
@@ -119,32 +110,33 @@ const useStyles = themedStyles((colors) => ({
     borderColor: colors.blueTint,
     backgroundColor: colors.blueTint,
   },
-  starting: { borderColor: colors.blue },
+  raised: { borderColor: colors.blue, backgroundColor: colors.blue },
   active: { borderColor: colors.amber },
   open: { borderWidth: 2, borderStyle: 'dashed', borderColor: colors.muted, backgroundColor: colors.card },
   inviting: { borderColor: colors.blueText, backgroundColor: colors.blueTint },
-  badge: {
+  tag: {
     ...centre,
-    position: 'absolute',
-    top: -7,
-    minWidth: 20,
-    height: 17,
-    paddingHorizontal: 2,
-    borderRadius: 7,
+    zIndex: 1,
+    height: 19,
+    marginTop: -11,
+    paddingHorizontal: 5,
+    borderRadius: 10,
+    borderWidth: 1.5,
+    borderColor: colors.card,
+    backgroundColor: colors.fill,
+  },
+  rated: { minWidth: 32, backgroundColor: colors.text },
+  out: { backgroundColor: colors.redTint },
+  plate: { alignItems: 'center', maxWidth: '100%', paddingVertical: 1, borderRadius: 9 },
+  raisedPlate: {
+    paddingHorizontal: 6,
     borderWidth: 1,
     borderColor: colors.border,
     backgroundColor: colors.card,
+    paddingVertical: 0,
   },
-  number: { left: -8 },
-  position: { right: -8 },
-  misplaced: { borderStyle: 'dashed', borderColor: colors.amberText, backgroundColor: colors.amberTint },
-  tag: { ...centre, height: 18, marginTop: -11, paddingHorizontal: 6, borderRadius: 9, backgroundColor: colors.fill },
-  rated: { minWidth: 30, backgroundColor: colors.text },
-  out: { backgroundColor: colors.redTint },
-  plate: { ...centre, flexDirection: 'row', gap: 4, maxWidth: '100%', height: 18, marginTop: 2, borderRadius: 7 },
-  raisedPlate: { paddingHorizontal: 6, backgroundColor: colors.card },
-  plainPlate: { marginTop: 4 },
-  small: { flexShrink: 0, fontSize: 10, lineHeight: 14 },
-  figure: { fontSize: 13, lineHeight: 16 },
-  name: { flexShrink: 1, fontSize: 12, lineHeight: 16 },
+  plainPlate: { marginTop: 3 },
+  small: { fontSize: 10, lineHeight: 13 },
+  figure: { fontSize: 12, lineHeight: 15 },
+  name: { maxWidth: '100%', fontSize: 12, lineHeight: 15 },
 }));

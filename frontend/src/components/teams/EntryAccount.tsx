@@ -1,9 +1,8 @@
 import type { CoachedTeam, RosterEntry } from '@hoops/core/teams/team.ts';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useAttempt, useTeamActions } from '@/hooks/teams/useTeamActions';
 import { useStrings } from '@/i18n/strings';
 import { teamStrings } from '@/i18n/teams';
-import { Avatar } from '../ui/Avatar';
 import { Button } from '../ui/Button';
 import { Section } from '../ui/Card';
 import { ListRow } from '../ui/ListRow';
@@ -14,6 +13,8 @@ export function EntryAccount({ team, entry }: { team: CoachedTeam; entry: Roster
   const t = useStrings(teamStrings);
   const { linkEntry } = useTeamActions().of(team.id);
   const { attempt, busy } = useAttempt();
+
+  const [choosing, setChoosing] = useState(false);
 
   if (entry.handle) {
     const { handle } = entry;
@@ -38,16 +39,28 @@ export function EntryAccount({ team, entry }: { team: CoachedTeam; entry: Roster
     });
   return (
     <Section title={t('account')}>
-      <Txt tone="muted">{t(members.length > 0 ? 'linkHint' : 'nobodyToLink')}</Txt>
-      {members.map((member) => (
+      {members.length === 0 ? (
+        <Txt tone="muted">{t('nobodyToLink')}</Txt>
+      ) : (
         <ListRow
-          key={member.id}
-          leading={<Avatar tile name={member.name} url={member.avatarUrl} />}
-          title={member.name}
-          caption={`@${member.handle}`}
-          onPress={() => link(member)}
-        />
-      ))}
+          icon="link"
+          title={t('linkAccount')}
+          caption={t('linkHint')}
+          expanded={choosing}
+          onPress={() => setChoosing(!choosing)}
+        >
+          {members.map((member) => (
+            <Button
+              key={member.id}
+              compact
+              look="secondary"
+              label={`${member.name} · @${member.handle}`}
+              disabled={busy}
+              onPress={() => link(member)}
+            />
+          ))}
+        </ListRow>
+      )}
     </Section>
   );
 }

@@ -1,4 +1,5 @@
-import type { CoachedTeam, RosterEntry, Teammate } from '@hoops/core/teams/team.ts';
+import { shirtAndPosition } from '@hoops/core/teams/roster.ts';
+import type { CoachedTeam, RosterEntry } from '@hoops/core/teams/team.ts';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
@@ -16,26 +17,21 @@ import { Column } from '../ui/Stack';
 import { Txt } from '../ui/Txt';
 import { InviteCard } from './InviteCard';
 
-export function shirtAndPosition({ number, position }: Teammate): string {
-  return number === null ? position : `#${number} · ${position}`;
-}
-
 function RosterRow({ entry, onPress }: { entry: RosterEntry; onPress: () => void }): ReactElement {
-  const t = useStrings(teamStrings);
   const say = useStrings(lineupStrings);
   const { name, overall, available } = entry;
-  const caption = `${shirtAndPosition(entry)} · ${useStrings(termStrings)(`level.${entry.level}`)}`;
-  const unrated = entry.userId ? say('unrated') : t('noAccount');
-  const spoken = [name, caption, overall === null ? unrated : say('say.rating', { rating: overall })];
+  const caption = `${shirtAndPosition(entry.number, entry.position)} · ${useStrings(termStrings)(`level.${entry.level}`)}`;
+  const spoken = [name, caption, overall === null ? say('unrated') : say('say.rating', { rating: overall })];
   return (
     <ListRow
       leading={<Avatar tile name={name} url={entry.avatarUrl} />}
       title={name}
-      caption={overall === null ? `${caption} · ${unrated}` : caption}
+      caption={caption}
       label={[...spoken, ...(available ? [] : [say('say.unavailable')])].join(', ')}
       trailing={
         <Column gap={2} style={styles.status}>
           {overall !== null && <Txt kind="sheetTitle">{overall}</Txt>}
+          {overall === null && available && <Pill outlined accent="neutral" label={say('unrated')} />}
           {!available && <Pill outlined accent="red" label={say('unavailable')} />}
         </Column>
       }
