@@ -87,11 +87,11 @@ test('a staff code makes an assistant, who can take over and delete the team', a
 
   const helper = await phoneOf(await newPerson({ displayName: 'Sample Assistant' }), 'profile');
   await button(helper, /^Join a team/).tap();
-  await helper.getByLabel('Code or link').fill('AAAAAA');
+  await helper.getByRole('textbox', { name: 'Code or link' }).fill('AAAAAA');
   await button(helper, 'Find team').tap();
   await expect(shownText(helper, /No team has this code/)).toBeVisible();
   await button(helper, 'Enter another code').tap();
-  await helper.getByLabel('Code or link').fill(` ${code.toLowerCase()} `);
+  await helper.getByRole('textbox', { name: 'Code or link' }).fill(` ${code.toLowerCase()} `);
   await button(helper, 'Find team').tap();
   await button(helper, 'Join as assistant coach').tap();
   await button(helper, 'Team settings').tap();

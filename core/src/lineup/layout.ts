@@ -23,8 +23,8 @@ const BENCH_PADDING = 6;
 const BENCH_FRAME = BENCH_HEADING + BENCH_PADDING;
 const GAP = { phone: 8, tablet: 16 };
 
-/** Metres of floor shown, from behind the baseline. Below the least, the top of the key would be cut off. */
-const DEPTH = { least: 11.5, good: 13, most: 15.9 };
+/** Metres of floor shown, from behind the baseline. The least still shows the whole arc and a point guard on it. */
+const DEPTH = { least: 10.6, good: 13, most: 15.9 };
 
 /** Metres from the floor's top left corner, PG to C. Seen from the point guard, the wings and posts face the basket. */
 const SPOTS: Point[] = [

@@ -21,7 +21,7 @@ describe('the lineup screen', () => {
           expect(contains(layout.court, { ...spot, y: spot.y + TOKEN.below - 0.001 })).toBe(true);
           expect(placeAt(layout, spot)).toBe(index);
           for (const other of layout.spots.slice(index + 1)) {
-            expect(Math.abs(spot.x - other.x) >= 88 || Math.abs(spot.y - other.y) >= SEAT_HEIGHT - 0.001).toBe(true);
+            expect(Math.abs(spot.x - other.x) >= 92 || Math.abs(spot.y - other.y) >= SEAT_HEIGHT - 0.001).toBe(true);
           }
         });
       }),

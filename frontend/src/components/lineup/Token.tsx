@@ -11,7 +11,7 @@ import { themedStyles } from '@/theme/usePalette';
 import { Avatar } from '../ui/Avatar';
 import { Txt } from '../ui/Txt';
 
-export const COURT_TOKEN_WIDTH = 88;
+export const COURT_TOKEN_WIDTH = 92;
 const RING = 3;
 
 interface TokenProps {
@@ -98,7 +98,7 @@ const useStyles = themedStyles((colors) => ({
   token: {
     alignItems: 'center',
     paddingTop: TOKEN.above - TOKEN.disc / 2,
-    paddingHorizontal: 2,
+    paddingHorizontal: 1,
     pointerEvents: 'none',
   },
   disc: {
@@ -129,7 +129,8 @@ const useStyles = themedStyles((colors) => ({
   out: { backgroundColor: colors.redTint },
   plate: { alignItems: 'center', maxWidth: '100%', paddingVertical: 1, borderRadius: 9 },
   raisedPlate: {
-    paddingHorizontal: 6,
+    minWidth: 56,
+    paddingHorizontal: 4,
     borderWidth: 1,
     borderColor: colors.border,
     backgroundColor: colors.card,
