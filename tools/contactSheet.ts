@@ -7,6 +7,7 @@ import escape from 'lodash/escape.js';
 import sharp from 'sharp';
 import { DRILLS } from '@hoops/core/catalog/catalog.ts';
 import type { Drill } from '@hoops/core/catalog/drill.ts';
+import { ARM_WIDTH, armsAt, armsOf } from '@hoops/core/court/arms.ts';
 import { floorShapes, propShapes } from '@hoops/core/court/floor.ts';
 import { GLYPHS, labelOf } from '@hoops/core/court/glyphs.ts';
 import type { Shape } from '@hoops/core/court/shapes.ts';
@@ -52,10 +53,11 @@ function panelsOf(drill: Drill): string[] {
   const floor = [...floorShapes(view), ...propShapes(timeline.frames[0]!.markers, view)].map(path).join('');
   return timeline.steps.map(({ start, end, caption }, index) => {
     const lines = strokes.filter(({ step }) => step === index).flatMap(({ body, marks }) => [body, ...marks]);
+    const arms: Shape = { d: armsAt(armsOf(sprites), end), stroke: 'body', width: ARM_WIDTH };
     const words = `${index + 1}. ${typeof caption === 'object' ? caption[language] : ''} (${((end - start) / 1000).toFixed(1)} s)`;
     const rows = words.match(/\S.{0,42}(?=\s|$)/g) ?? [];
     return `<svg width="${PANEL.width}" height="${PANEL.height}" viewBox="${view.x} ${view.y} ${view.width} ${view.height}">${floor}
-      ${sprites.map((sprite) => spriteAt(sprite, start, 0.3)).join('')}${lines.map(path).join('')}
+      ${sprites.map((sprite) => spriteAt(sprite, start, 0.3)).join('')}${[arms, ...lines].map(path).join('')}
       ${sprites.map((sprite) => spriteAt(sprite, end, 1)).join('')}</svg>
       ${rows.map((row, line) => `<text y="${PANEL.height + 14 + line * 14}" font-size="11.5">${escape(row)}</text>`).join('')}`;
   });

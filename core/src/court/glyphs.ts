@@ -70,7 +70,7 @@ export const GLYPHS: Record<Look, Glyph> = {
         d: 'M-1 .06C-1 -.3 -.5 -.34 0 -.34C.5 -.34 1 -.3 1 .06C1 .36 .5 .44 0 .44C-.5 .44 -1 .36 -1 .06Z',
         fill: 'body',
       },
-      { d: `${circle({ x: 0, y: -0.08 }, 0.34)}`, fill: 'body' },
+      { d: circle({ x: 0, y: -0.08 }, 0.34), fill: 'body', stroke: 'floor', width: 0.06 },
       { d: 'M-.13 -.5L0 -.66L.13 -.5', stroke: 'courtLine', width: 0.05 },
     ],
   },

@@ -1,4 +1,6 @@
 import groupBy from 'lodash/groupBy.js';
+import { mix } from './geometry.ts';
+import type { Mark } from './notation.ts';
 import { pair, type Shape } from './shapes.ts';
 import type { Stroke } from './strokes.ts';
 import type { TimelineStep } from './timeline.ts';
@@ -24,7 +26,7 @@ const LINGER_MS = 150;
 
 const paintKey = ({ fill, stroke, width, dash }: Shape): string => [fill, stroke, width, dash].join();
 
-export const shapesOf = ({ body, marks }: Pick<Stroke, 'body' | 'marks'>): Shape[] =>
+export const shapesOf = ({ body, marks }: Pick<Stroke, 'body' | 'marks'>): Mark[] =>
   body.d ? [body, ...marks] : marks;
 
 export function mergeShapes(shapes: readonly Shape[]): Shape[] {
@@ -38,7 +40,10 @@ export function layersOf(strokes: readonly Stroke[], steps: readonly TimelineSte
   const parts = strokes.flatMap((stroke) =>
     shapesOf(stroke).map((shape) => {
       const timing = { d: shape.d, end: stroke.end, until: steps[stroke.step]!.end + LINGER_MS };
-      if (shape !== stroke.body) return { shape, piece: { ...timing, start: stroke.end, cuts: [shape.d.length] } };
+      if (shape !== stroke.body) {
+        const start = mix(stroke.start, stroke.end, shape.at ?? 1);
+        return { shape, piece: { ...timing, start, cuts: [shape.d.length] } };
+      }
       let length = 0;
       const cuts = stroke.points.map((point) => (length += pair(point).length + 1));
       return { shape, piece: { ...timing, start: stroke.start, cuts } };
@@ -50,7 +55,10 @@ export function layersOf(strokes: readonly Stroke[], steps: readonly TimelineSte
   });
 }
 
-/** A layer's path at a time. It is never empty, since the phones' SVG parser wants at least a point. */
+/** Draws nothing. An animated path needs some value to replace its last one. */
+export const NO_PATH = 'M0 0';
+
+/** A layer's path at a time. */
 export function drawnAt(pieces: readonly Piece[], time: number): string {
   'worklet';
   let drawn = '';
@@ -59,5 +67,5 @@ export function drawnAt(pieces: readonly Piece[], time: number): string {
     if (time < start || time > until) continue;
     drawn += time >= end ? d : d.slice(0, cuts[Math.floor(((time - start) / (end - start)) * (cuts.length - 1))]);
   }
-  return drawn || 'M0 0';
+  return drawn || NO_PATH;
 }

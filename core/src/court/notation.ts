@@ -5,13 +5,16 @@ import { clamp, distance, facingOf, stepFrom } from './geometry.ts';
 import { endOf, headingAlong, pointAlong, straightPath, type Path } from './path.ts';
 import { circle, polyline, type Ink, type Shape } from './shapes.ts';
 
+/** `at` is the share of the drawn line at which it appears: the end, if left out. */
+export type Mark = Shape & { at?: number };
+
 /** A line as a coach draws it. */
 export interface Notation {
   /** Evenly spaced, so that the first part of them shows a line that is still being drawn. */
   points: Point[];
   body: Shape;
   /** The arrowhead or crossbar, and whatever marks the line's style. */
-  marks: Shape[];
+  marks: Mark[];
   /** The shares of the path at which the drawn line begins and ends. */
   from: number;
   to: number;
@@ -31,6 +34,12 @@ type Styled = Pick<DiagramLine, 'kind' | 'style' | 'off' | 'times'>;
 const WIDTH = 0.17;
 const SPACING = 0.36;
 const HEAD = 0.62;
+const BOUNCE_AT = 0.62;
+const CHEVRON: [ahead: number, right: number][] = [
+  [0.2, -0.34],
+  [-0.16, 0],
+  [0.2, 0.34],
+];
 
 /** Shapes for an action that goes nowhere: a pivot's circling arrow, a jump's rings, a dribble's zigzag. */
 function onTheSpot(line: Styled, at: Point, { unit, ink, startGap }: Pen): Shape[] {
@@ -39,7 +48,7 @@ function onTheSpot(line: Styled, at: Point, { unit, ink, startGap }: Pen): Shape
   const arc = (from: number, to: number, size = radius): Point[] =>
     range(from, to + 1, 10).map((degrees) => stepFrom(at, facingOf(degrees), size));
   const drawn = (lines: Point[][]): Shape => ({ d: lines.map(polyline).join(''), stroke: ink, width });
-  if (isFlight(line)) return line.off ? [] : [drawn([arc(-50, 50)])];
+  if (isFlight(line)) return line.off ? [drawn([arc(0, 360)])] : [drawn([arc(-50, 50)])];
   if (line.style === 'turn') {
     return [drawn([arc(-150, 110)]), arrowhead(stepFrom(at, facingOf(132), radius), facingOf(210), unit, ink)];
   }
@@ -76,7 +85,7 @@ function arrowhead(tip: Point, facing: Point, unit: number, ink: Ink): Shape {
 }
 
 /** Signs along a line that tell a slide, a backpedal or a handoff from a plain cut. */
-function styleMarks({ kind, style }: Styled, path: Path, from: number, to: number, { unit, ink }: Pen): Shape[] {
+function styleMarks({ kind, style }: Styled, path: Path, from: number, to: number, { unit, ink }: Pen): Mark[] {
   const width = unit * WIDTH * 0.85;
   const around = (at: number, offsets: [ahead: number, right: number][]): Point[] =>
     offsets.map(([ahead, right]) => stepFrom(pointAlong(path, at), headingAlong(path, at), ahead * unit, right * unit));
@@ -84,39 +93,24 @@ function styleMarks({ kind, style }: Styled, path: Path, from: number, to: numbe
   const stations = range(count).map((index) => from + ((index + 0.5) / count) * (to - from - unit * HEAD));
 
   if (kind === 'handoff' && style !== 'carry') {
+    // Between two markers that touch, the strokes must stick out to be seen.
+    const reach = path.length < unit * 3 ? 1.25 : 0.55;
     const bars = [-0.17, 0.17].map((ahead) =>
       polyline(
         around(path.length / 2, [
-          [ahead, -0.55],
-          [ahead, 0.55],
+          [ahead, -reach],
+          [ahead, reach],
         ]),
       ),
     );
     return [{ d: bars.join(''), stroke: ink, width }];
   }
   if (kind !== 'cut') return [];
-  if (style === 'slide') {
-    return [
-      {
-        d: stations.map((at) => circle(pointAlong(path, at), unit * 0.22)).join(''),
-        fill: 'floor',
-        stroke: ink,
-        width,
-      },
-    ];
-  }
-  if (style === 'backpedal') {
-    const chevrons = stations.map((at) =>
-      polyline(
-        around(at, [
-          [0.2, -0.34],
-          [-0.16, 0],
-          [0.2, 0.34],
-        ]),
-      ),
-    );
-    return [{ d: chevrons.join(''), stroke: ink, width }];
-  }
+  const atEach = (shapeAt: (at: number) => Shape): Mark[] =>
+    stations.map((at) => ({ ...shapeAt(at), at: (at - from) / (to - from || 1) }));
+  if (style === 'slide')
+    return atEach((at) => ({ d: circle(pointAlong(path, at), unit * 0.22), fill: 'floor', stroke: ink, width }));
+  if (style === 'backpedal') return atEach((at) => ({ d: polyline(around(at, CHEVRON)), stroke: ink, width }));
   const second = to - unit * HEAD * 0.8;
   return style === 'sprint' && second - from > unit
     ? [arrowhead(pointAlong(path, second), headingAlong(path, second), unit, ink)]
@@ -153,13 +147,27 @@ export function notate(line: Styled, route: Path, pen: Pen): Notation {
     line.kind === 'dribble'
       ? line.off
       : line.style === 'bounce' && !line.off
-        ? pointAlong(path, path.length * 0.62)
+        ? pointAlong(path, path.length * BOUNCE_AT)
         : undefined;
-  const bounce: Shape[] = floorSpot
-    ? [{ d: circle(floorSpot, unit * (line.off ? 0.5 : 0.24)), fill: 'floor', stroke: ink, width }]
+  const bounce: Mark[] = floorSpot
+    ? [
+        {
+          d: circle(floorSpot, unit * (line.off ? 0.5 : 0.24)),
+          fill: 'floor',
+          stroke: ink,
+          width,
+          at: line.off ? 0.5 : BOUNCE_AT,
+        },
+      ]
     : [];
   if (path.length < unit * 0.6) {
-    return { points: [], body: { d: '' }, marks: [...onTheSpot(line, endOf(path), pen), ...bounce], from: 0, to: 0.3 };
+    return {
+      points: [],
+      body: { d: '' },
+      marks: onTheSpot(line, endOf(path), pen),
+      from: 0,
+      to: 0.4,
+    };
   }
 
   // A short line gives up some of its room at the ends, or nothing of it would be left.

@@ -31,6 +31,8 @@ const LIFTED = { scale: 1.12, opacity: 0.32 };
 const SHOT_RISE_MS = 260;
 /** The share of the way to a new direction that a player turns in each sample. */
 const TURNING = 0.28;
+/** In degrees a sample. Any faster, and the ball whips round the player. */
+const FASTEST_TURN = 17;
 
 const degreesOf = ({ x, y }: Point): number => (Math.atan2(x, -y) * 180) / Math.PI;
 const shortestTurn = (from: number, to: number): number => ((((to - from) % 360) + 540) % 360) - 180;
@@ -80,7 +82,10 @@ export function playerPoses(beats: readonly Beat[], moments: readonly Moment[], 
     }
 
     const wanted = wantedFacing(stride, beat, at, time);
-    facing = facing === undefined ? wanted : facing + shortestTurn(facing, wanted) * TURNING;
+    facing =
+      facing === undefined
+        ? wanted
+        : facing + clamp(shortestTurn(facing, wanted) * TURNING, -FASTEST_TURN, FASTEST_TURN);
     return { ...at, scale, angle: facing + (stride?.line?.style === 'turn' ? 360 * share : 0) };
   });
 }

@@ -38,9 +38,9 @@ export function valueAt(track: readonly number[], time: number): number {
 
 /** From the floor up. */
 const LAYERS: Look[] = [
+  'body',
   'shadow',
   'cone',
-  'body',
   'leftFoot',
   'rightFoot',
   'defence',

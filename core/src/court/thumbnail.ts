@@ -15,7 +15,7 @@ export interface Thumbnail {
 
 /** Markers and lines are this much bolder than in the player, or they would vanish at this size. */
 const BOLDNESS = 1.9;
-const MOST_LINES = 7;
+const MOST_LINES = 5;
 
 const made = new WeakMap<readonly DiagramFrame[], Thumbnail | undefined>();
 

@@ -22,8 +22,8 @@ export const FULL_VIEW: CourtView = { x: -COURT.margin, y: -COURT.margin, width:
 export const HALF_VIEW: CourtView = { ...FULL_VIEW, height: COURT.length / 2 + 2 * COURT.margin };
 
 /** Width over height, wherever the action allows it. */
-export const USUAL_ASPECT = 1.25;
-const NARROWEST = { court: 12.2, wall: 8, closeUp: 2.1 };
+const USUAL_ASPECT = 1.3;
+const NARROWEST = { court: 12.6, wall: 8, closeUp: 2.1 };
 /** Action that comes this near the baseline is shown with its basket. */
 const NEAR_BASKET = 6.5;
 

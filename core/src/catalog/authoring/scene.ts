@@ -1,6 +1,7 @@
+import sumBy from 'lodash/sumBy.js';
 import type { DiagramFrame, DiagramLine, Marker, Point } from '../../court/diagram.ts';
 import { frameFromMetres, isBall, isCloseUp, isFoot, isPlayer, markerIn } from '../../court/frames.ts';
-import { mixPoints, pointOf } from '../../court/geometry.ts';
+import { clamp, mixPoints, pointOf } from '../../court/geometry.ts';
 import { scheduleFrame } from '../../court/schedule.ts';
 import type { Localized } from '../../player/terms.ts';
 
@@ -64,6 +65,17 @@ function settle(frame: DiagramFrame): void {
   }
 }
 
+const READING_MS_PER_LETTER = 42;
+/** Any slower, and it stops looking like basketball. */
+const MOST_SLOWING = 1.35;
+
+/** Slows a whole diagram evenly where its captions would go by too fast to read. */
+function readable(frames: DiagramFrame[], steps: readonly Step[]): DiagramFrame[] {
+  const reading = sumBy(steps, ({ caption }) => caption.en.length) * READING_MS_PER_LETTER;
+  const slowing = clamp(reading / frames.at(-1)!.t, 1, MOST_SLOWING);
+  return frames.map((frame) => ({ ...frame, t: Math.round(frame.t * slowing) }));
+}
+
 /** Plays the steps out from the starting markers, and gives the stored document. */
 export function framesOf(markers: Marker[], steps: readonly Step[], origin: Point): DiagramFrame[] {
   const frames: DiagramFrame[] = [{ t: 0, markers, lines: [] }];
@@ -80,5 +92,5 @@ export function framesOf(markers: Marker[], steps: readonly Step[], origin: Poin
       frames.push(next);
     });
   }
-  return frames.map(frameFromMetres);
+  return readable(frames, steps).map(frameFromMetres);
 }

@@ -19,6 +19,7 @@ export function CourtFrame({ view, maxHeight, style, children }: CourtFrameProps
   const backgroundColor = view.bare || view.closeUp ? inks.floor : inks.apron;
   return (
     <View
+      testID="court-frame"
       onLayout={({ nativeEvent }) => nativeEvent.layout.width > 0 && setRoom(nativeEvent.layout.width)}
       style={[styles.frame, { backgroundColor }, style]}
     >

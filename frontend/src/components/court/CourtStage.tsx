@@ -3,6 +3,7 @@ import type { MarkerRole } from '@hoops/core/court/diagram.ts';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import type { SharedValue } from 'react-native-reanimated';
+import { Arms } from './Arms';
 import { CourtFloor } from './CourtFloor';
 import { MovingSprite } from './MovingSprite';
 import { FaintLines, LiveLines } from './StageLines';
@@ -35,6 +36,7 @@ export function CourtStage({
   return (
     <CourtFloor view={view} width={width} props={timeline.frames[0]!.markers} style={styles.stage}>
       {children}
+      {view.closeUp && <Arms choreography={choreography} time={time} />}
       <FaintLines choreography={choreography} followed={followed} step={step} paused={paused} />
       <LiveLines choreography={choreography} followed={followed} time={time} />
       {sprites.map((sprite) => {

@@ -9,7 +9,7 @@ import { G, Path } from 'react-native-svg';
 import { useCourtInks } from '@/hooks/court/useCourtInks';
 import { CourtCanvas, paintProps, Shapes } from './Shapes';
 
-const AnimatedPath = Animated.createAnimatedComponent(Path);
+export const AnimatedPath = Animated.createAnimatedComponent(Path);
 
 const OPACITY = { others: 0.28, coming: 0.45, earlier: 0.24 };
 

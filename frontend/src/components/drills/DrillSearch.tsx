@@ -33,6 +33,7 @@ export function DrillSearch({ filter, onChange }: DrillSearchProps): ReactElemen
       <View style={styles.field}>
         <Field
           label={t('search')}
+          placeholder={t('searchHint')}
           value={filter.query}
           onChangeText={(query) => onChange({ query })}
           maxLength={80}
