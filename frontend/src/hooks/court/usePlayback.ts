@@ -11,6 +11,7 @@ const SPEEDS = [1, 1.5, 0.5];
 
 /** `to` is set while a single step plays. */
 type Motion = { to?: number } | null;
+const PLAYING: Motion = {};
 
 export interface PlaybackActions {
   togglePlay: () => void;
@@ -38,9 +39,10 @@ export function usePlayback(
   { autoPlay, held }: { autoPlay: boolean; held: boolean },
 ): Playback {
   const reducedMotion = useReducedMotion();
-  const [motion, setMotion] = useState<Motion>(autoPlay && !reducedMotion ? {} : null);
+  // Until the user chooses, these follow the phone's setting, which arrives a moment after the first render.
+  const [motion = autoPlay && !reducedMotion ? PLAYING : null, setMotion] = useState<Motion>();
+  const [loops = !reducedMotion, setLoops] = useState<boolean>();
   const [speed, setSpeed] = useState(1);
-  const [loops, setLoops] = useState(!reducedMotion);
   const [step, setStep] = useState(0);
 
   const playing = motion !== null && motion.to === undefined;
@@ -71,7 +73,7 @@ export function usePlayback(
       seek,
       togglePlay: () => {
         if (!playing && time.get() >= duration) time.set(0);
-        setMotion(playing ? null : {});
+        setMotion(playing ? null : PLAYING);
       },
       stepForward: () => {
         // A tap during a step finishes that one at once, so that quick taps each count.
@@ -82,9 +84,9 @@ export function usePlayback(
       },
       stepBack: () => seek(boundaryBefore(ends, time.get())),
       nextSpeed: () => setSpeed((now) => SPEEDS[(SPEEDS.indexOf(now) + 1) % SPEEDS.length]!),
-      toggleLoop: () => setLoops((now) => !now),
+      toggleLoop: () => setLoops(!loops),
     };
-  }, [time, ends, duration, motion, playing, reducedMotion]);
+  }, [time, ends, duration, motion, playing, loops, reducedMotion]);
 
   return { time, step: Math.min(step, steps.length - 1), playing, paused: motion === null, speed, loops, actions };
 }
