@@ -64,7 +64,7 @@ export function TimeChart({
         <Txt kind="figure">{valueText(selected.value)}</Txt>
         <Txt kind="caption">{format.date(selected.date, 'dated')}</Txt>
       </Row>
-      <View style={styles.plot} onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}>
+      <View testID="time-chart" style={styles.plot} onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}>
         {width > 0 && (
           <LineChart
             data={points.map(({ date, at, value }) => ({ time: new Date(at ?? date), value }))}

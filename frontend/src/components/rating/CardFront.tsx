@@ -78,7 +78,7 @@ function Wheel({ card }: { card: RatingCard }): ReactElement {
 function Standouts({ title, categories }: { title: string; categories: Category[] }): ReactElement {
   const term = useStrings(termStrings);
   return (
-    <Column grow gap={0}>
+    <Column grow gap={2}>
       <CardText label size={10} tone="onBlueMuted">
         {title}
       </CardText>

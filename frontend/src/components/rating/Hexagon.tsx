@@ -7,6 +7,8 @@ import { usePalette } from '@/theme/usePalette';
 /** A rating of 0 sits this far out, so that it is told apart from a blank. */
 const HUB = 0.12;
 const RADIUS = 94;
+/** Every other wedge is lighter, by its first corner. */
+const SHADED_FACETS = [0, 2, 4];
 
 /** Corner 0 is at the top, and the rest follow clockwise. */
 function corner(index: number, radius: number): { x: number; y: number } {
@@ -56,6 +58,14 @@ export function Hexagon({ ratings, size }: { ratings: Ratings; size: number }): 
           strokeLinejoin="round"
         />
       )}
+      {SHADED_FACETS.map((first) => (
+        <Polygon
+          key={first}
+          points={outline(radii.map((radius, index) => (index === first || index === first + 1 ? radius : 0)))}
+          fill={colors.onBlue}
+          fillOpacity={0.22}
+        />
+      ))}
       {radii.map((radius, index) => {
         const { x, y } = corner(index, radius);
         return radius > 0 && <Circle key={index} cx={x} cy={y} r={5} fill={colors.onBlue} />;

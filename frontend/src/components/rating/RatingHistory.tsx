@@ -3,6 +3,7 @@ import { cardHistory } from '@hoops/core/rating/card.ts';
 import type { CombineRun } from '@hoops/core/rating/run.ts';
 import { TOP_SCORE } from '@hoops/core/rating/score.ts';
 import { useMemo, useState, type ReactElement } from 'react';
+import { ScrollView } from 'react-native';
 import { ratingStrings } from '@/i18n/rating';
 import { useStrings } from '@/i18n/strings';
 import { termStrings } from '@/i18n/terms';
@@ -43,12 +44,14 @@ export function RatingHistory({ runs, level }: { runs: readonly CombineRun[]; le
               label={t('historyOf', { name: nameOf(line) })}
               bounds={[0, TOP_SCORE + 1]}
             />
-            <ChipChoice
-              label={t('history')}
-              options={lines.map((value) => ({ value, label: nameOf(value) }))}
-              value={line}
-              onChange={setLine}
-            />
+            <ScrollView horizontal showsHorizontalScrollIndicator={false}>
+              <ChipChoice
+                label={t('history')}
+                options={lines.map((value) => ({ value, label: nameOf(value) }))}
+                value={line}
+                onChange={setLine}
+              />
+            </ScrollView>
             <Txt kind="caption">{t('historyNote', { level: term(`level.${level}`) })}</Txt>
           </>
         )}

@@ -33,7 +33,8 @@ export function JumpTool({ onResult, ...sheet }: ToolProps): ReactElement {
     setReach(nextReach);
     setTouches(nextTouches);
     const { jump } = readJump(nextReach, nextTouches, units);
-    onResult(jump ? { testId, unit: 'cm', value: jump } : undefined);
+    // A height typed straight into the form stays until there is a jump to replace it.
+    if (jump || reading.jump) onResult(jump ? { testId, unit: 'cm', value: jump } : undefined);
     if (jump) keepReach(readLength(nextReach, units).value);
   }
 
