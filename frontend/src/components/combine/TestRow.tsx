@@ -4,6 +4,7 @@ import { TESTS, type TestId, type TestResult } from '@hoops/core/rating/tests.ts
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { useResultText } from '@/hooks/combine/useResultText';
+import { useRoomForIcons } from '@/hooks/combine/useRoomForIcons';
 import { combineStrings } from '@/i18n/combine';
 import { useFormat } from '@/i18n/format';
 import { useStrings } from '@/i18n/strings';
@@ -28,6 +29,7 @@ export function TestRow({ testId, result, level, done, onPress }: TestRowProps):
   const category = useStrings(termStrings)(`category.${TESTS[testId].category}`);
   const format = useFormat();
   const text = useResultText();
+  const icon = useRoomForIcons() ? TEST_ICONS[testId] : undefined;
   const shown = result && text.full(result);
   const facts = result
     ? [t('score', { score: roundScore(scoreOf(result, level)) }), result.date ? format.date(result.date) : category]
@@ -37,13 +39,13 @@ export function TestRow({ testId, result, level, done, onPress }: TestRowProps):
       title={name}
       caption={facts.join(' · ')}
       label={[name, shown, ...facts, done && t('inThisCombine')].filter(Boolean).join(', ')}
-      icon={done ? 'checkmark' : TEST_ICONS[testId]}
+      icon={done ? 'checkmark' : icon}
       accent={done ? 'green' : 'amber'}
       onPress={onPress}
       trailing={
-        shown && (
+        result && (
           <Txt kind="heading" style={styles.result}>
-            {shown}
+            {result.unit === 'count' ? text.value(result) : shown}
           </Txt>
         )
       }

@@ -68,11 +68,11 @@ export function CardFace({ label, note, children, ref }: CardFaceProps): ReactEl
     <View ref={ref} collapsable={false} accessible role="img" aria-label={label} style={[styles.face, frame]}>
       <CourtLines scale={scale} />
       {children}
-      <View
-        style={[styles.foot, { height: 30 * scale, paddingHorizontal: 20 * scale, backgroundColor: colors.onBright }]}
-      >
-        <CardText size={10}>{common('appName')}</CardText>
-        <CardText size={10} numberOfLines={1}>
+      <View style={[styles.foot, { height: 30 * scale, paddingHorizontal: 20 * scale, backgroundColor: colors.amber }]}>
+        <CardText size={10} tone="onBright">
+          {common('appName')}
+        </CardText>
+        <CardText size={10} tone="onBright" numberOfLines={1}>
           {note}
         </CardText>
       </View>

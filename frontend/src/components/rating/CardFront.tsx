@@ -1,5 +1,6 @@
 import { CATEGORIES, type Category, type Position } from '@hoops/core/player/terms.ts';
 import type { RatingCard } from '@hoops/core/rating/card.ts';
+import clamp from 'lodash/clamp.js';
 import { useContext, type ReactElement, type Ref } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useRatingWords } from '@/hooks/combine/useRatingWords';
@@ -12,6 +13,8 @@ import { Column, Row } from '../ui/Stack';
 import { CARD, CardFace, CardScale, CardText } from './CardFace';
 import { Hexagon } from './Hexagon';
 
+/** Type size times letters that fit the card's width. */
+const NAME_ROOM = 440;
 const WHEEL_HEIGHT = 272;
 const HEXAGON_SIZE = 172;
 const FIGURE = { width: 112, height: 60 };
@@ -134,7 +137,11 @@ export function CardFront({ card, name, position, ref }: CardFrontProps): ReactE
             </CardText>
           </View>
         </Row>
-        <CardText size={name.length > 17 ? 19 : 26} numberOfLines={1} style={[styles.name, { marginTop: -10 * scale }]}>
+        <CardText
+          size={clamp(NAME_ROOM / name.length, 13, 26)}
+          numberOfLines={1}
+          style={[styles.name, { marginTop: -10 * scale }]}
+        >
           {name}
         </CardText>
         <CardText label size={11} tone="onBlueMuted">

@@ -7,6 +7,7 @@ import type { TestId } from '@hoops/core/rating/tests.ts';
 import { useState, type ReactElement } from 'react';
 import { useRatingWords } from '@/hooks/combine/useRatingWords';
 import { useResultText } from '@/hooks/combine/useResultText';
+import { useRoomForIcons } from '@/hooks/combine/useRoomForIcons';
 import { useAccount } from '@/hooks/useAccount';
 import { combineStrings } from '@/i18n/combine';
 import { useFormat } from '@/i18n/format';
@@ -99,13 +100,14 @@ export function CategoryRow({ category, card, runs, onTest }: CategoryRowProps):
   const format = useFormat();
   const words = useRatingWords(card);
   const { units } = useAccount();
+  const roomForIcons = useRoomForIcons();
   const [open, setOpen] = useState(false);
   const rating = card.ratings[category];
   const carriedFrom = card.carriedFrom[category];
   const carried = carriedFrom && t('carried', { date: format.date(carriedFrom, 'dated') });
   return (
     <ListRow
-      icon={CATEGORY_ICONS[category]}
+      icon={roomForIcons ? CATEGORY_ICONS[category] : undefined}
       title={term(`category.${category}`)}
       caption={rating === null ? combine('notTested') : carried}
       label={words.category(category)}

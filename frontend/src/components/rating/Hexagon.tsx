@@ -4,7 +4,7 @@ import type { ReactElement } from 'react';
 import Svg, { Circle, Line, Polygon } from 'react-native-svg';
 import { usePalette } from '@/theme/usePalette';
 
-/** A rating of 0 sits this far out, so that it is told apart from a blank. */
+/** The scale starts this far out, so that a lone rating still has a shape. */
 const HUB = 0.12;
 const RADIUS = 94;
 /** Every other wedge is lighter, by its first corner. */
@@ -23,15 +23,14 @@ function outline(radii: number[]): string {
     .join(' ');
 }
 
-const ring = (share: number): string => outline(CATEGORIES.map(() => RADIUS * share));
+const reach = (share: number): number => RADIUS * (HUB + (1 - HUB) * share);
+const ring = (share: number): string => outline(CATEGORIES.map(() => reach(share)));
 
 /** The six ratings as a shape, for a blue ground. A blank category has a dashed spoke and no dot. */
 export function Hexagon({ ratings, size }: { ratings: Ratings; size: number }): ReactElement {
   const colors = usePalette();
-  const radii = CATEGORIES.map((category) => {
-    const rating = ratings[category];
-    return rating === null ? 0 : RADIUS * (HUB + ((1 - HUB) * rating) / TOP_SCORE);
-  });
+  const radii = CATEGORIES.map((category) => reach((ratings[category] ?? 0) / TOP_SCORE));
+  const rated = CATEGORIES.map((category) => ratings[category] !== null);
   const grid = { stroke: colors.onBlue, strokeOpacity: 0.3, fill: 'none' };
   return (
     <Svg width={size} height={size} viewBox="-100 -100 200 200">
@@ -45,11 +44,13 @@ export function Hexagon({ ratings, size }: { ratings: Ratings; size: number }): 
       />
       <Polygon points={ring(2 / 3)} {...grid} />
       <Polygon points={ring(1 / 3)} {...grid} />
-      {radii.map((radius, index) => {
+      {rated.map((isRated, index) => {
         const { x, y } = corner(index, RADIUS);
-        return <Line key={index} x1={0} y1={0} x2={x} y2={y} {...grid} strokeDasharray={radius ? undefined : [3, 5]} />;
+        return (
+          <Line key={index} x1={0} y1={0} x2={x} y2={y} {...grid} strokeDasharray={isRated ? undefined : [3, 5]} />
+        );
       })}
-      {radii.some(Boolean) && (
+      {rated.includes(true) && (
         <Polygon
           points={outline(radii)}
           fill={colors.amber}
@@ -58,17 +59,18 @@ export function Hexagon({ ratings, size }: { ratings: Ratings; size: number }): 
           strokeLinejoin="round"
         />
       )}
-      {SHADED_FACETS.map((first) => (
-        <Polygon
-          key={first}
-          points={outline(radii.map((radius, index) => (index === first || index === first + 1 ? radius : 0)))}
-          fill={colors.onBlue}
-          fillOpacity={0.22}
-        />
-      ))}
+      {rated.includes(true) &&
+        SHADED_FACETS.map((first) => (
+          <Polygon
+            key={first}
+            points={outline(radii.map((radius, index) => (index === first || index === first + 1 ? radius : 0)))}
+            fill={colors.onBlue}
+            fillOpacity={0.22}
+          />
+        ))}
       {radii.map((radius, index) => {
         const { x, y } = corner(index, radius);
-        return radius > 0 && <Circle key={index} cx={x} cy={y} r={5} fill={colors.onBlue} />;
+        return rated[index] && <Circle key={index} cx={x} cy={y} r={5} fill={colors.onBlue} />;
       })}
     </Svg>
   );

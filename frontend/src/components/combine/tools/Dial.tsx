@@ -1,6 +1,6 @@
 import { SECOND_MS } from '@hoops/core/dates.ts';
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { useWindowDimensions } from 'react-native';
 import { LEAD_IN_MS } from '@/hooks/combine/useTestClock';
 import { useStrings } from '@/i18n/strings';
 import { testFormStrings } from '@/i18n/testForm';
@@ -16,12 +16,15 @@ interface DialProps {
 }
 
 export function Dial({ label, figure, share, accent }: DialProps): ReactElement {
+  // A short phone must still show the button below without scrolling.
+  const size = useWindowDimensions().height < 700 ? 190 : 240;
+  const fontSize = size * (figure.length > 4 ? 0.22 : 0.3);
   return (
-    <CountdownRing share={share} accent={accent}>
+    <CountdownRing share={share} accent={accent} size={size}>
       <Txt kind="section" centered>
         {label}
       </Txt>
-      <Txt kind="timer" role="timer" style={figure.length > 4 && styles.long}>
+      <Txt kind="timer" role="timer" style={{ fontSize, lineHeight: size / 3 }}>
         {figure}
       </Txt>
     </CountdownRing>
@@ -52,5 +55,3 @@ export function StartHint(): ReactElement {
     </Txt>
   );
 }
-
-const styles = StyleSheet.create({ long: { fontSize: 54 } });
