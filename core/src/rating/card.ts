@@ -1,5 +1,5 @@
 import { CATEGORIES, type Category, type Level, type Ratings } from '../player/terms.ts';
-import { oldestFirst, type CombineRun, type RunResult } from './run.ts';
+import { oldestFirst, resultIn, type CombineRun, type RunResult } from './run.ts';
 import { rateResults, type Rating } from './score.ts';
 import { TESTS, type TestId } from './tests.ts';
 
@@ -39,25 +39,29 @@ function enteredRuns(runs: readonly CombineRun[]): CombineRun[] {
   return oldestFirst(runs.filter((run) => run.results.length > 0));
 }
 
-function datedResults({ id, date, takenAt, results }: CombineRun): DatedResult[] {
-  return results.map((result) => ({ ...result, runId: id, date, takenAt: result.takenAt ?? takenAt }));
+function dated(result: RunResult, { id, date, takenAt }: CombineRun): DatedResult {
+  return { runId: id, date, ...result, takenAt: result.takenAt ?? takenAt };
 }
 
 /** Every result of every run, oldest first. */
 export function allResults(runs: readonly CombineRun[]): DatedResult[] {
-  return enteredRuns(runs).flatMap(datedResults);
+  return enteredRuns(runs).flatMap((run) => run.results.map((result) => dated(result, run)));
 }
 
 export function resultsOfTest(runs: readonly CombineRun[], testId: TestId): DatedResult[] {
-  return allResults(runs).filter((result) => result.testId === testId);
+  return enteredRuns(runs).flatMap((run) => {
+    const result = resultIn(run, testId);
+    return result ? dated(result, run) : [];
+  });
 }
 
-function lastOfEachTest(results: DatedResult[]): DatedResult[] {
-  return [...new Map(results.map((result) => [result.testId, result])).values()];
-}
-
+/** Each test's latest result, oldest first. */
 export function latestResults(runs: readonly CombineRun[]): DatedResult[] {
-  return lastOfEachTest(allResults(runs));
+  const latest = new Map<TestId, DatedResult>();
+  for (const run of enteredRuns(runs).reverse()) {
+    for (const result of run.results) if (!latest.has(result.testId)) latest.set(result.testId, dated(result, run));
+  }
+  return [...latest.values()].reverse();
 }
 
 /** The rated categories, lowest first. Ties keep the order of `CATEGORIES`. */
@@ -108,9 +112,8 @@ function carriedDates(results: DatedResult[], newest: CombineRun | undefined): R
 /** Runs may come in any order. Without results the card is blank: `overall` is null. */
 export function buildCard(runs: readonly CombineRun[], level: Level): RatingCard {
   const earlier = enteredRuns(runs);
-  const everyResult = earlier.flatMap(datedResults);
   const newest = earlier.pop();
-  const results = lastOfEachTest(everyResult);
+  const results = latestResults(runs);
   const rating = rateResults(results, level);
   return {
     ...rating,
@@ -119,7 +122,7 @@ export function buildCard(runs: readonly CombineRun[], level: Level): RatingCard
     date: newest?.date ?? null,
     coverage: weakestFirst(rating.ratings).length,
     change: likeForLikeChange(latestResults(earlier), newest?.results ?? [], level),
-    carriedFrom: carriedDates(everyResult, newest),
+    carriedFrom: carriedDates(results, newest),
     results,
   };
 }

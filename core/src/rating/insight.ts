@@ -2,7 +2,7 @@ import { CM_PER } from '../input/length.ts';
 import { roundTo } from '../input/number.ts';
 import { LEVELS, type Category, type LengthUnit, type Level } from '../player/terms.ts';
 import { BENCHMARKS } from './benchmarks.ts';
-import { allResults, type DatedResult } from './card.ts';
+import { resultsOfTest, type DatedResult } from './card.ts';
 import type { CombineRun } from './run.ts';
 import { roundScore, scoreOf, TOP_SCORE } from './score.ts';
 import { gainBetween, TEST_IDS, testsOfCategory, type TestId, type TestResult, type TestUnit } from './tests.ts';
@@ -52,11 +52,12 @@ export function personalBest<Result extends TestResult>(results: readonly Result
 }
 
 /** Each test's personal best, the highest-scoring first. */
-export function topBests(runs: readonly CombineRun[], level: Level): DatedResult[] {
-  const everyResult = allResults(runs);
-  return TEST_IDS.flatMap(
+export function topBests(runs: readonly CombineRun[], level: Level): TestResult[] {
+  const everyResult = runs.flatMap(({ results }) => results);
+  const bests = TEST_IDS.flatMap(
     (testId) => personalBest(everyResult.filter((result) => result.testId === testId)) ?? [],
-  ).sort((a, b) => scoreOf(b, level) - scoreOf(a, level));
+  );
+  return bests.sort((a, b) => scoreOf(b, level) - scoreOf(a, level));
 }
 
 export function explainCategory(
@@ -65,9 +66,8 @@ export function explainCategory(
   level: Level,
   lengthUnit: LengthUnit,
 ): TestInsight[] {
-  const everyResult = allResults(runs);
   return testsOfCategory(category).map((testId) => {
-    const results = everyResult.filter((result) => result.testId === testId);
+    const results = resultsOfTest(runs, testId);
     const latest = results[results.length - 1];
     const best = personalBest(results);
     if (!latest || !best) return { testId };

@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
 import { buildCard, cardHistory } from '../../src/rating/card.ts';
-import { explainCategory, nextGoal, suggestedLevel } from '../../src/rating/insight.ts';
+import { explainCategory, nextGoal, suggestedLevel, topBests } from '../../src/rating/insight.ts';
 import { resultProblems } from '../../src/rating/entry.ts';
 import { nextTest, resumableRun } from '../../src/rating/run.ts';
 import { roundScore, scoreOf } from '../../src/rating/score.ts';
@@ -119,6 +119,10 @@ describe('a category explained', () => {
       { numRuns: 1000 },
     );
   });
+});
+
+it('ranks personal bests by their score', () => {
+  expect(topBests([february, january], 'intermediate').map(({ value }) => value)).toEqual([3.8, 12, 16]);
 });
 
 describe('the level suggestion', () => {

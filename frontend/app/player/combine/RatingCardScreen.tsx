@@ -1,6 +1,6 @@
 import { CATEGORIES } from '@hoops/core/player/terms.ts';
 import { COMBINE_RUNS, oldestFirst } from '@hoops/core/rating/run.ts';
-import type { ReactElement } from 'react';
+import { useDeferredValue, type ReactElement } from 'react';
 import { FirstCombine } from '@/components/combine/CombineStatus';
 import { CategoryRow } from '@/components/rating/CategoryRow';
 import { LevelAdvice } from '@/components/rating/LevelAdvice';
@@ -24,6 +24,8 @@ export function RatingCardScreen({ navigation }: ScreenProps<'RatingCard'>): Rea
   const term = useStrings(termStrings);
   const player = usePlayer();
   const { runs, card } = useCombine();
+  // The card is painted first; what lies below it follows a moment later.
+  const settled = useDeferredValue(true, false);
   const newest = oldestFirst(runs).pop();
 
   if (!newest || card.overall === null) {
@@ -54,19 +56,23 @@ export function RatingCardScreen({ navigation }: ScreenProps<'RatingCard'>): Rea
           />
         </Column>
         <Column gap={16}>
-          <Section title={t('categories')}>
-            {CATEGORIES.map((category) => (
-              <CategoryRow
-                key={category}
-                category={category}
-                card={card}
-                runs={runs}
-                onTest={(testId) => navigation.navigate('CombineTest', { testId })}
-              />
-            ))}
-            <Txt kind="caption">{t('scaleNote', { level: term(`level.${card.level}`) })}</Txt>
-          </Section>
-          <RatingHistory runs={runs} level={card.level} />
+          {settled && (
+            <>
+              <Section title={t('categories')}>
+                {CATEGORIES.map((category) => (
+                  <CategoryRow
+                    key={category}
+                    category={category}
+                    card={card}
+                    runs={runs}
+                    onTest={(testId) => navigation.navigate('CombineTest', { testId })}
+                  />
+                ))}
+                <Txt kind="caption">{t('scaleNote', { level: term(`level.${card.level}`) })}</Txt>
+              </Section>
+              <RatingHistory runs={runs} level={card.level} />
+            </>
+          )}
         </Column>
       </Panes>
     </Page>

@@ -5,6 +5,7 @@ import { protocolStrings } from '@/i18n/protocols';
 import { useStrings } from '@/i18n/strings';
 import { testFormStrings } from '@/i18n/testForm';
 import { themedStyles } from '@/theme/usePalette';
+import { SetUpDiagram } from '../court/SetUpDiagram';
 import { Card, Section } from '../ui/Card';
 import { Row } from '../ui/Stack';
 import { Txt } from '../ui/Txt';
@@ -29,6 +30,7 @@ export function Instructions({ testId }: { testId: TestId }): ReactElement {
         ))}
         <KitList testIds={[testId]} />
       </Card>
+      <SetUpDiagram testId={testId} />
     </Section>
   );
 }

@@ -2,7 +2,7 @@ import type { Level } from '@hoops/core/player/terms.ts';
 import { buildCard } from '@hoops/core/rating/card.ts';
 import { topBests } from '@hoops/core/rating/insight.ts';
 import type { CombineRun } from '@hoops/core/rating/run.ts';
-import { useMemo, useRef, useState, type ReactElement } from 'react';
+import { useDeferredValue, useMemo, useRef, useState, type ReactElement } from 'react';
 import { Pressable, StyleSheet, useWindowDimensions, type View } from 'react-native';
 import { useShareImage } from '@/hooks/useShareImage';
 import { ratingStrings } from '@/i18n/rating';
@@ -37,6 +37,8 @@ export function PlayerCard({ person, runs, level = person.level, shareable }: Pl
   const { share, sharing } = useShareImage(flipped ? back : front, 'rating-card');
   const card = useMemo(() => buildCard(runs, level), [runs, level]);
   const bests = useMemo(() => topBests(runs, level).slice(0, BESTS_SHOWN), [runs, level]);
+  // The hidden side can wait until the front has been painted.
+  const settled = useDeferredValue(true, false);
   const panes = useIsWide() ? 2 : 1;
   const width = Math.min(MAX_WIDTH, (useWindowDimensions().width - GUTTER) / panes - GUTTER);
 
@@ -53,7 +55,7 @@ export function PlayerCard({ person, runs, level = person.level, shareable }: Pl
           <Flip
             flipped={flipped}
             front={<CardFront ref={front} card={card} name={person.displayName} position={person.position} />}
-            back={<CardBack ref={back} person={person} bests={bests} />}
+            back={settled && <CardBack ref={back} person={person} bests={bests} />}
           />
         </CardScale>
       </Pressable>
