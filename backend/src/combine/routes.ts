@@ -1,6 +1,7 @@
 import type { List } from '@hoops/core/api/list.ts';
 import { COMBINE_RUNS, oldestFirst, type RatedRun } from '@hoops/core/rating/run.ts';
 import type { RecordKind } from '@hoops/core/sync/records.ts';
+import { countRetests } from '../arena/retests.ts';
 import type { Api } from '../http/api.ts';
 import { idParams } from '../http/fields.ts';
 import { notFound } from '../http/refusal.ts';
@@ -10,12 +11,18 @@ import type { Services } from '../services.ts';
 import { prepareRun, runBody } from './prepareRun.ts';
 
 /** The server's copies always have their ratings. */
-export const RATED_RUNS = COMBINE_RUNS as RecordKind<RatedRun>;
+const RATED_RUNS = COMBINE_RUNS as RecordKind<RatedRun>;
 
 export function combineRoutes(api: Api, services: Services): void {
   const { db } = services;
 
-  recordRoutes(api, services, { kind: RATED_RUNS, body: runBody, prepare: prepareRun });
+  recordRoutes(api, services, {
+    kind: RATED_RUNS,
+    body: runBody,
+    prepare: prepareRun,
+    afterSave: (_run, { tx, userId, now }) => countRetests(tx, userId, now),
+    afterDelete: (_tombstone, { tx, userId, now }) => countRetests(tx, userId, now),
+  });
 
   api.get(
     '/combine-runs',
