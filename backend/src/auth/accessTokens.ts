@@ -7,6 +7,7 @@ import type { Services } from '../services.ts';
 import { keptSecret } from './secret.ts';
 
 export const ACCESS_LIFETIME_MS = 15 * MINUTE_MS;
+const VERIFIED_TOKENS_KEPT = 5000;
 
 interface Access {
   userId: string;
@@ -37,7 +38,7 @@ export async function requireAccessTokens(api: Api, { db, clock }: Services): Pr
   await api.register(jwt, {
     secret: await keptSecret(db, 'accessTokens'),
     // Expiry is checked above, against the clock that the app was given.
-    verify: { algorithms: ['HS256'], ignoreExpiration: true },
+    verify: { algorithms: ['HS256'], ignoreExpiration: true, cache: VERIFIED_TOKENS_KEPT },
   });
   api.decorateRequest('userId', '');
   api.addHook('onRequest', (request, _reply, done) => {

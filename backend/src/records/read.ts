@@ -1,5 +1,5 @@
 import type { RecordKind, SyncedRecord } from '@hoops/core/sync/records.ts';
-import { and, eq, inArray, not, sql, type SQL } from 'drizzle-orm';
+import { and, eq, not, sql, type SQL } from 'drizzle-orm';
 import type { Db } from '../db/database.ts';
 import { prepared } from '../db/prepared.ts';
 import { ownerIdOf, ownerOfRow, type Owner } from './owner.ts';
@@ -7,16 +7,17 @@ import { records } from './tables.ts';
 
 // None of these returns a deleted record, and lists come in no particular order.
 
+const isLive = and(eq(records.kind, sql.placeholder('kind')), not(records.deleted));
+
 function liveRecords(
   name: string,
   narrowing?: SQL,
 ): (db: Db) => { execute: (values: Record<string, unknown>) => Promise<{ data: SyncedRecord }[]> } {
-  const isOfKind = and(eq(records.ownerId, sql.placeholder('ownerId')), eq(records.kind, sql.placeholder('kind')));
   return prepared((db) =>
     db
       .select({ data: records.data })
       .from(records)
-      .where(and(isOfKind, not(records.deleted), narrowing))
+      .where(and(eq(records.ownerId, sql.placeholder('ownerId')), isLive, narrowing))
       .prepare(name),
   );
 }
@@ -46,16 +47,21 @@ export async function readRecord<Value extends SyncedRecord>(
   return row?.data as Value | undefined;
 }
 
+const ofOwners = prepared((db) =>
+  db
+    .select({ ownerId: records.ownerId, data: records.data })
+    .from(records)
+    .where(and(sql`${records.ownerId} = any(${sql.placeholder('userIds')})`, isLive))
+    .prepare('records_of_owners'),
+);
+
 /** The records of several accounts in one query, such as a roster's. Every id given has an entry. */
 export async function readRecordsOfUsers<Value extends SyncedRecord>(
   db: Db,
   userIds: string[],
   kind: RecordKind<Value>,
 ): Promise<Map<string, Value[]>> {
-  const rows = await db
-    .select({ ownerId: records.ownerId, data: records.data })
-    .from(records)
-    .where(and(inArray(records.ownerId, userIds), eq(records.kind, kind.name), not(records.deleted)));
+  const rows = userIds.length > 0 ? await ofOwners(db).execute({ userIds, kind: kind.name }) : [];
   const byUser = new Map(userIds.map((userId): [string, Value[]] => [userId, []]));
   for (const { ownerId, data } of rows) byUser.get(ownerId)!.push(data as Value);
   return byUser;
@@ -65,13 +71,7 @@ const byUuid = prepared((db) =>
   db
     .select({ ownerId: records.ownerId, teamId: records.teamId, data: records.data })
     .from(records)
-    .where(
-      and(
-        eq(records.uniqueId, sql.placeholder('uuid')),
-        eq(records.kind, sql.placeholder('kind')),
-        not(records.deleted),
-      ),
-    )
+    .where(and(eq(records.uniqueId, sql.placeholder('uuid')), isLive))
     .prepare('record_by_uuid'),
 );
 

@@ -1,6 +1,7 @@
 import type { ChangePage } from '@hoops/core/sync/records.ts';
-import { and, eq, gt } from 'drizzle-orm';
+import { and, eq, gt, sql } from 'drizzle-orm';
 import { z } from 'zod';
+import { prepared } from '../db/prepared.ts';
 import type { Api } from '../http/api.ts';
 import { accountOf, loadUser } from '../me/accounts.ts';
 import type { Services } from '../services.ts';
@@ -15,6 +16,17 @@ const querystring = z.object({
     .optional(),
 });
 
+// One row more than a page, to learn whether more follows.
+const changesSince = prepared((db) =>
+  db
+    .select({ kind: records.kind, record: records.data, version: records.version })
+    .from(records)
+    .where(and(eq(records.userId, sql.placeholder('userId')), gt(records.version, sql.placeholder('since'))))
+    .orderBy(records.version)
+    .limit(CHANGES_PER_PAGE + 1)
+    .prepare('changes_since'),
+);
+
 export function syncRoutes(api: Api, { db, clock }: Services): void {
   api.get(
     '/sync',
@@ -24,15 +36,7 @@ export function syncRoutes(api: Api, { db, clock }: Services): void {
       const asked = Number(query.cursor ?? 0);
       // A cursor that this database never gave out says nothing about what the device has.
       const since = asked > user.recordVersion ? 0 : asked;
-      const rows =
-        since === user.recordVersion
-          ? []
-          : await db
-              .select({ kind: records.kind, record: records.data, version: records.version })
-              .from(records)
-              .where(and(eq(records.userId, userId), gt(records.version, since)))
-              .orderBy(records.version)
-              .limit(CHANGES_PER_PAGE + 1);
+      const rows = since === user.recordVersion ? [] : await changesSince(db).execute({ userId, since });
       const page = rows.slice(0, CHANGES_PER_PAGE);
       const hasMore = rows.length > page.length;
       const cursor = String(Math.max(page.at(-1)?.version ?? 0, hasMore ? 0 : user.recordVersion));
