@@ -11,7 +11,6 @@ const test = base.extend<{ training: { page: Page; person: Person; session: Sess
     const person = await newPerson({ level: 'beginner' });
     const [session] = (await person.call('POST', '/plans')).sessions;
     const page = await newPhone();
-    await page.clock.install();
     await signIn(page, server.url, person, `session?sessionId=${session.id}`);
     await expect(shownText(page, 'Bring')).toBeVisible();
     await use({ page, person, session });
@@ -49,9 +48,9 @@ test('the timer is right after 45 s in the background', async ({ training: { pag
   await page.clock.runFor(300);
   await expect.poll(() => secondsShown(page)).toBe(workSeconds - 35);
 
-  await button(page, 'Pause').tap();
+  await button(page, 'Pause the timer').tap();
   await page.clock.fastForward(45_000);
-  await button(page, 'Resume').tap();
+  await button(page, 'Resume the timer').tap();
   await page.clock.runFor(2000);
   await expect.poll(() => secondsShown(page)).toBe(workSeconds - 37);
 });

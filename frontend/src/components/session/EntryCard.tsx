@@ -32,7 +32,7 @@ export function EntryCard({ item, form, onUncounted, onRestart }: EntryCardProps
       </Column>
       <ResultFields item={item} form={form} />
       <EvenRow gap={4}>
-        <Button compact look="link" label={t('backToTimer')} onPress={onRestart} />
+        <Button compact look="link" label={t('restart')} onPress={onRestart} />
         {form.values.result === '' && <Button compact look="link" label={t('didNotCount')} onPress={onUncounted} />}
       </EvenRow>
     </Card>

@@ -1,9 +1,10 @@
+import type { DrillSummary } from '@hoops/core/catalog/drill.ts';
 import type { Session, SessionItem } from '@hoops/core/plan/session.ts';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSwap } from '@/hooks/training/useSwap';
 import { sessionStrings } from '@/i18n/session';
-import { useStrings } from '@/i18n/strings';
+import { useLanguage, useStrings } from '@/i18n/strings';
 import { DrillCard } from '../drills/DrillCard';
 import { Notice } from '../ui/Notice';
 import { Sheet } from '../ui/Sheet';
@@ -24,6 +25,13 @@ export function SwapSheet({ session, item, ...sheet }: SwapSheetProps): ReactEle
   const t = useStrings(sessionStrings);
   const { options, swapFor } = useSwap(session, item);
   const [offered] = useState(() => options.slice(0, MOST_OPTIONS));
+  const language = useLanguage();
+
+  function choose(drill: DrillSummary): void {
+    swapFor(drill);
+    sheet.onClose();
+  }
+
   return (
     <Sheet {...sheet} title={t('swapTitle')}>
       <Txt tone="muted">{t(offered.length > 0 ? 'swapHint' : 'noSwap')}</Txt>
@@ -33,10 +41,15 @@ export function SwapSheet({ session, item, ...sheet }: SwapSheetProps): ReactEle
           <DrillCard
             key={drill.id}
             drill={drill}
-            onPress={() => {
-              swapFor(drill);
-              sheet.onClose();
-            }}
+            onPress={() => choose(drill)}
+            action={
+              <IconButton
+                look="tinted"
+                icon="swap-horizontal"
+                label={t('swapFor', { drill: drill.names[language] })}
+                onPress={() => choose(drill)}
+              />
+            }
           />
         ))}
       </View>
