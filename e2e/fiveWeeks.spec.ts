@@ -91,6 +91,6 @@ test('five weeks, from the first combine to a verdict and a plan that acts on it
   await button(page, 'Back').tap();
 
   await button(page, 'Generate plan').tap();
-  await expect(button(page, /Free throws: improving, so the targets rise faster/)).toBeVisible();
+  await expect(button(page, /Targets rise faster: Free throws/)).toBeVisible();
   await expect(page.getByRole('group', { name: 'Sessions done, 0/4' })).toBeVisible();
 });

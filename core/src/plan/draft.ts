@@ -1,3 +1,4 @@
+import mapValues from 'lodash/mapValues.js';
 import type { DrillSummary, Phase } from '../catalog/drill.ts';
 import type { Level } from '../player/terms.ts';
 import { pickWeighted, type Random } from '../random.ts';
@@ -90,17 +91,25 @@ export class WeekDraft {
   }
 
   private add(slot: TrainingDay, options: readonly DrillSummary[], leeway: number): boolean {
-    const room = this.length + leeway - minutesOf(slot.items);
-    const fitting = options.filter((drill) => drill.durationMin <= room && this.fits(drill, slot));
+    const room = this.roomByPhase(slot, leeway);
+    const mayJump = this.jumpDays.includes(slot.day);
+    const fitting = options.filter(
+      (drill) =>
+        drill.durationMin <= room[drill.phase] &&
+        (mayJump || drill.jumps === 0) &&
+        mayAdd(drill, slot, this.week, this.rules.level),
+    );
     const drill = pickWeighted(fitting, this.rules.weightOf, this.rules.random);
     if (drill) slot.items.push(this.rules.itemOf(drill));
     return drill !== undefined;
   }
 
-  private fits(drill: DrillSummary, slot: TrainingDay): boolean {
-    if (drill.jumps > 0 && !this.jumpDays.includes(slot.day)) return false;
-    const inPhase = minutesOf(slot.items.filter(({ phase }) => phase === drill.phase));
-    if (inPhase > 0 && inPhase + drill.durationMin > this.length * PHASE_SHARE[drill.phase]) return false;
-    return mayAdd(drill, slot, this.week, this.rules.level);
+  /** The longest drill of each phase that the session can still take. */
+  private roomByPhase({ items }: TrainingDay, leeway: number): Record<Phase, number> {
+    const room = this.length + leeway - minutesOf(items);
+    return mapValues(PHASE_SHARE, (share, phase) => {
+      const used = minutesOf(items.filter((item) => item.phase === phase));
+      return used > 0 ? Math.min(room, this.length * share - used) : room;
+    });
   }
 }

@@ -93,12 +93,13 @@ export function generateWeek(request: PlanRequest, drills: readonly DrillSummary
     (skill) => chooseYardstick(skill, work, request.previousYardsticks[skill]) ?? [],
   );
 
+  const weights = new Map(pool.map((drill) => [drill, drillWeight(drill, aims)]));
   const recent = recentResults(request.history);
   const takenDays = kept.map(({ day }) => day);
   const draft = new WeekDraft(suggestDays(request.trainingDays, takenDays, request.weekday), kept, {
     level,
     random: seededRandom(request.seed),
-    weightOf: (drill) => drillWeight(drill, aims),
+    weightOf: (drill) => weights.get(drill) ?? 0,
     itemOf: (drill) => {
       const reason = yardsticks.includes(drill) ? 'yardstick' : reasonFor(drill, aims);
       return itemFor(drill, reason, { level, recent, next: nextFor(drill.skill) });

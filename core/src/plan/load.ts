@@ -39,8 +39,12 @@ function jumpsFit(drill: DrillSummary, slot: TrainingDay, week: readonly Trainin
 
 /** The rules that hold for every drill added to a week, by the generator or by a swap. `slot` is one of `week`. */
 export function mayAdd(drill: DrillSummary, slot: TrainingDay, week: readonly TrainingDay[], level: Level): boolean {
-  const usedOn = week.filter(({ items }) => items.some(({ drillId }) => drillId === drill.id));
-  return usedOn.length < MAX_USES_PER_WEEK && !usedOn.includes(slot) && jumpsFit(drill, slot, week, level);
+  let uses = 0;
+  for (const day of week) {
+    if (!day.items.some(({ drillId }) => drillId === drill.id)) continue;
+    if (day === slot || ++uses >= MAX_USES_PER_WEEK) return false;
+  }
+  return jumpsFit(drill, slot, week, level);
 }
 
 /** Warm-up first, speed and jumps while fresh, conditioning last. Within a phase the given order stays. */

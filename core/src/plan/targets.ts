@@ -18,13 +18,15 @@ const FIRST_SHARE: Partial<Record<Skill, number>> = { shooting: 0.3 };
 const FIRST_SHARE_ELSEWHERE = 0.5;
 const STEP_SHARE = { makes: 0.04, reps: 0.04, seconds: 0.015 };
 const RECENT_RESULTS = 3;
+/** Half a year of full weeks. An older result says less about today than the first target does. */
+const RECENT_SESSIONS = 100;
 
 /** For each drill its last few counted results, oldest first. */
 export type RecentResults = ReadonlyMap<string, SessionItem[]>;
 
 export function recentResults(history: readonly Session[]): RecentResults {
   const recent = new Map<string, SessionItem[]>();
-  for (const session of doneSessions(history)) {
+  for (const session of doneSessions(history).slice(-RECENT_SESSIONS)) {
     if (session.lighter) continue;
     for (const item of session.items) {
       if (resultOf(item) === undefined) continue;

@@ -6,6 +6,7 @@ import { useSwap } from '@/hooks/training/useSwap';
 import { sessionStrings } from '@/i18n/session';
 import { useLanguage, useStrings } from '@/i18n/strings';
 import { DrillCard } from '../drills/DrillCard';
+import { IconButton } from '../ui/Button';
 import { Notice } from '../ui/Notice';
 import { Sheet } from '../ui/Sheet';
 import { Txt } from '../ui/Txt';
@@ -57,4 +58,4 @@ export function SwapSheet({ session, item, ...sheet }: SwapSheetProps): ReactEle
   );
 }
 
-const styles = StyleSheet.create({ options: { marginHorizontal: -14 } });
+const styles = StyleSheet.create({ options: { marginLeft: -14, marginRight: -11 } });

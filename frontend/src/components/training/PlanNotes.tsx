@@ -5,6 +5,7 @@ import { useTrainingText } from '@/hooks/training/useTrainingText';
 import { sessionStrings } from '@/i18n/session';
 import { useStrings } from '@/i18n/strings';
 import { termStrings } from '@/i18n/terms';
+import { ListRow } from '../ui/ListRow';
 import { Notice } from '../ui/Notice';
 
 /** What the plan changed after a verdict, and what it could not do. */
@@ -13,9 +14,11 @@ export function PlanNotes({ notes }: { notes: PlanNote[] }): ReactElement {
   const term = useStrings(termStrings);
   const text = useTrainingText();
   const navigation = useNavigation();
-  const changes = notes.flatMap((note) =>
-    note.kind === 'adjusted' ? t(`note.${note.step}`, { topic: text.topic(note.topic) }) : [],
-  );
+  const adjusted = notes.filter((note) => note.kind === 'adjusted');
+  const changes = [...new Set(adjusted.map(({ step }) => step))].map((step) => {
+    const topics = adjusted.filter((note) => note.step === step).map(({ topic }) => text.topic(topic));
+    return t(`note.${step}`, { topics: topics.join(', ') });
+  });
   const limits = notes.flatMap((note) => {
     if (note.kind !== 'ruledOut') return note.kind === 'shorter' ? t('note.shorter') : [];
     const gear = note.missing.map((id) => term(`gear.${id}`)).join(', ');
@@ -24,9 +27,11 @@ export function PlanNotes({ notes }: { notes: PlanNote[] }): ReactElement {
   return (
     <>
       {changes.length > 0 && (
-        <Notice
+        <ListRow
           icon="git-compare-outline"
-          message={changes.join('\n')}
+          accent="green"
+          title={t('adapted')}
+          caption={changes.join('\n')}
           onPress={() => navigation.navigate('Progress')}
         />
       )}

@@ -25,8 +25,17 @@ const LOOKS: Record<SessionStatus, { icon: IconName; accent: Accent }> = {
   skipped: { icon: 'play-skip-forward', accent: 'red' },
 };
 
+interface SessionRowProps {
+  session: Session;
+  /** Its place in the week, from 1. */
+  number: number;
+  /** Its day has gone by. Days are suggestions, so it is open, not overdue. */
+  dayPassed: boolean;
+  isNext: boolean;
+}
+
 /** The row opens the session, and its arrow shows the drills in place. The next session's show from the start. */
-export function SessionRow({ session, isNext = false }: { session: Session; isNext?: boolean }): ReactElement {
+export function SessionRow({ session, number, dayPassed, isNext }: SessionRowProps): ReactElement {
   const t = useStrings(trainStrings);
   const text = useTrainingText();
   const format = useFormat();
@@ -37,7 +46,8 @@ export function SessionRow({ session, isNext = false }: { session: Session; isNe
   const open = chosen ?? isNext;
 
   const { id, status, completedOn } = session;
-  const day = completedOn ? format.date(completedOn) : format.weekday(session.day);
+  const suggested = dayPassed && status === 'planned' ? t('anyDay') : format.weekday(session.day);
+  const day = completedOn ? format.date(completedOn) : suggested;
   const caption = status === 'planned' ? `${day} · ${text.size(session)}` : `${day} · ${t(`status.${status}`)}`;
   return (
     <View testID="session" style={styles.card}>
@@ -51,7 +61,7 @@ export function SessionRow({ session, isNext = false }: { session: Session; isNe
             look="bare"
             tone="muted"
             icon={open ? 'chevron-up' : 'chevron-down'}
-            label={t('showDrills', { day })}
+            label={t('showDrills', { number })}
             aria-expanded={open}
             onPress={() => setOpen(!open)}
           />

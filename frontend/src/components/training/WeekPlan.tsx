@@ -1,5 +1,5 @@
 import { isStarted, type Plan } from '@hoops/core/plan/session.ts';
-import { weekdayOf } from '@hoops/core/dates.ts';
+import { addDays, weekdayOf } from '@hoops/core/dates.ts';
 import { nextSession } from '@hoops/core/plan/week.ts';
 import type { ReactElement } from 'react';
 import type { Week } from '@/hooks/training/useWeek';
@@ -26,8 +26,14 @@ export function WeekPlan({ plan, week, generation }: { plan: Plan; week: Week; g
   return (
     <Section title={isCurrent ? t('plan') : t('oldPlan', { date: format.date(plan.weekStart) })}>
       {plan.notes.length > 0 && <PlanNotes notes={plan.notes} />}
-      {planned.map((session) => (
-        <SessionRow key={session.id} session={session} isNext={session === next} />
+      {planned.map((session, index) => (
+        <SessionRow
+          key={session.id}
+          session={session}
+          number={index + 1}
+          dayPassed={addDays(plan.weekStart, session.day - 1) < today}
+          isNext={session === next}
+        />
       ))}
       {isCurrent && (
         <GenerateButton
