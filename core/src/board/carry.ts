@@ -6,11 +6,11 @@ import { flightsIn } from '../court/possession.ts';
 import { retime } from '../court/schedule.ts';
 import { SPOTS } from '../court/spots.ts';
 import { FULL_VIEW, markerRadius } from '../court/view.ts';
-import { moveBy, opponentOf } from './cast.ts';
+import { isAttacker, moveBy, opponentOf } from './cast.ts';
 import { goalSideOf, onFloor, SHOULDER_TO_SHOULDER, spotBeside } from './spacing.ts';
 
 /** Where the diagram player shows the ball when its holder stands and faces the basket. */
-export function inHandsOf(holder: Point): Point {
+function inHandsOf(holder: Point): Point {
   const facing = heading(holder, SPOTS.rim);
   return onFloor(ballBeside(holder, (Math.atan2(facing.x, -facing.y) * 180) / Math.PI, markerRadius(FULL_VIEW)));
 }
@@ -44,18 +44,22 @@ export function markersAfter(frame: DiagramFrame): Marker[] {
 }
 
 function withFollowers(markers: readonly Marker[], following: ReadonlySet<string>): Marker[] {
-  const find = (id?: string): Marker | undefined => markers.find((marker) => marker.id === id);
   const ball = markers.find(isBall);
-  const ballSpot = find(ball?.holder) ?? ball;
+  const ballSpot = ball?.holder ? markers.find((marker) => marker.id === ball.holder && isAttacker(marker)) : ball;
   const taken: Point[] = markers.filter((marker) => isPlayer(marker) && !following.has(marker.id));
   return markers.map((marker) => {
-    const holder = find(marker.holder);
-    if (holder) return { ...marker, ...inHandsOf(holder) };
     const guarded = following.has(marker.id) && opponentOf(markers, marker);
     if (!guarded) return marker;
     const spot = goalSideOf(guarded, ballSpot, taken);
     taken.push(spot);
     return { ...marker, ...spot };
+  });
+}
+
+function withBallInHand(markers: readonly Marker[]): Marker[] {
+  return markers.map((marker) => {
+    const holder = marker.holder && markers.find(({ id }) => id === marker.holder);
+    return holder ? { ...marker, ...inHandsOf(holder) } : marker;
   });
 }
 
@@ -74,7 +78,7 @@ export function carryThrough(frames: readonly DiagramFrame[]): DiagramFrame[] {
       if (anchor === 'player') following.add(id);
       else if (anchor || (before && moveBy(before, id))) following.delete(id);
     }
-    const settled = frameFromMetres({ ...frame, markers: withFollowers(markers, following) });
+    const settled = frameFromMetres({ ...frame, markers: withBallInHand(withFollowers(markers, following)) });
     // Going on from the rounded figures makes a second pass, or a saved copy, come out the same.
     before = frameInMetres(settled);
     return settled;
