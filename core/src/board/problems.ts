@@ -39,6 +39,14 @@ export function lineProblems(frames: readonly DiagramFrame[], at: number): (Line
   return frame.lines.map((line) => problemOf(line, frame, next));
 }
 
-export function framesWithProblems(frames: readonly DiagramFrame[]): number[] {
-  return frames.flatMap((_, at) => (lineProblems(frames, at).some(Boolean) ? [at] : []));
+/** The earliest marked action. The later ones often follow from it. */
+export function firstProblem(
+  frames: readonly DiagramFrame[],
+): { at: number; line: DiagramLine; problem: LineProblem } | undefined {
+  for (const [at, { lines }] of frames.entries()) {
+    for (const [index, problem] of lineProblems(frames, at).entries()) {
+      if (problem) return { at, line: lines[index]!, problem };
+    }
+  }
+  return undefined;
 }

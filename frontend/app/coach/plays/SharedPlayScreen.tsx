@@ -1,0 +1,53 @@
+import { OFFENCE } from '@hoops/core/court/diagram.ts';
+import { POSITIONS } from '@hoops/core/player/terms.ts';
+import { useEffect, type ReactElement } from 'react';
+import { PlayPlayer } from '@/components/plays/PlayPlayer';
+import { IconButton } from '@/components/ui/Button';
+import { Loaded } from '@/components/ui/Loaded';
+import { Notice } from '@/components/ui/Notice';
+import { Page } from '@/components/ui/Page';
+import { useSeenPlays } from '@/hooks/plays/useSeenPlays';
+import { useTeamPlays } from '@/hooks/plays/useTeamPlays';
+import { useTeam } from '@/hooks/teams/useTeams';
+import { playStrings } from '@/i18n/plays';
+import { useStrings } from '@/i18n/strings';
+import type { ScreenProps } from '../../navigation/screenTable';
+
+export function SharedPlayScreen({ route, navigation }: ScreenProps<'SharedPlay'>): ReactElement {
+  const t = useStrings(playStrings);
+  const { teamId, playId } = route.params;
+  const team = useTeam(teamId).data;
+  const { data, error, isFetching, refetch } = useTeamPlays(teamId);
+  const play = data?.items.find(({ id }) => id === playId);
+  const { markSeen } = useSeenPlays();
+  useEffect(() => play && markSeen(play), [play, markSeen]);
+
+  // The lineup runs from point guard to centre, as the numbers 1 to 5 do.
+  const spot = team?.myEntryId ? team.lineup.indexOf(team.myEntryId) : -1;
+  const position = POSITIONS[spot];
+  return (
+    <Page
+      title={play?.name ?? t('sharedPlays')}
+      subtitle={team?.name}
+      actions={
+        play && (
+          <IconButton
+            look="bare"
+            icon="print-outline"
+            label={t('export')}
+            onPress={() => navigation.navigate('PlaySheet', route.params)}
+          />
+        )
+      }
+    >
+      <Loaded read={{ data: play, error: error ?? (data && !isFetching && 'notFound'), refetch }}>
+        {({ name, frames, updatedAt }) => (
+          <>
+            {position && <Notice accent="amber" icon="star" message={t('yourRole', { position, number: spot + 1 })} />}
+            <PlayPlayer key={updatedAt} frames={frames} label={name} highlight={OFFENCE[spot]} />
+          </>
+        )}
+      </Loaded>
+    </Page>
+  );
+}

@@ -1,0 +1,100 @@
+import type { Tool } from '@hoops/core/board/board.ts';
+import type { Grip } from '@hoops/core/board/grip.ts';
+import { glyphRadius, lookOf } from '@hoops/core/court/glyphs.ts';
+import { markerRadius, type CourtView } from '@hoops/core/court/view.ts';
+import { memo, type ReactElement } from 'react';
+import { View, type ViewStyle } from 'react-native';
+import Animated, { useAnimatedProps, useAnimatedStyle } from 'react-native-reanimated';
+import { Path } from 'react-native-svg';
+import type { LiveTouch } from '@/hooks/plays/useBoardTouch';
+import { useObserved } from '@/hooks/useObserved';
+import { themedStyles, usePalette } from '@/theme/usePalette';
+import { MarkerGlyph } from '../court/MarkerGlyph';
+import { CourtCanvas } from '../court/Shapes';
+
+const AnimatedPath = Animated.createAnimatedComponent(Path);
+
+/** Wide enough to show around a thumb. */
+const RING = 64;
+const HANDLE = 18;
+const LIFT = 1.25;
+
+interface OnCourt {
+  view: CourtView;
+  width: number;
+}
+
+/** The line that a finger leaves, and the ring or the marker that it carries. */
+export const UnderFinger = memo(function UnderFinger({
+  live,
+  tool,
+  view,
+  width,
+}: OnCourt & { live: LiveTouch; tool: Tool }) {
+  const colors = usePalette();
+  const styles = useStyles();
+  const { dragged, trail } = live;
+  const grip = useObserved(live.grip);
+  const scale = width / view.width;
+
+  const inked = useAnimatedProps(() => ({ d: trail.get() }));
+  const carried = useAnimatedStyle(() => ({
+    transform: [{ translateX: (dragged.get().x - view.x) * scale }, { translateY: (dragged.get().y - view.y) * scale }],
+  }));
+  const marker = tool === 'move' && grip && 'marker' in grip ? grip.marker : undefined;
+  const look = marker && lookOf(marker);
+
+  return (
+    <>
+      <CourtCanvas view={view}>
+        <AnimatedPath
+          animatedProps={inked}
+          fill="none"
+          stroke={tool === 'erase' ? colors.red : colors.blueText}
+          strokeOpacity={tool === 'erase' ? 0.3 : 0.75}
+          strokeWidth={markerRadius(view) * (tool === 'erase' ? 1.4 : 0.3)}
+          strokeLinecap="round"
+          strokeLinejoin="round"
+        />
+      </CourtCanvas>
+      <Animated.View style={[styles.ring, !grip && styles.hidden, carried]}>
+        {look && <MarkerGlyph look={look} marker={marker.role} radius={glyphRadius(look, view) * scale * LIFT} />}
+      </Animated.View>
+    </>
+  );
+});
+
+export function Handles({ handles, view, width }: OnCourt & { handles: Grip[] }): ReactElement[] {
+  const styles = useStyles();
+  const scale = width / view.width;
+  return handles.map(({ kind, x, y }, index) => {
+    const place: ViewStyle = { left: (x - view.x) * scale - HANDLE / 2, top: (y - view.y) * scale - HANDLE / 2 };
+    return <View key={index} testID={`handle-${kind}`} style={[styles.handle, kind === 'end' && styles.end, place]} />;
+  });
+}
+
+const useStyles = themedStyles((colors) => ({
+  ring: {
+    position: 'absolute',
+    left: -RING / 2,
+    top: -RING / 2,
+    width: RING,
+    height: RING,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: RING / 2,
+    borderWidth: 2,
+    borderColor: colors.blueText,
+  },
+  hidden: { opacity: 0 },
+  handle: {
+    position: 'absolute',
+    width: HANDLE,
+    height: HANDLE,
+    borderRadius: HANDLE / 2,
+    borderWidth: 4,
+    borderColor: colors.amberText,
+    backgroundColor: colors.card,
+  },
+  end: { borderWidth: 2, backgroundColor: colors.amber },
+}));

@@ -1,0 +1,74 @@
+import type { Frames } from '@hoops/core/board/frames.ts';
+import { BOARD_VIEWS, extentOf, pictureOf } from '@hoops/core/board/picture.ts';
+import { useState, type ReactElement, type Ref } from 'react';
+import { View } from 'react-native';
+import { useFrameWords } from '@/hooks/plays/useFrameWords';
+import { themedStyles } from '@/theme/usePalette';
+import { StillMarker } from '../board/BoardMarkers';
+import { FrameLines } from '../board/FrameLayers';
+import { CourtFloor } from '../court/CourtFloor';
+import { Column } from '../ui/Stack';
+import { Txt } from '../ui/Txt';
+
+const GAP = 10;
+const NARROWEST_FRAME = 180;
+
+interface FrameSheetProps {
+  name: string;
+  teamName: string;
+  frames: Frames;
+  /** Which of them. */
+  shown: number[];
+  ref: Ref<View>;
+}
+
+/** A play's frames side by side with their captions. It is also what the shared image shows. */
+export function FrameSheet({ name, teamName, frames, shown, ref }: FrameSheetProps): ReactElement {
+  const styles = useStyles();
+  const words = useFrameWords();
+  const [room, setRoom] = useState(0);
+  const view = BOARD_VIEWS[extentOf(frames)];
+  const columns = Math.max(2, Math.floor(room / NARROWEST_FRAME));
+  const width = Math.floor((room - GAP * (columns - 1)) / columns);
+
+  function figure(at: number): ReactElement {
+    const picture = pictureOf(frames, at, view);
+    const court = { view, width };
+    return (
+      <Column key={at} gap={4} style={{ width }}>
+        <CourtFloor {...court} style={styles.court}>
+          <FrameLines picture={picture} view={view} />
+          {picture.arrivals.map((marker) => (
+            <StillMarker key={marker.id} arriving marker={marker} {...court} />
+          ))}
+          {picture.markers.map((marker) => (
+            <StillMarker key={marker.id} marker={marker} {...court} />
+          ))}
+        </CourtFloor>
+        <Txt kind="caption" tone="text">
+          <Txt kind="label" tone="blueText">{`${at + 1}  `}</Txt>
+          {words.caption(frames[at]!)}
+        </Txt>
+      </Column>
+    );
+  }
+
+  return (
+    <View ref={ref} collapsable={false} style={styles.sheet}>
+      <Txt kind="section">{teamName}</Txt>
+      <Txt kind="sheetTitle">{name}</Txt>
+      <View
+        onLayout={({ nativeEvent }) => nativeEvent.layout.width > 0 && setRoom(nativeEvent.layout.width)}
+        style={styles.grid}
+      >
+        {room > 0 && shown.map(figure)}
+      </View>
+    </View>
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  sheet: { padding: 14, borderRadius: 20, backgroundColor: colors.card },
+  grid: { flexDirection: 'row', flexWrap: 'wrap', gap: GAP, marginTop: 12 },
+  court: { borderRadius: 10, overflow: 'hidden' },
+}));

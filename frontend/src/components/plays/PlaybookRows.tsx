@@ -1,0 +1,118 @@
+import { frameCount, type Frames } from '@hoops/core/board/frames.ts';
+import type { PlaybookEntry } from '@hoops/core/board/playbook.ts';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { localDate, useFormat } from '@/i18n/format';
+import { playStrings } from '@/i18n/plays';
+import { useStrings } from '@/i18n/strings';
+import { themedStyles } from '@/theme/usePalette';
+import { DiagramThumbnail } from '../court/DiagramThumbnail';
+import { IconButton } from '../ui/Button';
+import { Icon } from '../ui/Icon';
+import { Pill } from '../ui/Pill';
+import { Column, Row } from '../ui/Stack';
+import { Tap } from '../ui/Tap';
+import { Txt } from '../ui/Txt';
+
+interface PlayRowProps {
+  entry: PlaybookEntry;
+  onOpen: () => void;
+  /** A template has no options. */
+  onOptions?: () => void;
+}
+
+const countOf = (frames: Frames): number => Math.max(1, frameCount(frames));
+
+export function PlayRow({ entry: { name, frames, saved, draft }, onOpen, onOptions }: PlayRowProps): ReactElement {
+  const t = useStrings(playStrings);
+  const format = useFormat();
+  const styles = useStyles();
+  const title = name || t('untitled');
+  const editedAt = draft?.editedAt ?? saved?.updatedAt;
+  const facts = [
+    t('frames', { count: countOf(frames) }),
+    editedAt ? format.date(localDate(editedAt)) : t('template'),
+    !draft && saved?.editedBy,
+  ];
+  const states = [draft && t('pill.draft'), saved?.sharedAt && t('pill.shared')];
+  return (
+    <View style={styles.card}>
+      <Tap label={[title, ...facts, ...states].filter(Boolean).join(', ')} onPress={onOpen} style={styles.row}>
+        <DiagramThumbnail frames={frames} />
+        <Column grow gap={3}>
+          <Txt kind="rowTitle" numberOfLines={2}>
+            {title}
+          </Txt>
+          <Txt kind="caption" numberOfLines={1}>
+            {facts.filter(Boolean).join(' · ')}
+          </Txt>
+          {states.some(Boolean) && (
+            <Row wrap gap={6}>
+              {draft && <Pill accent="amber" label={t('pill.draft')} />}
+              {saved?.sharedAt && <Pill accent="green" icon="people" label={t('pill.shared')} />}
+            </Row>
+          )}
+        </Column>
+        {!onOptions && <Icon name="chevron-forward" size={18} tone="muted" />}
+      </Tap>
+      {onOptions && (
+        <IconButton
+          look="bare"
+          icon="ellipsis-vertical"
+          tone="muted"
+          label={t('options', { name: title })}
+          onPress={onOptions}
+        />
+      )}
+    </View>
+  );
+}
+
+export function NewPlayCard({ onPress }: { onPress: () => void }): ReactElement {
+  const t = useStrings(playStrings);
+  const styles = useStyles();
+  return (
+    <Tap label={t('newPlay')} onPress={onPress} style={styles.hero}>
+      <Column grow gap={4}>
+        <Txt kind="section" tone="onBlueMuted">
+          {t('drawEyebrow')}
+        </Txt>
+        <Txt kind="sheetTitle" tone="onBlue">
+          {t('drawTitle')}
+        </Txt>
+        <Txt tone="onBlueMuted">{t('drawHint')}</Txt>
+      </Column>
+      <View style={styles.plus}>
+        <Icon name="add" size={30} tone="blueWell" />
+      </View>
+    </Tap>
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  card: {
+    flexGrow: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingRight: 4,
+    borderRadius: 22,
+    backgroundColor: colors.card,
+  },
+  row: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: 12, padding: 12 },
+  hero: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 16,
+    padding: 20,
+    borderRadius: 24,
+    backgroundColor: colors.blue,
+  },
+  plus: {
+    width: 52,
+    height: 52,
+    borderRadius: 18,
+    alignItems: 'center',
+    justifyContent: 'center',
+    backgroundColor: colors.onBlue,
+  },
+}));

@@ -1,0 +1,85 @@
+import type { List } from '@hoops/core/api/list.ts';
+import { playDamage, type Play } from '@hoops/core/board/play.ts';
+import type { Draft, PlaybookEntry, PlayContent } from '@hoops/core/board/playbook.ts';
+import isEqual from 'lodash/isEqual.js';
+import { ApiFailure, isRefusal } from '@/api/failure';
+import { requireConnection, server } from '@/api/server';
+import { draftKey, dropDraft, keepDraft } from '@/offline/playDrafts';
+import type { Workspace } from '@/offline/workspace';
+import { serverNow } from '../useNow';
+import { reportingFailure } from '../useWorkspace';
+import { teamPlaysPath } from './useTeamPlays';
+
+type PlayKey = Pick<Play, 'id' | 'teamId'>;
+
+const contentOf = ({ name, frames }: PlayContent): PlayContent => ({ name, frames });
+
+function amendDraft({ values }: Workspace, id: string, changes: Partial<Draft>): void {
+  const draft = values.get<Draft>(draftKey(id));
+  if (draft) void reportingFailure(keepDraft(values, { ...draft, ...changes }));
+}
+
+/** A draft remembers the version that it began from, however the saved play moves on. */
+export function writeDraft({ values }: Workspace, { id, teamId, name, frames, saved }: PlaybookEntry): Draft {
+  const begun = values.get<Draft>(draftKey(id)) ?? { baseUpdatedAt: saved?.updatedAt };
+  const draft = { ...begun, id, teamId, name, frames, editedAt: new Date(serverNow()).toISOString() };
+  void reportingFailure(keepDraft(values, draft));
+  return draft;
+}
+
+export const discardDraft = ({ values }: Workspace, play: PlayKey): void =>
+  void reportingFailure(dropDraft(values, play));
+
+/** Puts the server's answer into the team's list at once. Without `play`, it takes the play out. */
+async function showInList({ queries }: Workspace, { id, teamId }: PlayKey, play?: Play): Promise<void> {
+  const queryKey = [teamPlaysPath(teamId)];
+  await queries.cancelQueries({ queryKey });
+  queries.setQueryData<List<Play>>(queryKey, (list) => ({
+    items: [...(play ? [play] : []), ...(list?.items ?? []).filter((other) => other.id !== id)],
+  }));
+}
+
+function unlessGone(error: unknown): undefined {
+  if (!isRefusal(error, 404)) throw error;
+  return undefined;
+}
+
+/** If the reply to the last save was lost, the server may hold that save. It is then this edit's base, not a rival. */
+async function baseOf({ id, sent, baseUpdatedAt }: Draft): Promise<string | undefined> {
+  const current = sent && (await server.get<Play>(`/plays/${id}`).catch(unlessGone));
+  if (!current) return baseUpdatedAt;
+  // A play that was new has no base, so any older time says that the server's version is someone else's.
+  return isEqual(contentOf(current), sent) ? current.updatedAt : (baseUpdatedAt ?? new Date(0).toISOString());
+}
+
+/** The draft goes only once the server has all of it. */
+export async function uploadPlay(workspace: Workspace, entry: PlaybookEntry): Promise<Play> {
+  const draft = writeDraft(workspace, entry);
+  const { id, teamId, editedAt: updatedAt } = draft;
+  const damage = playDamage(draft.frames);
+  if (damage) throw new ApiFailure('refused', 400, { code: damage.code, message: damage.code });
+  await requireConnection();
+  const baseUpdatedAt = await baseOf(draft);
+  const sent = contentOf(draft);
+  amendDraft(workspace, id, { baseUpdatedAt, sent });
+
+  const play = await server.put<Play>(`/plays/${id}`, { teamId, ...sent, updatedAt, baseUpdatedAt });
+  await showInList(workspace, play, play);
+  const latest = workspace.values.get<Draft>(draftKey(id));
+  if (latest && isEqual(contentOf(latest), sent)) discardDraft(workspace, play);
+  else amendDraft(workspace, id, { baseUpdatedAt: play.updatedAt, sent: undefined });
+  return play;
+}
+
+export async function setPlayShared(workspace: Workspace, play: PlayKey, shared: boolean): Promise<void> {
+  await requireConnection();
+  await showInList(workspace, play, await (shared ? server.post : server.delete)<Play>(`/plays/${play.id}/share`));
+}
+
+export async function deletePlay(workspace: Workspace, entry: PlaybookEntry): Promise<void> {
+  if (entry.saved) {
+    await server.delete(`/plays/${entry.id}`).catch(unlessGone);
+    await showInList(workspace, entry);
+  }
+  discardDraft(workspace, entry);
+}

@@ -1,0 +1,39 @@
+import { openBoard, pageOf, type Board } from '@hoops/core/board/board.ts';
+import type { Draft } from '@hoops/core/board/playbook.ts';
+import isEqual from 'lodash/isEqual.js';
+import { useCallback, useEffect, useState } from 'react';
+import { observable } from '@/observable';
+import { draftKey } from '@/offline/playDrafts';
+import { useObserved } from '../useObserved';
+import { useWorkspace } from '../useWorkspace';
+import { discardDraft, writeDraft } from './playRequests';
+import type { OpenPlay } from './usePlaybook';
+
+export type ChangeBoard = (change: (board: Board) => Board) => void;
+
+/** The board of an open play. Every edit is in the draft before the next one can be made. */
+export function useBoard({ id, teamId, frames, saved, original }: OpenPlay): [Board, ChangeBoard] {
+  const workspace = useWorkspace();
+  // Outside React, like the draft, so that the two never disagree for a render.
+  const [store] = useState(() => observable(openBoard(frames)));
+
+  // The play can also change under the board: its draft is discarded, or another coach's save arrives.
+  useEffect(() => {
+    if (!isEqual(pageOf(store.get()).frames, frames)) store.set(openBoard(frames));
+  }, [store, frames]);
+
+  const change = useCallback<ChangeBoard>(
+    (step) => {
+      const before = pageOf(store.get()).frames;
+      store.set(step(store.get()));
+      const after = pageOf(store.get()).frames;
+      if (after === before) return;
+      const draft = workspace.values.get<Draft>(draftKey(id));
+      const content = { name: draft?.name ?? original?.name ?? '', frames: after };
+      if (!draft?.sent && isEqual(content, original)) discardDraft(workspace, { id, teamId });
+      else writeDraft(workspace, { id, teamId, saved, ...content });
+    },
+    [store, workspace, id, teamId, saved, original],
+  );
+  return [useObserved(store), change];
+}
