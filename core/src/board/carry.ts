@@ -15,18 +15,25 @@ function inHandsOf(holder: Point): Point {
   return onFloor(ballBeside(holder, (Math.atan2(facing.x, -facing.y) * 180) / Math.PI, markerRadius(FULL_VIEW)));
 }
 
-function moverAfter(frame: DiagramFrame, mover: Marker): Marker {
-  const line = moveBy(frame, mover.id);
-  if (!line) return mover;
-  if (typeof line.to !== 'string') return { ...mover, ...line.to };
-  const target = markerIn(frame, line.to) ?? mover;
-  const others = frame.markers.filter((marker) => isPlayer(marker) && marker !== mover);
-  return { ...mover, ...spotBeside(target, line.via?.at(-1) ?? mover, SHOULDER_TO_SHOULDER, others) };
+/** Moves to a point come first, so that a player who stops beside another can keep clear of where those end. */
+function afterMoves(frame: DiagramFrame): Marker[] {
+  const moved = frame.markers.map((marker) => {
+    const to = moveBy(frame, marker.id)?.to;
+    return to && typeof to !== 'string' ? { ...marker, ...to } : marker;
+  });
+  frame.markers.forEach((mover, index) => {
+    const line = moveBy(frame, mover.id);
+    if (typeof line?.to !== 'string') return;
+    const others = moved.filter((marker) => isPlayer(marker) && marker.id !== mover.id);
+    const target = markerIn(frame, line.to) ?? mover;
+    moved[index] = { ...mover, ...spotBeside(target, line.via?.at(-1) ?? mover, SHOULDER_TO_SHOULDER, others) };
+  });
+  return moved;
 }
 
 function ballAfter(frame: DiagramFrame, ball: Marker): Marker {
   const flight = flightsIn(frame)
-    .filter((candidate) => candidate.ball === ball)
+    .filter((candidate) => candidate.ball.id === ball.id)
     .at(-1);
   if (!flight) return ball;
   if (flight.receiver) return { ...ball, holder: flight.receiver };
@@ -37,8 +44,8 @@ function ballAfter(frame: DiagramFrame, ball: Marker): Marker {
 
 /** Where a frame's lines leave everyone, before the defence follows. In metres. */
 export function markersAfter(frame: DiagramFrame): Marker[] {
-  return frame.markers.map((marker) => {
-    const { anchor: _spent, ...after } = isBall(marker) ? ballAfter(frame, marker) : moverAfter(frame, marker);
+  return afterMoves(frame).map((marker) => {
+    const { anchor: _spent, ...after } = isBall(marker) ? ballAfter(frame, marker) : marker;
     return after;
   });
 }

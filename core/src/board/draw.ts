@@ -3,7 +3,7 @@ import { isDefender, isFlight, markerIn } from '../court/frames.ts';
 import { distance } from '../court/geometry.ts';
 import { curvedPath, distanceToPath, straightPath } from '../court/path.ts';
 import { SPOTS } from '../court/spots.ts';
-import { flightBy, holderIn, moveBy, opponentOf } from './cast.ts';
+import { flightBy, holderIn, moveBy, nearest, opponentOf } from './cast.ts';
 import { addFrame, editFrame, frameCount, hasRoomForFrame, type Frames } from './frames.ts';
 import { endOfLine, sceneAt, screenedAt, teammateAt, type Scene } from './lines.ts';
 import { bendsOf } from './smooth.ts';
@@ -31,6 +31,8 @@ const SHORTEST_STROKE = 0.7;
 const RIM_SHARE_OF_REACH = 0.7;
 /** A teammate who runs this near a screen is using it. */
 const USES_SCREEN = 1.9;
+const UNDER_THE_BASKET = 2.6;
+const BESIDE_THE_BALL = 1.7;
 
 function readFlight(scene: Scene, { actor, tool, reach }: Stroke, end: Point): DiagramLine | undefined {
   const toRim = distance(end, SPOTS.rim);
@@ -39,6 +41,20 @@ function readFlight(scene: Scene, { actor, tool, reach }: Stroke, end: Point): D
   return toRim <= reach * (tool === 'pass' ? 1.5 : RIM_SHARE_OF_REACH)
     ? { from: actor, to: SPOTS.rim, kind: 'shot' }
     : undefined;
+}
+
+const isSetFor = ({ frame }: Scene, screen: DiagramLine, player: Marker): boolean =>
+  screen.kind === 'screen' && (screen.to === player.id || screen.to === opponentOf(frame.markers, player)?.id);
+
+/** How near a player a stroke must end to be a screen. Basketball settles the doubtful cases. */
+function screenReach(scene: Scene, { tool, reach }: Stroke, actor: Marker, end: Point): number {
+  const handler = markerIn(scene.frame, holderIn(scene.frame));
+  const onBall = handler ? [handler, opponentOf(scene.frame.markers, handler) ?? handler] : [];
+  const comesOffScreen = scene.frame.lines.some((line) => isSetFor(scene, line, actor));
+  // Rolls and basket cuts end in a crowd, so there only a stroke right onto a player is a screen.
+  if (tool === 'auto' && (comesOffScreen || distance(end, SPOTS.rim) < UNDER_THE_BASKET)) return reach / 2;
+  // A ball screen is drawn to where the screener will stand, which is beside the defender.
+  return nearest(onBall, end, BESIDE_THE_BALL) ? Math.max(reach, BESIDE_THE_BALL) : reach;
 }
 
 /** What a stroke says, given whether its player has the ball when it begins. */
@@ -52,7 +68,7 @@ function readStroke(scene: Scene, stroke: Stroke, actor: Marker, hasBall: boolea
   const move = { from: actor.id, to: end, ...(via.length > 0 && { via }) };
   if (tool === 'dribble' || (tool === 'auto' && hasBall)) return { ...move, kind: 'dribble' };
   if (tool === 'cut' || isDefender(actor)) return { ...move, kind: 'cut' };
-  const screened = screenedAt(scene, actor.id, end, reach);
+  const screened = screenedAt(scene, actor.id, end, screenReach(scene, stroke, actor, end));
   return screened ? { ...move, to: screened, kind: 'screen' } : { ...move, kind: tool === 'auto' ? 'cut' : 'screen' };
 }
 
@@ -60,7 +76,7 @@ function usesScreen(scene: Scene, screen: DiagramLine, move: DiagramLine): boole
   const mover = markerIn(scene.frame, move.from);
   if (!mover || screen.kind !== 'screen' || screen.from === move.from) return false;
   if (isDefender(mover) || isFlight(move) || move.kind === 'screen') return false;
-  if (screen.to === mover.id || screen.to === opponentOf(scene.frame.markers, mover)?.id) return true;
+  if (isSetFor(scene, screen, mover)) return true;
   if (typeof move.to === 'string') return false;
   return distanceToPath(curvedPath([mover, ...(move.via ?? []), move.to]), endOfLine(scene, screen)) <= USES_SCREEN;
 }
@@ -71,6 +87,9 @@ function waitsForOthers(frames: Frames, at: number, line: DiagramLine): boolean 
   const { lines } = scene.frame;
   if (line.kind === 'shot') return lines.length > 0;
   if (line.kind === 'screen' && typeof line.to === 'string' && moveBy(scene.frame, line.to)) return true;
+  // Screening the screener: the first screen has to be set before its setter can be freed.
+  if (lines.some(({ from, kind }) => kind === 'screen' && isSetFor(scene, line, markerIn(scene.frame, from)!)))
+    return true;
   if (lines.some((screen) => usesScreen(scene, screen, line))) return true;
   // A screener holds the screen until the teammate has come off it, and only then rolls or pops.
   const held = frames[at - 1] && moveBy(sceneAt(frames, at - 1).frame, line.from);

@@ -33,24 +33,18 @@ const OFFENCE_SETS = {
     'rightElbow',
   ],
   baselineInbound: [
-    near('rightLaneBaseline', { right: 1.4, up: 0.45 }),
+    near('rightLaneBaseline', { right: 1.4, up: 0.3 }),
     'rightBlock',
     'leftBlock',
     'leftElbow',
     'rightElbow',
   ],
-  sidelineInbound: [
-    near('rightHash', { right: 0.45, down: 0.6 }),
-    'rightBlock',
-    'leftBlock',
-    'leftElbow',
-    'rightElbow',
-  ],
+  sidelineInbound: [near('rightHash', { right: 0.3, down: 0.6 }), 'rightBlock', 'leftBlock', 'leftElbow', 'rightElbow'],
   pressBreak: [
     far('leftElbow'),
     far('rightElbow'),
     near('leftHalfCourtLane', { down: 1 }),
-    near(far('leftLaneBaseline'), { down: 0.45 }),
+    near(far('leftLaneBaseline'), { down: 0.3 }),
     near('rightHalfCourtLane', { down: 1 }),
   ],
 } as const satisfies Record<string, Five>;

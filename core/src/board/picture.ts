@@ -24,7 +24,9 @@ export const MINIATURE_VIEWS: Record<Extent, CourtView> = {
   half: { ...HALF_VIEW, height: 13.6, radius: 1.6 },
 };
 
-export const ARRIVAL_OPACITY = 0.45;
+export const ARRIVAL_OPACITY = 0.5;
+/** Defenders stand back in a still picture, and under the lines, so that the offence reads first. */
+export const DEFENDER_LOOK = { opacity: 0.68, size: 0.86 };
 const MOST_ZOOM = 3;
 
 /** Half a court, unless somebody or a line is in the back court. */
@@ -84,14 +86,14 @@ export function middleOf({ markers }: Picture, { points, line }: Stroke): Point 
   return before && after ? mixPoints(before, after, 0.5) : markers.find(({ id }) => id === line.from)!;
 }
 
-const MINIATURE_FLOOR = floorShapes(FULL_VIEW, 1.8).filter(
+const MINIATURE_FLOOR = floorShapes(MINIATURE_VIEWS.half).filter(
   ({ fill, stroke, dash }) => fill !== 'insideArc' && stroke !== 'defence' && !dash,
 );
 
-/** The first frame in a few paths: dots for players, since no number could be read at this size. */
+/** The starting places and all lines in a few paths: dots for players, since no number could be read at this size. */
 export function miniatureOf(frames: Frames, extent: Extent, withDefence = false): Shape[] {
   const view = MINIATURE_VIEWS[extent];
-  const timeline = timelineOf(frames.slice(0, 2));
+  const timeline = timelineOf(frames);
   const dots = timeline.frames[0]!.markers.flatMap((marker): Shape[] => {
     const d = circle(marker, markerRadius(view) * 0.5);
     if (isAttacker(marker)) return [{ d, fill: 'offence' }];

@@ -1,12 +1,14 @@
 import escape from 'lodash/escape.js';
+import partition from 'lodash/partition.js';
 import type { Marker } from '../court/diagram.ts';
 import { floorShapes } from '../court/floor.ts';
+import { isDefender } from '../court/frames.ts';
 import { glyphRadius, GLYPHS, labelOf, lookOf } from '../court/glyphs.ts';
 import { shapesOf } from '../court/layers.ts';
 import type { Ink, Shape } from '../court/shapes.ts';
 import type { CourtView } from '../court/view.ts';
 import type { Frames } from './frames.ts';
-import { ARRIVAL_OPACITY, BOARD_VIEWS, extentOf, pictureOf } from './picture.ts';
+import { ARRIVAL_OPACITY, BOARD_VIEWS, DEFENDER_LOOK, extentOf, pictureOf } from './picture.ts';
 
 export interface Printout {
   name: string;
@@ -35,22 +37,24 @@ function frameMarkup({ frames, inks }: Printout, at: number, view: CourtView): s
   const path = ({ d, fill, stroke, width = 0, dash }: Shape): string =>
     `<path d="${d}" fill="${paint(fill)}" stroke="${paint(stroke)}" stroke-width="${width}" stroke-dasharray="${dash ?? 'none'}"/>`;
 
-  function glyph(marker: Marker, opacity: number): string {
+  function glyph(marker: Marker, { opacity = 1, size = 1 } = {}): string {
     const look = lookOf(marker);
     if (!look) return '';
     const { shapes, label } = GLYPHS[look];
     const text =
       label &&
       `<text transform="scale(${label.size / LABEL_TYPE_SIZE})" dy=".36em" font-size="${LABEL_TYPE_SIZE}" font-weight="bold" text-anchor="middle" fill="${paint(label.ink)}">${labelOf(look, marker.role)}</text>`;
-    return `<g opacity="${opacity}" transform="translate(${marker.x} ${marker.y}) scale(${glyphRadius(look, view)})">${shapes.map(path).join('')}${text ?? ''}</g>`;
+    return `<g opacity="${opacity}" transform="translate(${marker.x} ${marker.y}) scale(${glyphRadius(look, view) * size})">${shapes.map(path).join('')}${text ?? ''}</g>`;
   }
 
   const { markers, arrivals, strokes } = pictureOf(frames, at, view);
+  const [defenders, others] = partition(markers, isDefender);
   const layers = [
     ...floorShapes(view).map(path),
-    ...arrivals.map((marker) => glyph(marker, ARRIVAL_OPACITY)),
-    ...markers.map((marker) => glyph(marker, 1)),
+    ...defenders.map((marker) => glyph(marker, DEFENDER_LOOK)),
     ...strokes.flatMap(shapesOf).map(path),
+    ...arrivals.map((marker) => glyph(marker, { opacity: ARRIVAL_OPACITY })),
+    ...others.map((marker) => glyph(marker)),
   ];
   return `<svg viewBox="${view.x} ${view.y} ${view.width} ${view.height}">${layers.join('')}</svg>`;
 }

@@ -15,7 +15,7 @@ function within(margin: number, { x, y }: Point): Point {
 }
 
 /** Far enough out for an inbounder, and near enough for the marker to show. */
-export const onFloor = (point: Point): Point => within(COURT.margin * 0.45, point);
+export const onFloor = (point: Point): Point => within(COURT.margin * 0.3, point);
 
 /** The free spot `gap` from `centre` that lies most nearly in the direction of `towards`. */
 export function spotBeside(centre: Point, towards: Point, gap: number, taken: readonly Point[]): Point {

@@ -1,7 +1,7 @@
 import range from 'lodash/range.js';
 import { describe, expect, test } from 'vitest';
 import { holderIn } from '../../src/board/cast.ts';
-import { newPlay } from '../../src/board/formations.ts';
+import { applyFormation, newPlay } from '../../src/board/formations.ts';
 import { addFrame, frameCount } from '../../src/board/frames.ts';
 import { MAX_PLAY_FRAMES } from '../../src/board/play.ts';
 import { firstProblem } from '../../src/board/problems.ts';
@@ -36,6 +36,24 @@ describe('a stroke in Auto', () => {
     expect(actionsOf(frames)).toEqual([['O5 screen X1'], ['O1 dribble'], ['O5 cut', 'O1 pass O5']]);
     expect(holderIn(frames.at(-1))).toBe('O5');
     expect(firstProblem(frames)).toBeUndefined();
+  });
+
+  test('a Spain pick-and-roll: a stroke beside the ball is a screen, and a roll into a crowd is not', () => {
+    const board = sketch(applyFormation(newPlay(), 0, 'fourOut')).draw('O3', 'midLane');
+    board.draw('O5', { x: 8.5, y: 7.7 }).draw('O1', ['top', 'leftMidWing']).draw('O3', 'X5');
+    board.draw('O5', near('rightLayUp', { down: 0.5 })).draw('O3', 'rightSlot');
+    expect(actionsOf(board.frames)).toEqual([
+      ['O3 cut', 'O5 screen X1'],
+      ['O1 dribble', 'O3 screen X5'],
+      ['O5 cut', 'O3 cut'],
+    ]);
+  });
+
+  test('a screen for the screener waits for the first screen', () => {
+    const { frames } = sketch(applyFormation(newPlay(), 0, 'baselineInbound'))
+      .draw('O2', 'X4')
+      .draw('O5', 'X2');
+    expect(actionsOf(frames)).toEqual([['O2 screen X4'], ['O5 screen X2']]);
   });
 
   test('a give-and-go waits for the pass, and the receiver is then the ball handler', () => {

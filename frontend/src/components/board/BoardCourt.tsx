@@ -14,8 +14,8 @@ import { boardStrings } from '@/i18n/board';
 import { useStrings } from '@/i18n/strings';
 import { CourtFloor } from '../court/CourtFloor';
 import { IconButton } from '../ui/Button';
-import { BoardMarkers } from './BoardMarkers';
-import { FrameLines, ProblemMarks } from './FrameLayers';
+import { ProblemMarks } from './FrameLines';
+import { FramePicture } from './FramePicture';
 import { Handles, UnderFinger } from './UnderFinger';
 
 interface BoardCourtProps {
@@ -70,11 +70,11 @@ export function BoardCourt({ board, change, whole, width }: BoardCourtProps): Re
         >
           <Animated.View style={[styles.picture, stretched]}>
             <CourtFloor {...court}>
-              <FrameLines picture={picture} earlier={earlier} selected={board.selected} view={view} />
               {/* A marker that was just dropped is already there, and a zoom moves them all. */}
-              <BoardMarkers
+              <FramePicture
                 key={`${view.x} ${view.y} ${view.width} ${width}`}
-                picture={picture}
+                {...{ picture, earlier }}
+                selected={board.selected}
                 glides={!reducedMotion && board.tool !== 'move'}
                 {...court}
               />

@@ -5,7 +5,7 @@ import { StyleSheet } from 'react-native';
 import Svg, { G } from 'react-native-svg';
 import { Shapes } from '../court/Shapes';
 
-/** The first of `frames` as a thumbnail that fills its parent. A full court lies on its side. */
+/** A few frames as one thumbnail that fills its parent. A full court lies on its side. */
 export function MiniCourt({
   frames,
   extent,

@@ -5,7 +5,6 @@ import { useCallback, useState, type ReactElement } from 'react';
 import { ScrollView, StyleSheet, View, type LayoutRectangle } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import type { ChangeBoard } from '@/hooks/plays/useBoard';
-import { useFrameWords } from '@/hooks/plays/useFrameWords';
 import { useDeviceValue } from '@/hooks/useDeviceValue';
 import { boardStrings } from '@/i18n/board';
 import { useStrings } from '@/i18n/strings';
@@ -17,10 +16,20 @@ import { Txt } from '../ui/Txt';
 import { BoardButtons, BUTTON_GAP } from './BoardButtons';
 import { BoardCourt } from './BoardCourt';
 import { Dock } from './Dock';
-import { FrameActions, FrameDetails } from './FrameDetails';
+import { FrameDetails } from './FrameDetails';
+import { PlayScript, SCRIPT_ROOM } from './PlayScript';
+
+type Size = Pick<LayoutRectangle, 'width' | 'height'>;
 
 const BUTTON_ROOM = TOUCH + BUTTON_GAP;
-const SUMMARY_ROOM = 96;
+
+/** The buttons go beside the court or under it, whichever leaves the larger court. `spare` is the height left over. */
+function fitCourt(room: Size, aspect: number, buttons: number): { width: number; beside: boolean; spare: number } {
+  const besideButtons = Math.min(room.width - buttons, room.height * aspect);
+  const overButtons = Math.min(room.width, (room.height - buttons) * aspect);
+  if (besideButtons > overButtons) return { width: besideButtons, beside: true, spare: 0 };
+  return { width: overButtons, beside: false, spare: room.height - buttons - overButtons / aspect };
+}
 
 interface TacticBoardProps {
   board: Board;
@@ -44,27 +53,20 @@ function useExtent(needed: Extent): [Extent, (extent: Extent) => void] {
 
 export function TacticBoard({ board, change, onPreview }: TacticBoardProps): ReactElement {
   const t = useStrings(boardStrings);
-  const words = useFrameWords();
   const isWide = useIsWide();
   const { frames, at } = pageOf(board);
   const [extent, setExtent] = useExtent(extentOf(frames));
-  const [room, setRoom] = useState<LayoutRectangle>();
+  const [room, setRoom] = useState<Size>({ width: 0, height: 0 });
   const [detailed, setDetailed] = useState(false);
   const openFrame = useCallback(() => setDetailed(true), []);
   const closeFrame = (): void => setDetailed(false);
 
-  // A full court on a phone leaves room at its side, and half of one above it.
   const whole = BOARD_VIEWS[extent];
-  const beside = !isWide && extent === 'full';
-  const under = !isWide && !beside;
-  const aspect = whole.width / whole.height;
-  const height = (room?.height ?? 0) - (under ? BUTTON_ROOM : 0);
-  const width = Math.min((room?.width ?? 0) - (beside ? BUTTON_ROOM : 0), height * aspect);
+  const { width, beside, spare } = fitCourt(room, whole.width / whole.height, isWide ? 0 : BUTTON_ROOM);
 
   const { past, future } = board.history;
   const editing = { board, change };
   const title = t('frameOf', { frame: at + 1, count: frameCount(frames) });
-  const note = words.note(frames[at]!);
   const buttons = (
     <BoardButtons
       {...{ change, extent }}
@@ -83,15 +85,7 @@ export function TacticBoard({ board, change, onPreview }: TacticBoardProps): Rea
         style={styles.stage}
       >
         <View style={[styles.staged, beside && styles.beside, isWide && styles.centred]}>
-          {under && height - width / aspect > SUMMARY_ROOM && (
-            <ScrollView contentContainerStyle={styles.summary}>
-              <Txt kind="section" tone="blueText">
-                {title}
-              </Txt>
-              {!!note && <Txt kind="strong">{note}</Txt>}
-              <FrameActions {...editing} />
-            </ScrollView>
-          )}
+          {!isWide && spare > SCRIPT_ROOM && <PlayScript {...editing} height={spare} />}
           <View style={styles.centred}>
             {width > 0 && <BoardCourt key={extent} {...editing} whole={whole} width={width} />}
           </View>
@@ -131,6 +125,5 @@ const styles = StyleSheet.create({
   staged: { ...StyleSheet.absoluteFill, justifyContent: 'flex-end', gap: BUTTON_GAP },
   beside: { flexDirection: 'row', alignItems: 'flex-end', justifyContent: 'center' },
   centred: { alignItems: 'center', justifyContent: 'center' },
-  summary: { gap: 8, paddingHorizontal: 14, paddingVertical: 6 },
   sidePane: { width: 350 },
 });

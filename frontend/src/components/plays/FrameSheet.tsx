@@ -4,8 +4,7 @@ import { useState, type ReactElement, type Ref } from 'react';
 import { View } from 'react-native';
 import { useFrameWords } from '@/hooks/plays/useFrameWords';
 import { themedStyles } from '@/theme/usePalette';
-import { StillMarker } from '../board/BoardMarkers';
-import { FrameLines } from '../board/FrameLayers';
+import { FramePicture } from '../board/FramePicture';
 import { CourtFloor } from '../court/CourtFloor';
 import { Column } from '../ui/Stack';
 import { Txt } from '../ui/Txt';
@@ -32,18 +31,11 @@ export function FrameSheet({ name, teamName, frames, shown, ref }: FrameSheetPro
   const width = Math.floor((room - GAP * (columns - 1)) / columns);
 
   function figure(at: number): ReactElement {
-    const picture = pictureOf(frames, at, view);
     const court = { view, width };
     return (
       <Column key={at} gap={4} style={{ width }}>
         <CourtFloor {...court} style={styles.court}>
-          <FrameLines picture={picture} view={view} />
-          {picture.arrivals.map((marker) => (
-            <StillMarker key={marker.id} arriving marker={marker} {...court} />
-          ))}
-          {picture.markers.map((marker) => (
-            <StillMarker key={marker.id} marker={marker} {...court} />
-          ))}
+          <FramePicture picture={pictureOf(frames, at, view)} {...court} />
         </CourtFloor>
         <Txt kind="caption" tone="text">
           <Txt kind="label" tone="blueText">{`${at + 1}  `}</Txt>

@@ -77,7 +77,14 @@ export function Playbook({ team }: { team: CoachedTeam }): ReactElement {
       <TeamPicker />
       <NewPlayCard onPress={() => start('blank')} />
       {entries.length > 0 && (
-        <Field label={t('search')} value={query} onChangeText={setQuery} returnKeyType="search" autoCorrect={false} />
+        <Field
+          label={t('search')}
+          value={query}
+          onChangeText={setQuery}
+          placeholder={t('searchExample')}
+          returnKeyType="search"
+          autoCorrect={false}
+        />
       )}
       <Heading
         title={t('playbook')}

@@ -6,13 +6,13 @@ import { localDate, useFormat } from '@/i18n/format';
 import { playStrings } from '@/i18n/plays';
 import { useStrings } from '@/i18n/strings';
 import { themedStyles } from '@/theme/usePalette';
-import { DiagramThumbnail } from '../court/DiagramThumbnail';
 import { IconButton } from '../ui/Button';
 import { Icon } from '../ui/Icon';
 import { Pill } from '../ui/Pill';
 import { Column, Row } from '../ui/Stack';
 import { Tap } from '../ui/Tap';
 import { Txt } from '../ui/Txt';
+import { PlayThumbnail } from './PlayThumbnail';
 
 interface PlayRowProps {
   entry: PlaybookEntry;
@@ -38,7 +38,7 @@ export function PlayRow({ entry: { name, frames, saved, draft }, onOpen, onOptio
   return (
     <View style={styles.card}>
       <Tap label={[title, ...facts, ...states].filter(Boolean).join(', ')} onPress={onOpen} style={styles.row}>
-        <DiagramThumbnail frames={frames} />
+        <PlayThumbnail frames={frames} />
         <Column grow gap={3}>
           <Txt kind="rowTitle" numberOfLines={2}>
             {title}

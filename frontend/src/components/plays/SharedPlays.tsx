@@ -6,12 +6,12 @@ import { useTeamPlays } from '@/hooks/plays/useTeamPlays';
 import { localDate, useFormat } from '@/i18n/format';
 import { playStrings } from '@/i18n/plays';
 import { useStrings } from '@/i18n/strings';
-import { DiagramThumbnail } from '../court/DiagramThumbnail';
 import { Section } from '../ui/Card';
 import { ListRow } from '../ui/ListRow';
 import { Loaded } from '../ui/Loaded';
 import { EmptyState } from '../ui/Notice';
 import { Pill } from '../ui/Pill';
+import { PlayThumbnail } from './PlayThumbnail';
 
 export function SharedPlays({ teamId }: { teamId: string }): ReactElement {
   const t = useStrings(playStrings);
@@ -36,7 +36,7 @@ export function SharedPlays({ teamId }: { teamId: string }): ReactElement {
                 key={play.id}
                 title={play.name}
                 caption={t('sharedOn', { date: format.date(localDate(play.sharedAt!)) })}
-                leading={<DiagramThumbnail frames={play.frames} />}
+                leading={<PlayThumbnail frames={play.frames} />}
                 trailing={isNew(play) && <Pill accent="amber" label={t('pill.new')} />}
                 onPress={() => navigation.navigate('SharedPlay', { teamId, playId: play.id })}
               />

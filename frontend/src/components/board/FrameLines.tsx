@@ -1,42 +1,15 @@
 import { middleOf, type Picture } from '@hoops/core/board/picture.ts';
-import type { Marker } from '@hoops/core/court/diagram.ts';
-import { glyphRadius, GLYPH_REACH, lookOf } from '@hoops/core/court/glyphs.ts';
 import { mergeShapes, shapesOf } from '@hoops/core/court/layers.ts';
 import { circle, pair, polyline } from '@hoops/core/court/shapes.ts';
 import { markerRadius, type CourtView } from '@hoops/core/court/view.ts';
 import type { ReactElement } from 'react';
-import type { ViewStyle } from 'react-native';
 import { G, Path } from 'react-native-svg';
 import { usePalette } from '@/theme/usePalette';
 import { CourtCanvas, Shapes } from '../court/Shapes';
 
 const EARLIER_OPACITY = 0.22;
 
-/** Where a marker's glyph goes on a court that is `width` pixels wide. */
-export function glyphPlace(
-  marker: Marker,
-  view: CourtView,
-  width: number,
-): { look: NonNullable<ReturnType<typeof lookOf>>; radius: number; style: ViewStyle } {
-  const look = lookOf(marker) ?? 'cone';
-  const scale = width / view.width;
-  const radius = glyphRadius(look, view) * scale;
-  const [translateX, translateY] = [marker.x - view.x, marker.y - view.y].map(
-    (metres) => metres * scale - radius * GLYPH_REACH,
-  );
-  return {
-    look,
-    radius,
-    style: {
-      position: 'absolute',
-      left: 0,
-      top: 0,
-      transform: [{ translateX: translateX! }, { translateY: translateY! }],
-    },
-  };
-}
-
-interface FrameLinesProps {
+export interface FrameLinesProps {
   picture: Picture;
   view: CourtView;
   /** The frame before, drawn faintly. */

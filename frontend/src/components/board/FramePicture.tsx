@@ -1,0 +1,76 @@
+import { ARRIVAL_OPACITY, DEFENDER_LOOK } from '@hoops/core/board/picture.ts';
+import type { Marker } from '@hoops/core/court/diagram.ts';
+import { isDefender } from '@hoops/core/court/frames.ts';
+import { GLYPH_REACH, glyphRadius, lookOf } from '@hoops/core/court/glyphs.ts';
+import type { CourtView } from '@hoops/core/court/view.ts';
+import isEqual from 'lodash/isEqual.js';
+import partition from 'lodash/partition.js';
+import { memo, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import Animated, { type CSSTransitionProperties } from 'react-native-reanimated';
+import { MarkerGlyph } from '../court/MarkerGlyph';
+import { FrameLines, type FrameLinesProps } from './FrameLines';
+
+const GLIDE: CSSTransitionProperties = {
+  transitionProperty: 'transform',
+  transitionDuration: 180,
+  transitionTimingFunction: 'ease-out',
+};
+
+interface Placing {
+  view: CourtView;
+  width: number;
+  /** To a new place, markers slide and do not jump. */
+  glides?: boolean;
+}
+
+const PlacedMarker = memo(function PlacedMarker({
+  marker,
+  view,
+  width,
+  glides,
+  arriving,
+}: Placing & { marker: Marker; arriving?: boolean }) {
+  const look = lookOf(marker);
+  if (!look) return null;
+  const { opacity, size } = isDefender(marker) ? DEFENDER_LOOK : { opacity: 1, size: 1 };
+  const scale = width / view.width;
+  const radius = glyphRadius(look, view) * size * scale;
+  const corner = (metres: number): number => metres * scale - radius * GLYPH_REACH;
+  const place = {
+    opacity: arriving ? opacity * ARRIVAL_OPACITY : opacity,
+    transform: [{ translateX: corner(marker.x - view.x) }, { translateY: corner(marker.y - view.y) }],
+  };
+  const testID = `${arriving ? 'arrival' : 'board'}-${marker.id}`;
+  const glyph = <MarkerGlyph look={look} marker={marker.role} radius={radius} />;
+  return glides ? (
+    <Animated.View testID={testID} style={[styles.marker, place, GLIDE]}>
+      {glyph}
+    </Animated.View>
+  ) : (
+    <View testID={testID} style={[styles.marker, place]}>
+      {glyph}
+    </View>
+  );
+}, isEqual);
+
+/** Goes on a `CourtFloor`: everyone where the frame begins, its lines, and faintly where they lead. */
+export function FramePicture({ width, glides, ...lines }: Placing & FrameLinesProps): ReactElement {
+  const { picture, view } = lines;
+  const [defenders, others] = partition(picture.markers, isDefender);
+  const standing = (marker: Marker): ReactElement => (
+    <PlacedMarker key={marker.id} {...{ marker, view, width, glides }} />
+  );
+  return (
+    <>
+      {defenders.map(standing)}
+      <FrameLines {...lines} />
+      {picture.arrivals.map((marker) => (
+        <PlacedMarker key={marker.id} arriving {...{ marker, view, width }} />
+      ))}
+      {others.map(standing)}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({ marker: { position: 'absolute', left: 0, top: 0 } });
