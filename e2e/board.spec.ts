@@ -100,7 +100,8 @@ test('a Spain pick-and-roll is drawn in Auto alone', async ({ board: { page, sav
   expect(actionsOf(await save())).toEqual([
     ['O4 cut', 'O3 cut', 'O5 screen X1'],
     ['O1 dribble', 'O3 screen X5'],
-    ['O5 cut', 'O3 cut', 'O1 pass O5'],
+    ['O5 cut'],
+    ['O3 cut', 'O1 pass O5'],
   ]);
 });
 

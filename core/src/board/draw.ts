@@ -59,7 +59,7 @@ function screenReach(scene: Scene, { tool, reach }: Stroke, actor: Marker, end: 
 
 /** What a stroke says, given whether its player has the ball when it begins. */
 function readStroke(scene: Scene, stroke: Stroke, actor: Marker, hasBall: boolean): DiagramLine | undefined {
-  const { tool, points, reach } = stroke;
+  const { tool, points } = stroke;
   const end = onFloor(points.at(-1)!);
   const flight = tool === 'pass' || (tool === 'auto' && hasBall) ? readFlight(scene, stroke, end) : undefined;
   if (flight || tool === 'pass') return flight;

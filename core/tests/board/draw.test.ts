@@ -45,7 +45,8 @@ describe('a stroke in Auto', () => {
     expect(actionsOf(board.frames)).toEqual([
       ['O3 cut', 'O5 screen X1'],
       ['O1 dribble', 'O3 screen X5'],
-      ['O5 cut', 'O3 cut'],
+      ['O5 cut'],
+      ['O3 cut'],
     ]);
   });
 
