@@ -1,3 +1,6 @@
+// Metro runs an import at its first use. Named here, the slowest ones run when this screen is preloaded, not on the tap.
+import 'react-native-chart-kit/v2';
+import 'react-native-reanimated';
 import { CATEGORIES } from '@hoops/core/player/terms.ts';
 import { COMBINE_RUNS, oldestFirst } from '@hoops/core/rating/run.ts';
 import { useDeferredValue, type ReactElement } from 'react';
