@@ -1,5 +1,5 @@
 import { defineConfig } from 'vitest/config';
 
 export default defineConfig({
-  test: { projects: ['core', 'backend', 'e2e/simulation'] },
+  test: { projects: ['core', 'backend', 'e2e/simulation', 'tools'] },
 });
