@@ -117,7 +117,7 @@ export function ballPoses(
   return moments.map(({ time, beat: index }) => {
     const beat = beats[index]!;
     const [ball, after] = [markerIn(beat.frame, id), markerIn(beat.next, id)];
-    if (ball) return { ...poseIn(beat, ball, after ?? ball, time), shown: true };
+    if (ball) return Object.assign(poseIn(beat, ball, after ?? ball, time), { shown: true });
     return { x: after?.x ?? 0, y: after?.y ?? 0, height: 0, shown: after !== undefined && time >= beat.end };
   });
 }

@@ -34,6 +34,7 @@ const TURNING = 0.28;
 /** In degrees a sample. Any faster, and the ball whips round the player. */
 const FASTEST_TURN = 17;
 
+const sizeOf = (marker?: Marker): number => (marker ? (marker.lifted ? LIFTED.scale : 1) : 0);
 const degreesOf = ({ x, y }: Point): number => (Math.atan2(x, -y) * 180) / Math.PI;
 const shortestTurn = (from: number, to: number): number => ((((to - from) % 360) + 540) % 360) - 180;
 
@@ -61,24 +62,26 @@ function wantedFacing(stride: Stride | undefined, beat: Beat, at: Point, time: n
   return beat.frame.markers.some(({ shape }) => shape === 'wall') ? 0 : degreesOf(heading(at, nearestRim(at)));
 }
 
-/** A player's, foot's or cone's pose at each moment. */
+/** A player's, foot's or cone's pose at each moment. This is the hot loop: spreading objects here doubles its time. */
 export function playerPoses(beats: readonly Beat[], moments: readonly Moment[], id: string): Pose[] {
   const strides = stridesOf(beats, id);
+  const stops = [markerIn(beats[0]!.frame, id), ...beats.map(({ next }) => markerIn(next, id))];
   let facing: number | undefined;
   return moments.map(({ time, beat: index }) => {
     const beat = beats[index]!;
     const stride = strides[index];
-    const [before, after] = [markerIn(beat.frame, id), markerIn(beat.next, id)];
-    const [from, to] = [before ?? after, after ?? before];
+    const before = stops[index];
+    const after = stops[index + 1];
+    const from = before ?? after;
+    const to = after ?? before;
     if (!from || !to) return { x: 0, y: 0, scale: 0, angle: 0 };
 
     const share = shareOf(stride ?? beat, time);
     const at = stride ? pointAlong(stride.path, covered(stride, time)) : mixPoints(from, to, share);
-    const sizeOf = (marker?: Marker): number => (marker ? (marker.lifted ? LIFTED.scale : 1) : 0);
     const scale = mix(sizeOf(before), sizeOf(after), share) + riseOf(stride, beat, from, time);
     if (isFoot(from)) {
       const opacity = mix(from.lifted ? LIFTED.opacity : 1, to.lifted ? LIFTED.opacity : 1, share);
-      return { ...at, scale, opacity, angle: mix(from.angle ?? 0, to.angle ?? 0, share) };
+      return { x: at.x, y: at.y, scale, opacity, angle: mix(from.angle ?? 0, to.angle ?? 0, share) };
     }
 
     const wanted = wantedFacing(stride, beat, at, time);
@@ -86,6 +89,6 @@ export function playerPoses(beats: readonly Beat[], moments: readonly Moment[], 
       facing === undefined
         ? wanted
         : facing + clamp(shortestTurn(facing, wanted) * TURNING, -FASTEST_TURN, FASTEST_TURN);
-    return { ...at, scale, angle: facing + (stride?.line?.style === 'turn' ? 360 * share : 0) };
+    return { x: at.x, y: at.y, scale, angle: facing + (stride?.line?.style === 'turn' ? 360 * share : 0) };
   });
 }

@@ -34,7 +34,9 @@ export interface Shape {
   opacity?: number;
 }
 
-export const pair = ({ x, y }: Point): string => `${+x.toFixed(3)} ${+y.toFixed(3)}`;
+export const toThousandths = (value: number): number => Math.round(value * 1000) / 1000;
+
+export const pair = ({ x, y }: Point): string => `${toThousandths(x)} ${toThousandths(y)}`;
 
 export const polyline = (points: readonly Point[]): string =>
   points.map((point, index) => `${index === 0 ? 'M' : 'L'}${pair(point)}`).join('');

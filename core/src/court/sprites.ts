@@ -8,6 +8,7 @@ import { clamp, mix, mixPoints } from './geometry.ts';
 import { glyphRadius, lookOf, type Look } from './glyphs.ts';
 import { handPoses } from './handPoses.ts';
 import { playerPoses, type Moment, type Pose } from './playerPoses.ts';
+import { toThousandths } from './shapes.ts';
 import type { Timeline } from './timeline.ts';
 import { markerRadius, type CourtView } from './view.ts';
 
@@ -59,8 +60,8 @@ function momentsOf({ beats, duration }: Timeline, until: number): Moment[] {
   });
 }
 
-function trackOf(poses: readonly Pose[], key: keyof Pose): number[] {
-  const values = poses.map((pose) => Math.round((pose[key] ?? 1) * 1000) / 1000);
+function trackOf(poses: readonly Pose[], read: (pose: Pose) => number): number[] {
+  const values = poses.map((pose) => toThousandths(read(pose)));
   return values.every((value) => value === values[0]) ? values.slice(0, 1) : values;
 }
 
@@ -90,20 +91,23 @@ export function spritesOf(timeline: Timeline, view: CourtView, until = timeline.
 
   const poseAt = (id: string, time: number): Pose | undefined => {
     const position = clamp(time / SAMPLE_MS, 0, moments.length - 1);
-    const [from, to] = [Math.floor, Math.ceil].map((round) => poses.get(id)?.[round(position)]);
-    return from && to && { ...from, ...mixPoints(from, to, position % 1) };
+    const from = poses.get(id)?.[Math.floor(position)];
+    const to = poses.get(id)?.[Math.ceil(position)];
+    if (!from || !to) return undefined;
+    const { x, y } = mixPoints(from, to, position % 1);
+    return { x, y, scale: from.scale, angle: from.angle };
   };
   const sprite = (id: string, role: MarkerRole, look: Look, track: Pose[]): Sprite => ({
     id,
     look,
     role,
     radius: glyphRadius(look, view),
-    x: trackOf(track, 'x'),
-    y: trackOf(track, 'y'),
-    scale: trackOf(track, 'scale'),
-    opacity: trackOf(track, 'opacity'),
+    x: trackOf(track, ({ x }) => x),
+    y: trackOf(track, ({ y }) => y),
+    scale: trackOf(track, ({ scale }) => scale),
+    opacity: trackOf(track, ({ opacity = 1 }) => opacity),
     // A player's facing places the ball, but the number stays upright.
-    angle: look === 'offence' || look === 'defence' || look === 'cone' ? [0] : trackOf(track, 'angle'),
+    angle: look === 'offence' || look === 'defence' || look === 'cone' ? [0] : trackOf(track, ({ angle }) => angle),
   });
 
   function ballSprites({ id }: Marker): Sprite[] {
