@@ -23,6 +23,7 @@ export const HALF_VIEW: CourtView = { ...FULL_VIEW, height: COURT.length / 2 + 2
 
 /** Width over height, wherever the action allows it. */
 const USUAL_ASPECT = 1.3;
+const WALL_ASPECT = 1.7;
 const NARROWEST = { court: 12.6, wall: 8, closeUp: 2.1 };
 /** Action that comes this near the baseline is shown with its basket. */
 const NEAR_BASKET = 6.5;
@@ -83,7 +84,7 @@ export function fitView(timeline: Timeline, alsoShown: readonly Point[] = []): C
   if (closeUp || bare) {
     const [wide, long] = [across.high - across.low, along.high - along.low];
     const width = Math.max(closeUp ? NARROWEST.closeUp : NARROWEST.wall, wide, long * (closeUp ? 1 : USUAL_ASPECT));
-    const height = Math.max(width / USUAL_ASPECT, long);
+    const height = Math.max(width / (bare ? WALL_ASPECT : USUAL_ASPECT), long);
     const y = bare ? along.low + padding * 0.4 : (along.low + along.high - height) / 2;
     return { x: (across.low + across.high - width) / 2, y, width, height, bare, closeUp };
   }

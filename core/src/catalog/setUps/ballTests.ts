@@ -1,5 +1,5 @@
 import { COURT } from '../../court/dimensions.ts';
-import { spot, type Place, type SpotName } from '../../court/spots.ts';
+import { spot, type Place } from '../../court/spots.ts';
 import {
   dribble,
   far,
@@ -19,7 +19,6 @@ import {
 import type { Beats } from '../authoring/scene.ts';
 import { dimension, type TestSetUp } from './setUp.ts';
 
-const FIVE_SPOTS: SpotName[] = ['leftCorner', 'leftWing', 'top', 'rightWing', 'rightCorner'];
 const toTheArc = (place: Place): TestSetUp['dimensions'] => [dimension('rim', toward('rim', place, COURT.threeRadius))];
 const foulLine = near('baseline', { down: COURT.laneLength });
 
@@ -27,16 +26,13 @@ const shootAndFetch = (to: Place): Beats => [shoot('O1'), rebound('O1', 'frontOf
 
 export const spotUp: TestSetUp = {
   dimensions: toTheArc('rightSlot'),
-  frames: onCourt(
-    { players: { O1: 'leftCorner' }, balls: ['O1'], cones: FIVE_SPOTS.slice(1).map((name) => toward(name, 'rim', -1)) },
-    [
-      step('Take 5 threes from the left corner.', 'Nimm 5 Dreier aus der linken Ecke.', shootAndFetch('leftWing')),
-      step('Then 5 from the left wing.', 'Dann 5 vom linken Flügel.', shootAndFetch('top')),
-      step('5 from the top.', '5 aus der Mitte.', shootAndFetch('rightWing')),
-      step('5 from the right wing.', '5 vom rechten Flügel.', shootAndFetch('rightCorner')),
-      step('The last 5 from the right corner.', 'Die letzten 5 aus der rechten Ecke.', shoot('O1')),
-    ],
-  ),
+  frames: onCourt({ players: { O1: 'leftCorner' }, balls: ['O1'] }, [
+    step('Take 5 threes from the left corner.', 'Nimm 5 Dreier aus der linken Ecke.', shootAndFetch('leftWing')),
+    step('Then 5 from the left wing.', 'Dann 5 vom linken Flügel.', shootAndFetch('top')),
+    step('5 from the top.', '5 aus der Mitte.', shootAndFetch('rightWing')),
+    step('5 from the right wing.', '5 vom rechten Flügel.', shootAndFetch('rightCorner')),
+    step('The last 5 from the right corner.', 'Die letzten 5 aus der rechten Ecke.', shoot('O1')),
+  ]),
 };
 
 export const onMove: TestSetUp = {
@@ -45,7 +41,7 @@ export const onMove: TestSetUp = {
     step(
       'Toss the ball ahead, run onto it and shoot a three.',
       'Wirf dir den Ball vor, lauf hinein und nimm den Dreier.',
-      selfToss('O1', 'top', { via: ['leftSlot'] }),
+      selfToss('O1', 'top'),
       shoot('O1'),
     ),
     step(

@@ -1,6 +1,6 @@
 import { LEGEND, LEGEND_MS, type LegendSymbol } from '@hoops/core/catalog/legend.ts';
 import { choreograph } from '@hoops/core/court/choreography.ts';
-import { useEffect, useMemo, useState, type ReactElement } from 'react';
+import { memo, useEffect, useMemo, type ReactElement } from 'react';
 import { View } from 'react-native';
 import type { SharedValue } from 'react-native-reanimated';
 import { Section } from '@/components/ui/Card';
@@ -8,11 +8,11 @@ import { Sheet } from '@/components/ui/Sheet';
 import { Column, Row } from '@/components/ui/Stack';
 import { Txt } from '@/components/ui/Txt';
 import { useClock } from '@/hooks/court/useClock';
+import { useGrowingCount } from '@/hooks/useGrowingCount';
 import { useReducedMotion } from '@/hooks/useReducedMotion';
 import { courtStrings } from '@/i18n/court';
 import { legendStrings } from '@/i18n/legend';
 import { useStrings } from '@/i18n/strings';
-import { whenIdle } from '@/platform/idle';
 import { themedStyles } from '@/theme/usePalette';
 import { CourtStage } from './CourtStage';
 
@@ -25,13 +25,13 @@ const GROUPS = {
 } satisfies Record<string, LegendSymbol[]>;
 const IN_ORDER: LegendSymbol[] = Object.values(GROUPS).flat();
 
-function Example({ symbol, time }: { symbol: LegendSymbol; time: SharedValue<number> }): ReactElement {
+const Example = memo(function Example({ symbol, time }: { symbol: LegendSymbol; time: SharedValue<number> }) {
   const choreography = useMemo(
     () => choreograph(LEGEND[symbol].frames, { frame: () => LEGEND[symbol].view })!,
     [symbol],
   );
   return <CourtStage choreography={choreography} width={EXAMPLE.width} time={time} step={0} paused />;
-}
+});
 
 function Symbols(): ReactElement[] {
   const t = useStrings(legendStrings);
@@ -41,10 +41,7 @@ function Symbols(): ReactElement[] {
   useEffect(() => time.set(reducedMotion ? LEGEND_MS : 0), [time, reducedMotion]);
 
   // The examples arrive a few at a time, so that the sheet opens at once.
-  const [ready, setReady] = useState(0);
-  useEffect(() => {
-    if (ready < IN_ORDER.length) void whenIdle().then(() => setReady(ready + 3));
-  }, [ready]);
+  const ready = useGrowingCount(IN_ORDER.length, { first: 0, batch: 2 });
 
   return (Object.keys(GROUPS) as (keyof typeof GROUPS)[]).map((group) => (
     <Section key={group} title={t(group)}>

@@ -1,6 +1,8 @@
 import type { DrillSummary } from '@hoops/core/catalog/drill.ts';
+import { useIsFocused } from '@react-navigation/native';
 import { memo, useEffect, useRef, type ReactElement } from 'react';
-import { FlatList, StyleSheet, View } from 'react-native';
+import { Keyboard, ScrollView, StyleSheet, View } from 'react-native';
+import { useGrowingCount } from '@/hooks/useGrowingCount';
 import { GUTTER, useIsWide } from '@/theme/layout';
 import { DrillCard } from './DrillCard';
 import { FavoriteStar } from './FavoriteStar';
@@ -19,28 +21,31 @@ interface DrillListProps {
   search: unknown;
 }
 
+/** Not a FlatList: mounting thumbnails during a scroll drops frames, and the catalogue is small enough to keep whole. */
 export const DrillList = memo(function DrillList({ drills, search }: DrillListProps): ReactElement {
   const wide = useIsWide();
-  const list = useRef<FlatList<DrillSummary>>(null);
-  useEffect(() => list.current?.scrollToOffset({ offset: 0, animated: false }), [search]);
+  const count = useGrowingCount(drills.length, { first: 8, batch: 3, of: search, paused: !useIsFocused() });
+  const list = useRef<ScrollView>(null);
+  useEffect(() => {
+    list.current?.scrollTo({ y: 0, animated: false });
+  }, [search]);
   return (
-    <FlatList
+    <ScrollView
       ref={list}
-      key={String(wide)}
-      data={drills}
-      numColumns={wide ? 2 : 1}
-      columnWrapperStyle={wide && styles.columns}
-      renderItem={({ item }) => <LibraryRow drill={item} half={wide} />}
-      initialNumToRender={8}
-      keyboardDismissMode="on-drag"
+      // Not keyboardDismissMode: in a browser, going back to the top would take the focus from the search field.
+      onScrollBeginDrag={Keyboard.dismiss}
       keyboardShouldPersistTaps="handled"
-      contentContainerStyle={styles.list}
-    />
+      contentContainerStyle={[styles.list, wide && styles.columns]}
+    >
+      {drills.slice(0, count).map((drill) => (
+        <LibraryRow key={drill.id} drill={drill} half={wide} />
+      ))}
+    </ScrollView>
   );
 });
 
 const styles = StyleSheet.create({
-  list: { gap: 8, paddingHorizontal: GUTTER, paddingBottom: GUTTER },
-  columns: { justifyContent: 'space-between' },
+  list: { rowGap: 8, paddingHorizontal: GUTTER, paddingBottom: GUTTER },
+  columns: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between' },
   half: { width: '49.4%' },
 });
