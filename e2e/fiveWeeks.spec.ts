@@ -1,5 +1,5 @@
 import { addDays } from '@hoops/core/dates.ts';
-import { button, expect, shownText, tab, test } from './support/fixtures.ts';
+import { button, expect, goOffline, goOnline, shownText, tab, test } from './support/fixtures.ts';
 import { plannedSessions, sessionRows, trainThrough } from './support/training.ts';
 
 // Europe's clocks go forward on the last Sunday of these weeks.
@@ -20,8 +20,10 @@ test('five weeks, from the first combine to a verdict and a plan that acts on it
   async function openOnDay(offset: number) {
     const date = addDays(FIRST_MONDAY, offset);
     await expect(shownText(page, 'Pending')).toHaveCount(0);
+    await goOffline(page);
     server.clock.set(`${date}T15:00:00Z`);
-    await page.goto(`${server.url}/app/train`);
+    // Reconnecting syncs, which also gives the app the server's time.
+    await goOnline(page);
     const dateLine = new Date(date).toLocaleDateString('en', {
       weekday: 'long',
       month: 'long',
