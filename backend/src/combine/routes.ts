@@ -2,6 +2,7 @@ import type { List } from '@hoops/core/api/list.ts';
 import { COMBINE_RUNS, oldestFirst, type RatedRun } from '@hoops/core/rating/run.ts';
 import type { RecordKind } from '@hoops/core/sync/records.ts';
 import { countRetests } from '../arena/retests.ts';
+import { awardForRun } from '../badges/award.ts';
 import type { Api } from '../http/api.ts';
 import { idParams } from '../http/fields.ts';
 import { notFound } from '../http/refusal.ts';
@@ -20,7 +21,10 @@ export function combineRoutes(api: Api, services: Services): void {
     kind: RATED_RUNS,
     body: runBody,
     prepare: prepareRun,
-    afterSave: (_run, { tx, userId, now }) => countRetests(tx, userId, now),
+    afterSave: async (run, context) => {
+      await countRetests(context.tx, context.userId, context.now);
+      await awardForRun(run, context);
+    },
     afterDelete: (_tombstone, { tx, userId, now }) => countRetests(tx, userId, now),
   });
 

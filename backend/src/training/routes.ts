@@ -2,6 +2,7 @@ import type { List } from '@hoops/core/api/list.ts';
 import type { Allowance } from '@hoops/core/limits/limits.ts';
 import { plans, sessions, type PlanWithSessions, type Session } from '@hoops/core/plan/session.ts';
 import { latestPlan, sessionsOf } from '@hoops/core/plan/week.ts';
+import { sessionsCountedForBadges } from '../badges/award.ts';
 import type { Api } from '../http/api.ts';
 import { notFound } from '../http/refusal.ts';
 import { loadUser } from '../me/accounts.ts';
@@ -45,5 +46,10 @@ export function trainingRoutes(api: Api, services: Services): void {
     }),
   );
 
-  recordRoutes(api, services, { kind: sessions, body: sessionBody, prepare: checkSession });
+  recordRoutes(api, services, {
+    kind: sessions,
+    body: sessionBody,
+    prepare: checkSession,
+    ...sessionsCountedForBadges,
+  });
 }

@@ -41,8 +41,11 @@ export function readGame(
     ...(forTeam && { opponentPts: figure('opponentPts') }),
   };
   const problems = gameProblems(value);
-  // Attempts that cannot be read say nothing about the makes.
-  for (const { made, taken } of SHOTS) if (unreadable[taken]) delete problems[made];
+  for (const { made, taken } of SHOTS) {
+    if (box[made] > 0 && !typed[taken].trim()) unreadable[taken] = 'attemptsMissing';
+    // Attempts that cannot be read say nothing about the makes.
+    if (unreadable[taken]) delete problems[made];
+  }
   return {
     value,
     problems: { ...problems, ...unreadable, date: dateProblem ?? (date > today ? 'futureGame' : undefined) },

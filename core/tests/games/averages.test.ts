@@ -1,0 +1,54 @@
+import fc from 'fast-check';
+import { expect, test } from 'vitest';
+import { asShown, averagesOf, meetsTarget, outcomesOf, runningAverages } from '../../src/games/averages.ts';
+import { lastEdits } from '../../src/games/merge.ts';
+import { currentSeason, seasonNameFor } from '../../src/games/seasons.ts';
+import { sampleGame, sampleSeason } from './samples.ts';
+
+test('a percentage is summed makes over summed attempts: none without attempts, 0 without makes', () => {
+  const games = [sampleGame({ pts: 20, fg2m: 1, fg2a: 1, fg3a: 2 }), sampleGame({ pts: 10, fg2m: 2, fg2a: 9 })];
+  expect(averagesOf(games)).toMatchObject({ games: 2, ppg: 15, p2: 30, p3: 0, ft: null });
+  expect(averagesOf([])).toMatchObject({ games: 0, ppg: null, p2: null });
+});
+
+test('halves round up, and a target is judged on the figure shown', () => {
+  expect([169 / 20, 29 / 20, 14.94].map(asShown)).toEqual([8.5, 1.5, 14.9]);
+  expect([14.96, 14.94, null].map((average) => meetsTarget(average, 15))).toEqual([true, false, false]);
+});
+
+test('the running averages have one point a day, in order, and end at the season averages', () => {
+  const fields = { pts: fc.nat(60), ftm: fc.nat(5), fta: fc.integer({ min: 5, max: 9 }) };
+  const game = fc
+    .record({ ...fields, date: fc.constantFrom('2026-12-30', '2027-01-02', '2027-01-03') })
+    .map(sampleGame);
+  fc.assert(
+    fc.property(fc.array(game, { minLength: 1 }), (games) => {
+      const running = runningAverages(games);
+      expect(running.map(({ date }) => date)).toEqual([...new Set(games.map(({ date }) => date))].sort());
+      expect(running.at(-1)).toMatchObject(averagesOf(games));
+      expect(running[0]).toMatchObject(averagesOf(games.filter(({ date }) => date === running[0].date)));
+    }),
+  );
+});
+
+test("a team's record counts only games with the opponent's score", () => {
+  const games = [60, 60, 80, 70, undefined].map((opponentPts) => sampleGame({ pts: 70, opponentPts }));
+  expect(outcomesOf(games)).toEqual({ win: 2, loss: 1, tie: 1 });
+});
+
+test('the current season is the one that is running', () => {
+  const league = sampleSeason({ startDate: '2026-10-01', endDate: '2027-04-30' });
+  const cup = sampleSeason({ startDate: '2026-12-27', endDate: '2026-12-30' });
+  const summer = sampleSeason({ startDate: '2027-06-01' });
+  const on = (today: string) => currentSeason([summer, league, cup], today);
+  expect(['2026-01-01', '2026-12-28', '2027-01-06', '2027-06-01'].map(on)).toEqual([league, cup, league, summer]);
+  expect(['2027-07-31', '2027-08-01'].map(seasonNameFor)).toEqual(['2026/27', '2027/28']);
+});
+
+test('of several copies the last edit is kept, in any order, and a deletion wins a tie', () => {
+  const [kept, gone] = [sampleGame(), sampleGame()];
+  const edited = { ...kept, pts: 5, updatedAt: '2027-02-01T00:00:00.000Z' };
+  const copies = [kept, edited, gone, { id: gone.id, updatedAt: gone.updatedAt, deleted: true as const }];
+  const anyOrder = fc.shuffledSubarray(copies, { minLength: copies.length });
+  fc.assert(fc.property(anyOrder, (shuffled) => void expect(lastEdits(shuffled)).toEqual([edited])));
+});
