@@ -1,5 +1,7 @@
-import type { ReactElement } from 'react';
+import { lazyPart } from '../ui/lazyPart';
 
-export function BadgeNews(): ReactElement | null {
-  return null;
-}
+/** Mounted at the root. The badge rules and names stay out of the start-up bundle. */
+export const BadgeNews = lazyPart(
+  async () => (await import('./BadgeAnnouncer')).BadgeAnnouncer,
+  () => null,
+);

@@ -1,0 +1,43 @@
+import { BADGE_KINDS, BADGES } from '@hoops/core/badges/badges.ts';
+import type { ReactElement } from 'react';
+import { FlatList, StyleSheet } from 'react-native';
+import { BadgeGrid } from '@/components/badges/BadgeGrid';
+import { Card } from '@/components/ui/Card';
+import { Page } from '@/components/ui/Page';
+import { ProgressBar } from '@/components/ui/ProgressBar';
+import { Txt } from '@/components/ui/Txt';
+import { useBadges } from '@/hooks/badges/useBadges';
+import { badgeStrings } from '@/i18n/badges';
+import { useStrings } from '@/i18n/strings';
+import { GUTTER } from '@/theme/layout';
+
+export function BadgesScreen(): ReactElement {
+  const t = useStrings(badgeStrings);
+  const badges = useBadges();
+  const { earned } = badges;
+  const count = t('earnedCount', { earned: earned.size, all: BADGES.length });
+
+  const header = (
+    <Card look="hero">
+      <Txt kind="sheetTitle" tone="onBlue">
+        {count}
+      </Txt>
+      <ProgressBar share={earned.size / BADGES.length} label={count} tone="onBlue" track="blueWell" height={8} />
+    </Card>
+  );
+  return (
+    <Page wide scroll={false} title={t('title')}>
+      <FlatList
+        data={BADGE_KINDS}
+        keyExtractor={(kind) => kind}
+        initialNumToRender={1}
+        maxToRenderPerBatch={1}
+        ListHeaderComponent={header}
+        contentContainerStyle={styles.list}
+        renderItem={({ item }) => <BadgeGrid kind={item} badges={badges} />}
+      />
+    </Page>
+  );
+}
+
+const styles = StyleSheet.create({ list: { gap: 16, padding: GUTTER, paddingTop: 8 } });
