@@ -1,6 +1,8 @@
+import clamp from 'lodash/clamp.js';
 import type { Point } from '../court/diagram.ts';
 import { FLOOR } from '../court/dimensions.ts';
-import type { Place } from './lineup.ts';
+import type { RosterEntry } from '../teams/team.ts';
+import type { Lineup, Place } from './lineup.ts';
 
 // The lineup screen is laid out here, from its size alone. A drop is then plain arithmetic, with no measured
 // position that scrolling or resizing could leave stale.
@@ -56,7 +58,7 @@ export interface BoardLayout {
 
 /** How much larger than on the bench a token is drawn on this court. */
 export function zoomOn(court: Size): number {
-  return Math.max(1, Math.min(1.5, court.width / 480));
+  return clamp(court.width / 480, 1, 1.5);
 }
 
 /** A court on its own, for looking at. */
@@ -98,7 +100,7 @@ function phone({ width, height }: Size): Omit<BoardLayout, 'spots'> {
   };
 }
 
-const sidePane = (width: number): number => Math.max(290, Math.min(400, width * 0.34));
+const sidePane = (width: number): number => clamp(width * 0.34, 290, 400);
 
 function uprightTablet({ width, height }: Size): Omit<BoardLayout, 'spots'> {
   const court = courtWithin({ x: 0, y: 0, width, height: height - GAP.tablet - BENCH_FRAME - 3 * SEAT_HEIGHT });
@@ -141,13 +143,38 @@ export function seatBench({ bench, form }: BoardLayout, players: number): Seatin
   const columns = runsOn ? Math.ceil(players / down) : across;
   // Half a token at the edge shows that there is more.
   const seatWidth = room / (runsOn ? across - 0.5 : across);
-  const rowHeight = Math.min(SEAT_HEIGHT + 14, Math.max(SEAT_HEIGHT, view.height / down));
+  const rowHeight = clamp(view.height / down, SEAT_HEIGHT, SEAT_HEIGHT + 14);
   const seats = Array.from({ length: players }, (_, index) => ({
     x: BENCH_PADDING + ((index % columns) + 0.5) * seatWidth,
     y: Math.floor(index / columns) * rowHeight + TOKEN.above + (rowHeight - SEAT_HEIGHT) / 2,
   }));
   const content = { width: columns * seatWidth + 2 * BENCH_PADDING, height: Math.ceil(players / columns) * rowHeight };
   return { view, scrollsSideways, scrolls, content, seatWidth, seats };
+}
+
+export interface Arrangement {
+  /** In seat order: the roster's, with the unavailable last. */
+  bench: RosterEntry[];
+  seating: Seating;
+  /** Where each player is on the board, by entry id, before any scrolling. */
+  homes: Record<string, Point>;
+}
+
+export function arrange(layout: BoardLayout, roster: readonly RosterEntry[], lineup: Lineup): Arrangement {
+  const bench = roster
+    .filter(({ id }) => !lineup.includes(id))
+    .sort((a, b) => Number(b.available) - Number(a.available));
+  const seating = seatBench(layout, bench.length);
+  const { view, seats } = seating;
+  const homes = Object.fromEntries([
+    ...layout.spots.flatMap((spot, index) => (lineup[index] ? [[lineup[index], spot]] : [])),
+    ...seats.map(({ x, y }, index) => [bench[index]?.id, { x: view.x + x, y: view.y + y }]),
+  ]);
+  return { bench, seating, homes };
+}
+
+export function nearestIn(box: Box, { x, y }: Point): Point {
+  return { x: clamp(x, box.x, box.x + box.width), y: clamp(y, box.y, box.y + box.height) };
 }
 
 export function contains(box: Box, { x, y }: Point): boolean {

@@ -1,10 +1,8 @@
-import type { Point } from '@hoops/core/court/diagram.ts';
-import { layOutBoard, seatBench, zoomOn, type Size } from '@hoops/core/lineup/layout.ts';
-import { startersOf, type Lineup } from '@hoops/core/lineup/lineup.ts';
+import { arrange, layOutBoard, nearestIn, zoomOn, type Size } from '@hoops/core/lineup/layout.ts';
+import { startersOf } from '@hoops/core/lineup/lineup.ts';
 import type { Tapped } from '@hoops/core/lineup/taps.ts';
 import { POSITIONS } from '@hoops/core/player/terms.ts';
-import type { CoachedTeam, RosterEntry } from '@hoops/core/teams/team.ts';
-import clamp from 'lodash/clamp.js';
+import type { CoachedTeam } from '@hoops/core/teams/team.ts';
 import { useCallback, useEffect, useLayoutEffect, useMemo, useRef, type ReactElement } from 'react';
 import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import { useDrag, type Landing } from '@/hooks/lineup/useDrag';
@@ -19,11 +17,6 @@ import { ProfilePanel } from './ProfilePanel';
 import { Spot } from './Spot';
 import { Starter } from './Starter';
 
-function benchOf(roster: RosterEntry[], lineup: Lineup): RosterEntry[] {
-  const waiting = roster.filter(({ id }) => !lineup.includes(id));
-  return [...waiting.filter(({ available }) => available), ...waiting.filter(({ available }) => !available)];
-}
-
 /** Profile, court and bench, filling a space of the given size. */
 export function Board({
   team,
@@ -36,27 +29,17 @@ export function Board({
   const { lineup, selected, lastMove } = editor;
   const words = useLineupWords(roster);
   const layout = useMemo(() => layOutBoard({ width, height }), [width, height]);
-  const bench = benchOf(roster, lineup);
-  const seating = seatBench(layout, bench.length);
+  const { bench, seating, homes } = useMemo(() => arrange(layout, roster, lineup), [layout, roster, lineup]);
   const starters = startersOf(lineup, roster);
-
-  function restingPlace(entryId: string, after: Lineup, scrolled: Point): Landing {
-    const spot = layout.spots[after.indexOf(entryId)];
-    if (spot) return { ...spot, scale: zoomOn(layout.court) };
-    const waiting = benchOf(roster, after);
-    const { seats, view } = seatBench(layout, waiting.length);
-    const { x, y } = seats[waiting.findIndex(({ id }) => id === entryId)] ?? { x: 0, y: 0 };
-    return {
-      x: view.x + clamp(x - scrolled.x, 0, view.width),
-      y: view.y + clamp(y - scrolled.y, 0, view.height),
-      scale: 1,
-    };
-  }
 
   const [drag, carriedId] = useDrag(({ entryId, over, tapped }, scrolled): Landing => {
     if (tapped) editor.tap({ entryId });
-    return restingPlace(entryId, over === null ? lineup : editor.move(entryId, over), scrolled);
+    const after = over === null ? lineup : editor.move(entryId, over);
+    const home = arrange(layout, roster, after).homes[entryId] ?? layout.bench;
+    if (after.includes(entryId)) return { ...home, scale: zoomOn(layout.court) };
+    return { ...nearestIn(seating.view, { x: home.x - scrolled.x, y: home.y - scrolled.y }), scale: 1 };
   });
+  useLayoutEffect(() => drag.homes.set(homes), [drag, homes]);
   const carried = roster.find(({ id }) => id === carriedId);
 
   // One function for good, so that a move renders only the tokens that it concerns.

@@ -1,9 +1,9 @@
 import type { Point } from '@hoops/core/court/diagram.ts';
-import { useLayoutEffect, type ReactElement, type ReactNode } from 'react';
-import Animated, { Easing, useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
+import { useState, type ReactElement, type ReactNode } from 'react';
+import Animated, { useReducedMotion } from 'react-native-reanimated';
 import { tokenAt } from './placement';
 
-const GLIDE = { duration: 240, easing: Easing.out(Easing.cubic) };
+const GLIDE_MS = 240;
 const ORIGIN = { x: 0, y: 0 };
 
 interface GlidingProps {
@@ -17,17 +17,30 @@ interface GlidingProps {
   children: ReactNode;
 }
 
-/** A token's box, which slides to its place whenever that changes. */
-export function Gliding({ to: { x: toX, y: toY }, from, width, zoom = 1, jump, children }: GlidingProps): ReactElement {
-  const x = useSharedValue(from && !jump ? from.x : toX);
-  const y = useSharedValue(from && !jump ? from.y : toY);
-  useLayoutEffect(() => {
-    if (x.get() === toX && y.get() === toY) return;
-    x.set(jump ? toX : withTiming(toX, GLIDE));
-    y.set(jump ? toY : withTiming(toY, GLIDE));
-  }, [x, y, toX, toY, jump]);
-  const motion = useAnimatedStyle(() => ({
-    transform: [{ translateX: x.get() }, { translateY: y.get() }, { scale: zoom }],
-  }));
-  return <Animated.View style={[tokenAt(ORIGIN, width), motion]}>{children}</Animated.View>;
+/** A token's box, which slides to its place whenever that changes. As a transition, a whole bench costs no script. */
+export function Gliding({ to, from, width, zoom = 1, jump, children }: GlidingProps): ReactElement {
+  const still = useReducedMotion() || jump;
+  const [entrance] = useState(
+    () =>
+      from &&
+      !still && {
+        animationName: { from: { transform: [{ translateX: from.x }, { translateY: from.y }, { scale: 1 }] } },
+        animationDuration: GLIDE_MS,
+        animationTimingFunction: 'ease-out' as const,
+      },
+  );
+  return (
+    <Animated.View
+      style={{
+        ...tokenAt(ORIGIN, width),
+        ...entrance,
+        transform: [{ translateX: to.x }, { translateY: to.y }, { scale: zoom }],
+        transitionProperty: 'transform',
+        transitionDuration: still ? 0 : GLIDE_MS,
+        transitionTimingFunction: 'ease-out',
+      }}
+    >
+      {children}
+    </Animated.View>
+  );
 }

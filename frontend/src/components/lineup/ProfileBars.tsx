@@ -1,6 +1,6 @@
 import type { FiveProfile } from '@hoops/core/lineup/profile.ts';
 import { CATEGORIES, type Category } from '@hoops/core/player/terms.ts';
-import { memo, type ReactElement } from 'react';
+import { useMemo, type ReactElement } from 'react';
 import { View, type DimensionValue } from 'react-native';
 import { BLANK, useFormat } from '@/i18n/format';
 import { lineupStrings } from '@/i18n/lineup';
@@ -11,78 +11,72 @@ import { Txt, type Tone } from '../ui/Txt';
 
 const share = (rating: number): DimensionValue => `${(rating / 99) * 100}%`;
 
-interface BarProps {
-  category: Category;
-  rating: number | null;
-  change: number;
-  tone: Tone;
-  roomy: boolean;
+function toneOf(category: Category, { strength, weakness }: FiveProfile): Tone {
+  if (category === strength) return 'green';
+  return category === weakness ? 'amber' : 'blue';
 }
-
-const Bar = memo(function Bar({ category, rating, change, tone, roomy }: BarProps): ReactElement {
-  const t = useStrings(lineupStrings);
-  const name = useStrings(termStrings)(`category.${category}`);
-  const styles = useStyles();
-  const colors = usePalette();
-  const moved = useFormat().change(change);
-  const accent = change > 0 ? 'green' : 'red';
-  return (
-    <View
-      accessible
-      role="img"
-      aria-label={`${name} ${rating ?? t('unrated')}${change ? ` (${moved})` : ''}`}
-      style={roomy ? styles.third : styles.sixth}
-    >
-      <View style={styles.figures}>
-        <Txt
-          kind={roomy ? 'figure' : 'heading'}
-          style={!roomy && styles.rating}
-          tone={rating === null ? 'muted' : 'text'}
-          allowFontScaling={false}
-        >
-          {rating ?? BLANK}
-        </Txt>
-        {change !== 0 && (
-          <Txt kind="strong" tone={`${accent}Text`} allowFontScaling={false} style={!roomy && styles.change}>
-            {moved}
-          </Txt>
-        )}
-      </View>
-      <View style={styles.track}>
-        <View style={{ width: share((rating ?? 0) - Math.max(0, change)), backgroundColor: colors[tone] }} />
-        <View style={{ width: share(Math.abs(change)), backgroundColor: colors[accent] }} />
-      </View>
-      <Txt kind="tab" style={!roomy && styles.name} tone="muted" numberOfLines={1} allowFontScaling={false}>
-        {roomy ? name : t(`short.${category}`)}
-      </Txt>
-    </View>
-  );
-});
 
 interface ProfileBarsProps {
   profile: FiveProfile;
-  /** What it is compared with. */
+  /** What it is compared with. Green and red then mean gain and loss. */
   before?: FiveProfile;
   /** Two rows, with the categories' full names. */
   roomy?: boolean;
 }
 
-export function ProfileBars({ profile, before, roomy = false }: ProfileBarsProps): ReactElement {
+export function ProfileBars({ profile, before, roomy }: ProfileBarsProps): ReactElement {
+  const t = useStrings(lineupStrings);
+  const term = useStrings(termStrings);
+  const format = useFormat();
   const styles = useStyles();
+  const colors = usePalette();
+
+  // This renders in mid-drag, so the words that never change are made once.
+  const columns = useMemo(
+    () =>
+      CATEGORIES.map((category) => {
+        const name = term(`category.${category}`);
+        const caption = (
+          <Txt kind="tab" tone="muted" numberOfLines={1} allowFontScaling={false} style={!roomy && styles.name}>
+            {roomy ? name : t(`short.${category}`)}
+          </Txt>
+        );
+        return { category, name, caption };
+      }),
+    [t, term, roomy, styles],
+  );
+
   return (
     <View style={styles.bars}>
-      {CATEGORIES.map((category) => {
+      {columns.map(({ category, name, caption }) => {
         const [rating, was] = [profile.ratings[category], before?.ratings[category] ?? null];
         const change = rating === null || was === null ? 0 : rating - was;
-        // While comparing, green and red mean gain and loss.
-        const tone = before
-          ? 'blue'
-          : category === profile.strength
-            ? 'green'
-            : category === profile.weakness
-              ? 'amber'
-              : 'blue';
-        return <Bar key={category} {...{ category, rating, change, tone, roomy }} />;
+        const moved = change === 0 ? '' : format.change(change);
+        const accent = change > 0 ? 'green' : 'red';
+        const tone = before ? 'blue' : toneOf(category, profile);
+        const spoken = `${name} ${rating ?? t('unrated')}${moved && ` (${moved})`}`;
+        return (
+          <View key={category} accessible role="img" aria-label={spoken} style={roomy ? styles.third : styles.sixth}>
+            <View style={styles.figures}>
+              <Txt
+                kind={roomy ? 'figure' : 'heading'}
+                tone={rating === null ? 'muted' : 'text'}
+                allowFontScaling={false}
+                style={!roomy && styles.rating}
+              >
+                {rating ?? BLANK}
+              </Txt>
+              <Txt kind="strong" tone={`${accent}Text`} allowFontScaling={false} style={!roomy && styles.change}>
+                {moved}
+              </Txt>
+            </View>
+            <View style={styles.track}>
+              <View style={{ width: share((rating ?? 0) - Math.max(0, change)), backgroundColor: colors[tone] }} />
+              <View style={{ width: share(Math.abs(change)), backgroundColor: colors[accent] }} />
+            </View>
+            {caption}
+          </View>
+        );
       })}
     </View>
   );

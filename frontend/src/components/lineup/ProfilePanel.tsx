@@ -3,11 +3,11 @@ import { movePlayer, sameLineup, type Lineup } from '@hoops/core/lineup/lineup.t
 import { profileOf, type FiveProfile } from '@hoops/core/lineup/profile.ts';
 import type { Category } from '@hoops/core/player/terms.ts';
 import type { CoachedTeam } from '@hoops/core/teams/team.ts';
-import { memo, type ReactElement } from 'react';
+import { memo, useSyncExternalStore, type ReactElement } from 'react';
 import { View } from 'react-native';
-import type { Drag } from '@/hooks/lineup/useDrag';
+import type { Carry, Drag } from '@/hooks/lineup/useDrag';
+import type { Move } from '@/hooks/lineup/useLineupEditor';
 import type { LineupWords } from '@/hooks/lineup/useLineupWords';
-import { useObserved } from '@/hooks/useObserved';
 import { lineupStrings } from '@/i18n/lineup';
 import { useStrings } from '@/i18n/strings';
 import { termStrings } from '@/i18n/terms';
@@ -18,6 +18,12 @@ import { placed } from './placement';
 import { ProfileBars } from './ProfileBars';
 
 const ONE_LINE = { numberOfLines: 1, maxFontSizeMultiplier: 1.15 };
+
+function moveOf(held: Carry | null, from: Lineup): Move | null {
+  if (!held || held.dropped || held.over === null) return null;
+  const { entryId, over: to } = held;
+  return sameLineup(movePlayer(from, entryId, to), from) ? null : { from, entryId, to };
+}
 
 function Verdict({ profile: { strength, weakness, starters, ratedStarters } }: { profile: FiveProfile }): ReactElement {
   const t = useStrings(lineupStrings);
@@ -64,11 +70,10 @@ export const ProfilePanel = memo(function ProfilePanel({
   const level = useStrings(termStrings)(`level.${team.level}`);
   const styles = useStyles();
   const roomy = layout.form !== 'phone';
-  const held = useObserved(carry);
-  const move =
-    held && !held.dropped && held.over !== null ? { from: lineup, entryId: held.entryId, to: held.over } : null;
-  const next = move ? movePlayer(lineup, move.entryId, move.to) : lineup;
-  const preview = move && !sameLineup(next, lineup) ? move : null;
+  // Only a hover that would change the five renders this again.
+  const held = useSyncExternalStore(carry.subscribe, () => (moveOf(carry.get(), lineup) ? carry.get() : null));
+  const preview = moveOf(held, lineup);
+  const next = preview ? movePlayer(lineup, preview.entryId, preview.to) : lineup;
   const profile = profileOf(next, team.roster);
   const basis = t('profile.basis', { rated: profile.ratedStarters, starters: profile.starters, level });
 

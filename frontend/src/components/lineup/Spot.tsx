@@ -47,7 +47,7 @@ export const Spot = memo(function Spot({
   const home = layout.spots[index]!;
   const zoom = zoomOn(layout.court);
   const width = COURT_TOKEN_WIDTH * zoom;
-  const { gesture, press } = useTokenGesture(drag, layout, { entryId, home, width, zoom }, () =>
+  const { gesture, press } = useTokenGesture(drag, layout, { entryId, width, zoom }, () =>
     onTap(entryId ? { entryId } : { spot: index }),
   );
 

@@ -28,6 +28,8 @@ export interface Drag {
   over: SharedValue<Place | null>;
   /** Whose gesture counts, should two fingers be down. */
   holder: SharedValue<string | null>;
+  /** Each player's place on the board, before any scrolling. Kept here so that a move rebuilds no gestures. */
+  homes: SharedValue<Record<string, Point>>;
   /** How far the bench has scrolled. */
   scrolled: SharedValue<Point>;
   carry: Observable<Carry | null>;
@@ -46,6 +48,7 @@ export function useDrag(onDrop: (carry: Carry, scrolled: Point) => Landing): [Dr
   const slack = useSharedValue(0);
   const over = useSharedValue<Place | null>(null);
   const holder = useSharedValue<string | null>(null);
+  const homes = useSharedValue<Record<string, Point>>({});
   const scrolled = useSharedValue({ x: 0, y: 0 });
   const [carry] = useState(() => observable<Carry | null>(null));
 
@@ -76,8 +79,8 @@ export function useDrag(onDrop: (carry: Carry, scrolled: Point) => Landing): [Dr
   useEffect(() => lockScrollingWhile(() => holder.get() !== null), [holder]);
 
   const drag = useMemo(
-    () => ({ x, y, scale, grip, slack, over, holder, scrolled, carry }),
-    [x, y, scale, grip, slack, over, holder, scrolled, carry],
+    () => ({ x, y, scale, grip, slack, over, holder, homes, scrolled, carry }),
+    [x, y, scale, grip, slack, over, holder, homes, scrolled, carry],
   );
   return [drag, useSyncExternalStore(carry.subscribe, () => carry.get()?.entryId)];
 }

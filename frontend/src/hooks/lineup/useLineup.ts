@@ -37,6 +37,8 @@ export function useLineup(team: CoachedTeam): [Lineup, (lineup: Lineup) => void]
   const { save } = useRecordWriter(lineups);
   useMending(team);
   const latest = own && own.updatedAt > lineupUpdatedAt ? own.lineup : team.lineup;
-  const lineup = useMemo(() => keepToRoster(latest, roster), [latest, roster]);
+  // The server's echo of an edit is another array with the same five, and should not render the court again.
+  const spelled = JSON.stringify(keepToRoster(latest, roster));
+  const lineup = useMemo(() => JSON.parse(spelled) as Lineup, [spelled]);
   return [lineup, (next) => void save({ id, lineup: next, updatedAt: lineupUpdatedAt })];
 }

@@ -17,8 +17,6 @@ const CLICK_AFTER_DRAG_MS = 300;
 export interface TokenPlace {
   /** Null on an open spot. */
   entryId: string | null;
-  /** The centre of the disc on the board, before any scrolling. */
-  home: Point;
   width: number;
   zoom: number;
   /** For a bench token: the direction in which the bench scrolls, if it does. */
@@ -38,13 +36,13 @@ function swipeFor(bench: TokenPlace['bench']): PanGesture {
 export function useTokenGesture(
   drag: Drag,
   layout: BoardLayout,
-  { entryId, home: { x: homeX, y: homeY }, width, zoom, bench }: TokenPlace,
+  { entryId, width, zoom, bench }: TokenPlace,
   onTap: () => void,
 ): { gesture: ComposedGesture; press: () => void } {
   const droppedAt = useSharedValue(0);
 
   const gesture = useMemo(() => {
-    const { x, y, scale, grip, slack, over, holder, scrolled } = drag;
+    const { x, y, scale, grip, slack, over, holder, homes, scrolled } = drag;
     const tell = drag.carry.set;
     const id = entryId ?? '';
     const liftedScale = LIFTED_SCALE * zoomOn(layout.court);
@@ -53,7 +51,8 @@ export function useTokenGesture(
     const restingAt = (): Point => {
       'worklet';
       const scroll = bench ? scrolled.get() : { x: 0, y: 0 };
-      return { x: homeX - scroll.x, y: homeY - scroll.y };
+      const home = homes.get()[id] ?? scroll;
+      return { x: home.x - scroll.x, y: home.y - scroll.y };
     };
 
     // The token's own view stays put during a drag, so a touch relative to it is a point on the board.
@@ -111,7 +110,7 @@ export function useTokenGesture(
       carrying(swipeFor(bench), 'swipe'),
       carrying(Gesture.Pan().activateAfterLongPress(HOLD_MS), 'hold'),
     );
-  }, [drag, layout, entryId, homeX, homeY, width, zoom, bench, droppedAt]);
+  }, [drag, layout, entryId, width, zoom, bench, droppedAt]);
 
   // Another coach's change can take a token away in mid-drag, and its gesture then never ends.
   useEffect(
