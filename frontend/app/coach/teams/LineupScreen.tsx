@@ -27,21 +27,23 @@ const REFRESH_MS = 10_000;
 function LineupPage({ team }: { team: CoachedTeam }): ReactElement {
   const t = useStrings(lineupStrings);
   const common = useStrings(commonStrings);
-  const editor = useLineupEditor(team);
+  const { canUndo, ...editor } = useLineupEditor(team);
   const saveState = useSaveState(team.id);
   const [size, setSize] = useState<Size>();
   const [sheet, setSheet] = useState<'suggest' | 'share'>();
-  const { lineup, selected, undo } = editor;
+  const { lineup, selected, actions } = editor;
+  const { roster, level, name } = team;
   const isEmpty = !lineup.some(Boolean);
   const starterInHand = selected && 'entryId' in selected && lineup.includes(selected.entryId) && selected.entryId;
-  const sheetProps = { team, lineup, onClose: () => setSheet(undefined) };
+  const closeSheet = useCallback(() => setSheet(undefined), []);
+  const sheetProps = { roster, lineup, onClose: closeSheet };
 
   return (
     <Page
       wide
       scroll={false}
       title={t('title')}
-      subtitle={`${t(saveState)} · ${team.name}`}
+      subtitle={`${t(saveState)} · ${name}`}
       actions={
         <IconButton icon="share-outline" label={t('shareImage')} disabled={isEmpty} onPress={() => setSheet('share')} />
       }
@@ -53,17 +55,17 @@ function LineupPage({ team }: { team: CoachedTeam }): ReactElement {
           // A screen that is covered measures as nothing.
           onLayout={({ nativeEvent: { layout } }) => layout.width > 0 && setSize(layout)}
         >
-          {size && <Board team={team} editor={editor} width={size.width} height={size.height} />}
+          {size && <Board {...editor} roster={roster} level={level} width={size.width} height={size.height} />}
         </View>
       </GestureHandlerRootView>
       <Row gap={8} style={styles.tools}>
-        <IconButton icon="arrow-undo" size={48} label={common('undo')} disabled={!undo} onPress={undo} />
+        <IconButton icon="arrow-undo" size={48} label={common('undo')} disabled={!canUndo} onPress={actions.undo} />
         <IconButton
           icon="trash-outline"
           size={48}
           label={t('clear')}
           disabled={isEmpty}
-          onPress={() => editor.replace(EMPTY_LINEUP)}
+          onPress={() => actions.replace(EMPTY_LINEUP)}
         />
         {starterInHand ? (
           <Button
@@ -72,7 +74,7 @@ function LineupPage({ team }: { team: CoachedTeam }): ReactElement {
             icon="arrow-down"
             label={t('toBench')}
             style={styles.main}
-            onPress={() => editor.move(starterInHand, 'bench')}
+            onPress={() => actions.move(starterInHand, 'bench')}
           />
         ) : (
           <Button
@@ -84,8 +86,8 @@ function LineupPage({ team }: { team: CoachedTeam }): ReactElement {
           />
         )}
       </Row>
-      <SuggestSheet {...sheetProps} visible={sheet === 'suggest'} onUse={editor.replace} />
-      <ShareSheet {...sheetProps} visible={sheet === 'share'} />
+      <SuggestSheet {...sheetProps} level={level} visible={sheet === 'suggest'} onUse={actions.replace} />
+      <ShareSheet {...sheetProps} name={name} visible={sheet === 'share'} />
     </Page>
   );
 }

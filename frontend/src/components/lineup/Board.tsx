@@ -1,9 +1,8 @@
 import { arrange, layOutBoard, nearestIn, zoomOn, type Size } from '@hoops/core/lineup/layout.ts';
 import { startersOf } from '@hoops/core/lineup/lineup.ts';
-import type { Tapped } from '@hoops/core/lineup/taps.ts';
 import { POSITIONS } from '@hoops/core/player/terms.ts';
 import type { CoachedTeam } from '@hoops/core/teams/team.ts';
-import { useCallback, useEffect, useLayoutEffect, useMemo, useRef, type ReactElement } from 'react';
+import { memo, useEffect, useLayoutEffect, useMemo, type ReactElement } from 'react';
 import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import { useDrag, type Landing } from '@/hooks/lineup/useDrag';
 import type { LineupEditor } from '@/hooks/lineup/useLineupEditor';
@@ -17,36 +16,35 @@ import { ProfilePanel } from './ProfilePanel';
 import { Spot } from './Spot';
 import { Starter } from './Starter';
 
+type BoardProps = Size & Pick<CoachedTeam, 'roster' | 'level'> & Omit<LineupEditor, 'canUndo'>;
+
 /** Profile, court and bench, filling a space of the given size. */
-export function Board({
-  team,
-  editor,
+export const Board = memo(function Board({
+  roster,
+  level,
+  lineup,
+  selected,
+  lastMove,
+  actions,
   width,
   height,
-}: Size & { team: CoachedTeam; editor: LineupEditor }): ReactElement {
+}: BoardProps): ReactElement {
   const t = useStrings(lineupStrings);
-  const { roster } = team;
-  const { lineup, selected, lastMove } = editor;
   const words = useLineupWords(roster);
   const layout = useMemo(() => layOutBoard({ width, height }), [width, height]);
   const { bench, seating, homes } = useMemo(() => arrange(layout, roster, lineup), [layout, roster, lineup]);
   const starters = startersOf(lineup, roster);
 
-  const [drag, carriedId] = useDrag(({ entryId, over, tapped }, scrolled): Landing => {
-    if (tapped) editor.tap({ entryId });
-    const after = over === null ? lineup : editor.move(entryId, over);
+  const drag = useDrag(({ entryId, over, tapped }, scrolled): Landing => {
+    if (tapped) actions.tap({ entryId });
+    const after = over === null ? lineup : actions.move(entryId, over);
     const home = arrange(layout, roster, after).homes[entryId] ?? layout.bench;
     if (after.includes(entryId)) return { ...home, scale: zoomOn(layout.court) };
     return { ...nearestIn(seating.view, { x: home.x - scrolled.x, y: home.y - scrolled.y }), scale: 1 };
   });
   useLayoutEffect(() => drag.homes.set(homes), [drag, homes]);
-  const carried = roster.find(({ id }) => id === carriedId);
 
-  // One function for good, so that a move renders only the tokens that it concerns.
-  const latestTap = useRef(editor.tap);
-  useLayoutEffect(() => void (latestTap.current = editor.tap));
-  const onTap = useCallback((tapped: Tapped) => latestTap.current(tapped), []);
-
+  const onTap = actions.tap;
   const selectedId = selected && 'entryId' in selected ? selected.entryId : undefined;
   const selectedSpot = selected && 'spot' in selected ? selected.spot : lineup.indexOf(selectedId ?? '');
   const done = lastMove && words.move(lastMove);
@@ -61,7 +59,7 @@ export function Board({
 
   return (
     <View style={StyleSheet.absoluteFill}>
-      <ProfilePanel team={team} lineup={lineup} layout={layout} carry={drag.carry} words={words} />
+      <ProfilePanel {...{ roster, level, lineup, layout, words }} carry={drag.carry} />
       <Floor box={layout.court} />
       {POSITIONS.map((position, index) => (
         <Spot
@@ -70,29 +68,26 @@ export function Board({
           entryId={lineup[index] ?? null}
           label={words.spot(position, starters[index] ?? null)}
           selected={index === selectedSpot}
-          vacant={!lineup[index] || lineup[index] === carriedId}
           inviting={selectedId !== undefined}
         />
       ))}
-      <Bench {...{ layout, drag, words, onTap, seating, selectedId, carriedId }} players={bench} hint={hint()} />
+      <Bench {...{ layout, drag, words, onTap, seating, selectedId, lineup }} players={bench} hint={hint()} />
       <View style={styles.starters}>
         {roster.map((entry) => {
           const index = lineup.indexOf(entry.id);
           return index < 0 ? null : (
             <Starter
               key={entry.id}
-              {...{ entry, index, layout }}
+              {...{ entry, index, layout, drag }}
               name={words.shortName(entry.id)}
-              over={drag.over}
               selected={entry.id === selectedId}
-              carried={entry.id === carriedId}
             />
           );
         })}
       </View>
-      {carried && <CarriedToken drag={drag} player={carried} name={words.shortName(carried.id)} />}
+      <CarriedToken drag={drag} roster={roster} words={words} />
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({ starters: { ...StyleSheet.absoluteFill, pointerEvents: 'none' } });

@@ -3,7 +3,7 @@ import { movePlayer, sameLineup, type Lineup } from '@hoops/core/lineup/lineup.t
 import { profileOf, type FiveProfile } from '@hoops/core/lineup/profile.ts';
 import type { Category } from '@hoops/core/player/terms.ts';
 import type { CoachedTeam } from '@hoops/core/teams/team.ts';
-import { memo, useSyncExternalStore, type ReactElement } from 'react';
+import { memo, useDeferredValue, useSyncExternalStore, type ReactElement } from 'react';
 import { View } from 'react-native';
 import type { Carry, Drag } from '@/hooks/lineup/useDrag';
 import type { Move } from '@/hooks/lineup/useLineupEditor';
@@ -50,31 +50,34 @@ function Verdict({ profile: { strength, weakness, starters, ratedStarters } }: {
   );
 }
 
-interface ProfilePanelProps {
-  team: CoachedTeam;
+interface PanelProps extends Pick<CoachedTeam, 'roster' | 'level'> {
   lineup: Lineup;
   layout: BoardLayout;
-  carry: Drag['carry'];
   words: LineupWords;
 }
 
 /** While a player hovers over a place, it shows the five as they would be after the drop. */
-export const ProfilePanel = memo(function ProfilePanel({
-  team,
+export function ProfilePanel({ carry, ...panel }: PanelProps & { carry: Drag['carry'] }): ReactElement {
+  const held = useSyncExternalStore(carry.subscribe, () => (moveOf(carry.get(), panel.lineup) ? carry.get() : null));
+  // Deferred, so that the preview is rendered between the drag's frames and holds none of them up.
+  return <Panel {...panel} held={useDeferredValue(held)} />;
+}
+
+const Panel = memo(function Panel({
+  roster,
   lineup,
   layout,
-  carry,
   words,
-}: ProfilePanelProps): ReactElement {
+  held,
+  ...team
+}: PanelProps & { held: Carry | null }): ReactElement {
   const t = useStrings(lineupStrings);
   const level = useStrings(termStrings)(`level.${team.level}`);
   const styles = useStyles();
   const roomy = layout.form !== 'phone';
-  // Only a hover that would change the five renders this again.
-  const held = useSyncExternalStore(carry.subscribe, () => (moveOf(carry.get(), lineup) ? carry.get() : null));
   const preview = moveOf(held, lineup);
   const next = preview ? movePlayer(lineup, preview.entryId, preview.to) : lineup;
-  const profile = profileOf(next, team.roster);
+  const profile = profileOf(next, roster);
   const basis = t('profile.basis', { rated: profile.ratedStarters, starters: profile.starters, level });
 
   return (
@@ -98,7 +101,7 @@ export const ProfilePanel = memo(function ProfilePanel({
           </Txt>
         )}
       </Row>
-      <ProfileBars profile={profile} before={preview ? profileOf(lineup, team.roster) : undefined} roomy={roomy} />
+      <ProfileBars profile={profile} before={preview ? profileOf(lineup, roster) : undefined} roomy={roomy} />
       <Verdict profile={profile} />
     </View>
   );

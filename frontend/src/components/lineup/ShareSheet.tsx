@@ -1,6 +1,6 @@
 import type { Lineup } from '@hoops/core/lineup/lineup.ts';
 import type { Team } from '@hoops/core/teams/team.ts';
-import { useRef, type ReactElement } from 'react';
+import { memo, useRef, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { useShareImage } from '@/hooks/useShareImage';
 import { commonStrings } from '@/i18n/common';
@@ -13,14 +13,13 @@ import { Column } from '../ui/Stack';
 import { Txt } from '../ui/Txt';
 import { LineupPicture } from './LineupPicture';
 
-interface ShareSheetProps {
-  team: Team;
+interface ShareSheetProps extends Pick<Team, 'name' | 'roster'> {
   lineup: Lineup;
   visible: boolean;
   onClose: () => void;
 }
 
-export function ShareSheet({ team, lineup, ...sheet }: ShareSheetProps): ReactElement {
+export const ShareSheet = memo(function ShareSheet({ name, roster, lineup, ...sheet }: ShareSheetProps): ReactElement {
   const t = useStrings(lineupStrings);
   const common = useStrings(commonStrings);
   const styles = useStyles();
@@ -38,17 +37,17 @@ export function ShareSheet({ team, lineup, ...sheet }: ShareSheetProps): ReactEl
             {t('title')}
           </Txt>
           <Txt kind="sheetTitle" tone="onBlue">
-            {team.name}
+            {name}
           </Txt>
         </Column>
-        <LineupPicture lineup={lineup} roster={team.roster} />
+        <LineupPicture lineup={lineup} roster={roster} />
       </View>
       <Txt kind="caption" centered>
         {t('shareNote')}
       </Txt>
     </Sheet>
   );
-}
+});
 
 const useStyles = themedStyles((colors) => ({
   poster: { marginHorizontal: -13, padding: 6, borderRadius: 28, backgroundColor: colors.blue },

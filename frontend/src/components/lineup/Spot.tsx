@@ -5,7 +5,7 @@ import { memo, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
-import type { Drag } from '@/hooks/lineup/useDrag';
+import { useIsCarried, type Drag } from '@/hooks/lineup/useDrag';
 import { useTokenGesture } from '@/hooks/lineup/useTokenGesture';
 import { themedStyles } from '@/theme/usePalette';
 import { Tap } from '../ui/Tap';
@@ -21,8 +21,6 @@ interface SpotProps {
   entryId: string | null;
   label: string;
   selected: boolean;
-  /** Nobody stands here, or they are in the air. */
-  vacant: boolean;
   /** A player is in hand, and may go here. */
   inviting: boolean;
   layout: BoardLayout;
@@ -36,7 +34,6 @@ export const Spot = memo(function Spot({
   entryId,
   label,
   selected,
-  vacant,
   inviting,
   layout,
   drag,
@@ -44,6 +41,7 @@ export const Spot = memo(function Spot({
 }: SpotProps): ReactElement {
   const styles = useStyles();
   const [pressed, setPressed] = useState(false);
+  const vacant = useIsCarried(drag, entryId) || !entryId;
   const home = layout.spots[index]!;
   const zoom = zoomOn(layout.court);
   const width = COURT_TOKEN_WIDTH * zoom;

@@ -3,7 +3,7 @@ import { POSITIONS } from '@hoops/core/player/terms.ts';
 import type { RosterEntry } from '@hoops/core/teams/team.ts';
 import { memo, type ReactElement } from 'react';
 import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
-import type { Drag } from '@/hooks/lineup/useDrag';
+import { useIsCarried, type Drag } from '@/hooks/lineup/useDrag';
 import { Gliding } from './Gliding';
 import { COURT_TOKEN_WIDTH, Token } from './Token';
 
@@ -12,9 +12,8 @@ interface StarterProps {
   name: string;
   index: number;
   layout: BoardLayout;
-  over: Drag['over'];
+  drag: Drag;
   selected: boolean;
-  carried: boolean;
 }
 
 /** A player on the court, drawn above the spot's button. They fade while another hovers to take their place. */
@@ -23,11 +22,12 @@ export const Starter = memo(function Starter({
   name,
   index,
   layout,
-  over,
+  drag,
   selected,
-  carried,
 }: StarterProps): ReactElement {
   const { bench, court, spots } = layout;
+  const { over } = drag;
+  const carried = useIsCarried(drag, entry.id);
   const yielding = useAnimatedStyle(() => ({ opacity: withTiming(over.get() === index ? 0.2 : 1, { duration: 120 }) }));
   return (
     <Gliding

@@ -3,7 +3,7 @@ import { profileOf } from '@hoops/core/lineup/profile.ts';
 import { STYLES, suggestFive, type Choice, type Style } from '@hoops/core/lineup/suggest.ts';
 import { POSITIONS } from '@hoops/core/player/terms.ts';
 import type { CoachedTeam } from '@hoops/core/teams/team.ts';
-import { useMemo, useState, type ReactElement } from 'react';
+import { memo, useMemo, useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { lineupStrings } from '@/i18n/lineup';
 import { useStrings } from '@/i18n/strings';
@@ -39,18 +39,23 @@ function Reason({ choice: { entry, spot, asset } }: { choice: Choice }): ReactEl
   );
 }
 
-interface SuggestionProps {
-  team: CoachedTeam;
+interface SuggestionProps extends Pick<CoachedTeam, 'roster' | 'level'> {
   lineup: Lineup;
   visible: boolean;
   onClose: () => void;
   onUse: (lineup: Lineup) => void;
 }
 
-export function SuggestSheet({ team, lineup, visible, onClose, onUse }: SuggestionProps): ReactElement {
+export const SuggestSheet = memo(function SuggestSheet({
+  roster,
+  level: teamLevel,
+  lineup,
+  visible,
+  onClose,
+  onUse,
+}: SuggestionProps): ReactElement {
   const t = useStrings(lineupStrings);
   const [style, setStyle] = useState<Style>('balanced');
-  const { roster, level: teamLevel } = team;
   const {
     lineup: suggested,
     choices,
@@ -100,7 +105,7 @@ export function SuggestSheet({ team, lineup, visible, onClose, onUse }: Suggesti
       )}
     </Sheet>
   );
-}
+});
 
 const styles = StyleSheet.create({
   spot: { minWidth: 24 },

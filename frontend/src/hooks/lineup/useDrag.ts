@@ -39,8 +39,8 @@ export interface Landing extends Point {
   scale: number;
 }
 
-/** `onDrop` makes the move and says where the token comes to rest. The id is that of the player in the air. */
-export function useDrag(onDrop: (carry: Carry, scrolled: Point) => Landing): [Drag, string | undefined] {
+/** `onDrop` makes the move and says where the token comes to rest. */
+export function useDrag(onDrop: (carry: Carry, scrolled: Point) => Landing): Drag {
   const x = useSharedValue(0);
   const y = useSharedValue(0);
   const scale = useSharedValue(1);
@@ -78,9 +78,13 @@ export function useDrag(onDrop: (carry: Carry, scrolled: Point) => Landing): [Dr
 
   useEffect(() => lockScrollingWhile(() => holder.get() !== null), [holder]);
 
-  const drag = useMemo(
+  return useMemo(
     () => ({ x, y, scale, grip, slack, over, holder, homes, scrolled, carry }),
     [x, y, scale, grip, slack, over, holder, homes, scrolled, carry],
   );
-  return [drag, useSyncExternalStore(carry.subscribe, () => carry.get()?.entryId)];
+}
+
+/** Each token asks for itself, so that a lift renders one token and not the board. */
+export function useIsCarried({ carry }: Drag, entryId: string | null): boolean {
+  return useSyncExternalStore(carry.subscribe, () => carry.get()?.entryId === entryId);
 }

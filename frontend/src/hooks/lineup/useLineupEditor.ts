@@ -1,7 +1,7 @@
 import { movePlayer, sameLineup, undoLineup, type Lineup, type Place } from '@hoops/core/lineup/lineup.ts';
 import { afterTap, type Tapped } from '@hoops/core/lineup/taps.ts';
 import type { CoachedTeam } from '@hoops/core/teams/team.ts';
-import { useState } from 'react';
+import { useLayoutEffect, useMemo, useRef, useState } from 'react';
 import { haptic } from '@/platform/haptics';
 import { useLineup } from './useLineup';
 
@@ -12,17 +12,22 @@ export interface Move {
   to: Place;
 }
 
+export interface LineupActions {
+  tap: (tapped: Tapped) => void;
+  /** Gives the lineup after it. */
+  move: (entryId: string, to: Place) => Lineup;
+  replace: (lineup: Lineup) => void;
+  undo: () => void;
+}
+
 export interface LineupEditor {
   lineup: Lineup;
   /** The first of two taps. */
   selected: Tapped | null;
   lastMove: Move | null;
-  tap: (tapped: Tapped) => void;
-  /** Gives the lineup after it. */
-  move: (entryId: string, to: Place) => Lineup;
-  replace: (lineup: Lineup) => void;
-  /** Null with nothing to undo. */
-  undo: (() => void) | null;
+  canUndo: boolean;
+  /** The same object for good, so that a change renders only the tokens that it concerns. */
+  actions: LineupActions;
 }
 
 export function useLineupEditor(team: CoachedTeam): LineupEditor {
@@ -59,14 +64,26 @@ export function useLineupEditor(team: CoachedTeam): LineupEditor {
   }
 
   const undone = undoLineup(lineup, past, team.roster);
-  const stillStands = lastMove && sameLineup(lineup, movePlayer(lastMove.from, lastMove.entryId, lastMove.to));
-  return {
-    lineup,
-    selected,
-    lastMove: stillStands ? lastMove : null,
+  const current: LineupActions = {
     tap,
     move,
     replace: (next) => change(next, [...past, lineup]),
-    undo: undone && (() => change(undone.lineup, undone.past)),
+    undo: () => undone && change(undone.lineup, undone.past),
   };
+  const latest = useRef(current);
+  useLayoutEffect(() => {
+    latest.current = current;
+  });
+  const actions = useMemo<LineupActions>(
+    () => ({
+      tap: (tapped) => latest.current.tap(tapped),
+      move: (entryId, to) => latest.current.move(entryId, to),
+      replace: (next) => latest.current.replace(next),
+      undo: () => latest.current.undo(),
+    }),
+    [],
+  );
+
+  const stillStands = lastMove && sameLineup(lineup, movePlayer(lastMove.from, lastMove.entryId, lastMove.to));
+  return { lineup, selected, lastMove: stillStands ? lastMove : null, canUndo: undone !== null, actions };
 }
