@@ -3,7 +3,7 @@ import { and, eq, inArray, type SQL } from 'drizzle-orm';
 import type { Db } from '../db/database.ts';
 import { forbidden, notFound } from '../http/refusal.ts';
 import { isProAt } from '../me/accounts.ts';
-import { users } from '../me/tables.ts';
+import { accessToTeam } from './queries.ts';
 import { memberships, teams, type TeamRow } from './tables.ts';
 
 export interface TeamAccess {
@@ -35,12 +35,7 @@ export async function requireMember(
 ): Promise<TeamAccess> {
   // The role is read after the lock is held, so a removal that was under way is seen.
   if (lock) await lockTeam(db, teamId);
-  const [access] = await db
-    .select({ team: teams, role: memberships.role, ownerProUntil: users.proUntil })
-    .from(memberships)
-    .innerJoin(teams, eq(teams.id, memberships.teamId))
-    .innerJoin(users, eq(users.id, teams.ownerId))
-    .where(isMembership(teamId, userId));
+  const [access] = await accessToTeam(db).execute({ teamId, userId });
   if (!access) throw notFound();
   return access;
 }

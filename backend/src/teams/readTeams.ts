@@ -1,18 +1,16 @@
-import { EMPTY_LINEUP, keepToRoster, lineups, type SavedLineup } from '@hoops/core/lineup/lineup.ts';
+import { EMPTY_LINEUP, keepToRoster, type SavedLineup } from '@hoops/core/lineup/lineup.ts';
 import { latestResults } from '@hoops/core/rating/card.ts';
 import { COMBINE_RUNS } from '@hoops/core/rating/run.ts';
 import { rateResults } from '@hoops/core/rating/score.ts';
 import { inRosterOrder, medianLevel, readShirtNumber } from '@hoops/core/teams/roster.ts';
 import { isCoached, type CoachedTeam, type StaffRole, type Team, type Teammate } from '@hoops/core/teams/team.ts';
-import { and, eq, gt, inArray, ne } from 'drizzle-orm';
 import groupBy from 'lodash/groupBy.js';
 import type { Db } from '../db/database.ts';
 import { forbidden, notFound } from '../http/refusal.ts';
-import { users } from '../me/tables.ts';
 import { readRecordsOfUsers } from '../records/read.ts';
-import { records } from '../records/tables.ts';
 import { hasProLimits } from './access.ts';
-import { memberships, rosterEntries, staffInvites, teams, type EntryRow } from './tables.ts';
+import { coachesOfTeams, entriesOfTeams, invitesOfTeams, teamsOfUser } from './queries.ts';
+import type { EntryRow } from './tables.ts';
 
 function teammateOf({ id, name, number, position }: EntryRow, avatarUrl: string | null): Teammate {
   return { id, name, number: readShirtNumber(number ?? ''), position, avatarUrl };
@@ -20,40 +18,23 @@ function teammateOf({ id, name, number, position }: EntryRow, avatarUrl: string 
 
 /** The user's teams, or one of them, each as the user's role may see it. Five queries, however many there are. */
 export async function readTeams(db: Db, userId: string, now: Date, onlyId?: string): Promise<Team[]> {
-  const mine = await db
-    .select({ team: teams, role: memberships.role, ownerProUntil: users.proUntil, saved: records.data })
-    .from(memberships)
-    .innerJoin(teams, eq(teams.id, memberships.teamId))
-    .innerJoin(users, eq(users.id, teams.ownerId))
-    .innerJoin(records, and(eq(records.ownerId, teams.id), eq(records.kind, lineups.name)))
-    .where(and(eq(memberships.userId, userId), onlyId ? eq(teams.id, onlyId) : undefined))
-    .orderBy(memberships.joinedAt, teams.name);
+  const mine = (await teamsOfUser(db).execute({ userId })).filter(({ team }) => !onlyId || team.id === onlyId);
   if (mine.length === 0) return [];
   const teamIds = mine.map(({ team }) => team.id);
   const coachedIds = mine.filter(({ role }) => role !== 'player').map(({ team }) => team.id);
 
-  const entries = await db
-    .select({ entry: rosterEntries, handle: users.handle, avatarUrl: users.avatarUrl })
-    .from(rosterEntries)
-    .leftJoin(users, eq(users.id, rosterEntries.userId))
-    .where(inArray(rosterEntries.teamId, teamIds));
-  const coaches = await db
-    .select({ member: memberships, name: users.displayName })
-    .from(memberships)
-    .innerJoin(users, eq(users.id, memberships.userId))
-    .where(and(inArray(memberships.teamId, teamIds), ne(memberships.role, 'player')))
-    .orderBy(memberships.joinedAt, users.displayName);
-  const invites = await db
-    .select()
-    .from(staffInvites)
-    .where(and(inArray(staffInvites.teamId, coachedIds), gt(staffInvites.expiresAt, now)))
-    .orderBy(staffInvites.expiresAt, staffInvites.code);
+  const entries = await entriesOfTeams(db).execute({ teamIds });
+  const coaches = await coachesOfTeams(db).execute({ teamIds });
+  const invites = await invitesOfTeams(db).execute({ teamIds: coachedIds });
   const ratedIds = entries.flatMap(({ entry }) => (coachedIds.includes(entry.teamId) ? (entry.userId ?? []) : []));
   const runs = await readRecordsOfUsers(db, ratedIds, COMBINE_RUNS);
 
   const entriesOf = groupBy(entries, ({ entry }) => entry.teamId);
   const coachesOf = groupBy(coaches, ({ member }) => member.teamId);
-  const invitesOf = groupBy(invites, ({ teamId }) => teamId);
+  const invitesOf = groupBy(
+    invites.filter(({ expiresAt }) => expiresAt > now),
+    ({ teamId }) => teamId,
+  );
 
   return mine.map((access): Team => {
     const { team, role } = access;

@@ -8,7 +8,6 @@ import { z } from 'zod';
 import type { Api } from '../http/api.ts';
 import { idParams, nameField } from '../http/fields.ts';
 import { isProAt, lockUser } from '../me/accounts.ts';
-import { records } from '../records/tables.ts';
 import { writeRecords } from '../records/write.ts';
 import type { Services } from '../services.ts';
 import { requireCoach, requireHeadCoach } from './access.ts';
@@ -79,7 +78,6 @@ export function teamRoutes(api: Api, services: Services): void {
     async ({ userId, params: { id } }, reply) => {
       await db.transaction(async (tx) => {
         await requireHeadCoach(tx, id, userId, { lock: true });
-        await tx.delete(records).where(eq(records.teamId, id));
         await tx.delete(teams).where(eq(teams.id, id));
       });
       return reply.code(204).send();

@@ -5,6 +5,7 @@ import { View } from 'react-native';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import type { Drag } from '@/hooks/lineup/useDrag';
 import type { LineupWords } from '@/hooks/lineup/useLineupWords';
+import { OWN_LAYER } from '@/platform/ownLayer';
 import { themedStyles } from '@/theme/usePalette';
 import { tokenAt } from './placement';
 import { COURT_TOKEN_WIDTH, Token } from './Token';
@@ -42,8 +43,7 @@ function InTheAir({ drag, player, name }: { drag: Drag; player: RosterEntry; nam
 }
 
 const useStyles = themedStyles((colors) => ({
-  // Hiding the back face gives it a layer of its own in a browser, so the court is not painted again each frame.
-  layer: { pointerEvents: 'none', backfaceVisibility: 'hidden' },
+  layer: { ...OWN_LAYER, pointerEvents: 'none' },
   shadow: {
     position: 'absolute',
     alignSelf: 'center',

@@ -7,6 +7,7 @@ import { GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
 import { useIsCarried, type Drag } from '@/hooks/lineup/useDrag';
 import { useTokenGesture } from '@/hooks/lineup/useTokenGesture';
+import { OWN_LAYER } from '@/platform/ownLayer';
 import { themedStyles } from '@/theme/usePalette';
 import { Tap } from '../ui/Tap';
 import { placed, tokenAt } from './placement';
@@ -86,6 +87,7 @@ export const Spot = memo(function Spot({
 
 const useStyles = themedStyles((colors) => ({
   halo: {
+    ...OWN_LAYER,
     borderRadius: HALO / 2,
     borderWidth: 3,
     borderColor: colors.blueText,

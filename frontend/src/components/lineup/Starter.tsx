@@ -4,6 +4,7 @@ import type { RosterEntry } from '@hoops/core/teams/team.ts';
 import { memo, type ReactElement } from 'react';
 import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
 import { useIsCarried, type Drag } from '@/hooks/lineup/useDrag';
+import { OWN_LAYER } from '@/platform/ownLayer';
 import { Gliding } from './Gliding';
 import { COURT_TOKEN_WIDTH, Token } from './Token';
 
@@ -37,7 +38,7 @@ export const Starter = memo(function Starter({
       zoom={zoomOn(court)}
       jump={carried}
     >
-      <Animated.View style={yielding}>
+      <Animated.View style={[OWN_LAYER, yielding]}>
         {!carried && <Token player={entry} name={name} spot={POSITIONS[index]} active={selected} />}
       </Animated.View>
     </Gliding>
