@@ -123,7 +123,7 @@ test('an early change marks the pass that no longer works, and undo mends it', a
 });
 
 test('a pinch zooms in without drawing, and strokes still land on their players', async ({ board: { page, save } }) => {
-  const gap = async () => distance(await pointOnBoard(page, 'O1'), await pointOnBoard(page, 'X1'));
+  const gap = async () => distance(await pointOnBoard(page, 'O2'), await pointOnBoard(page, 'X2'));
   const before = await gap();
   const { x, y } = await pointOnBoard(page, 'O1');
   const session = await page.context().newCDPSession(page);

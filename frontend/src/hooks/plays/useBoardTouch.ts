@@ -3,13 +3,15 @@ import { applyTouch, draggedTo, isTap, trailOf, type Touch } from '@hoops/core/b
 import { gripAt, type Grip } from '@hoops/core/board/grip.ts';
 import { pinchedView, type Picture } from '@hoops/core/board/picture.ts';
 import type { Point } from '@hoops/core/court/diagram.ts';
+import { distance, mixPoints } from '@hoops/core/court/geometry.ts';
 import { polyline } from '@hoops/core/court/shapes.ts';
 import type { CourtView } from '@hoops/core/court/view.ts';
-import { useState } from 'react';
-import { Gesture, type ComposedGesture } from 'react-native-gesture-handler';
+import { useEffect, useState } from 'react';
+import { Gesture, type GestureTouchEvent, type PanGesture } from 'react-native-gesture-handler';
 import { useSharedValue, type SharedValue } from 'react-native-reanimated';
 import { observable, type Observable } from '@/observable';
 import { haptic } from '@/platform/haptics';
+import { lockScrollingWhile } from '@/platform/scrollLock';
 import type { ChangeBoard } from './useBoard';
 
 /** In pixels, so a marker is a target of 52 however far the court is zoomed. */
@@ -35,14 +37,16 @@ interface Surface {
 }
 
 interface Fingers {
+  down: boolean;
   touch?: Touch;
-  /** Where a pinch or a pan began, as shares of the view, and the view that it has come to. */
+  /** Where a pinch or a pan began, as shares of the view, how far apart the fingers were, and the view by now. */
   origin?: Point;
+  apart?: number;
   reached?: CourtView;
 }
 
 /** The handlers run in JavaScript, where the play's rules are, and only write shared values while a finger is down. */
-function gestureOn(surface: Surface, live: LiveTouch, fingers: Fingers): ComposedGesture {
+function gestureOn(surface: Surface, live: LiveTouch, fingers: Fingers): PanGesture {
   const { board, picture, whole, view, width } = surface;
   const metresPerPixel = view.width / width;
   const inMetres = ({ x, y }: Point): Point => ({ x: view.x + x * metresPerPixel, y: view.y + y * metresPerPixel });
@@ -54,18 +58,16 @@ function gestureOn(surface: Surface, live: LiveTouch, fingers: Fingers): Compose
     live.camera.set(fingers.reached);
   }
 
-  function settleCamera(): void {
+  /** Drops a stroke that is under way, and keeps the view that a pinch or pan has reached. */
+  function startOver(): void {
     if (fingers.reached) surface.onView(fingers.reached);
-    fingers.origin = fingers.reached = undefined;
-  }
-
-  function letGo(): void {
-    fingers.touch = undefined;
+    fingers.touch = fingers.origin = fingers.apart = fingers.reached = undefined;
     live.grip.set(undefined);
     live.trail.set('');
   }
 
   function press(at: Point): void {
+    fingers.down = true;
     const [point, reach] = [inMetres(at), REACH * metresPerPixel];
     const grip = gripAt(board, picture, point, reach);
     fingers.touch = { grip, points: [point], reach };
@@ -87,44 +89,42 @@ function gestureOn(surface: Surface, live: LiveTouch, fingers: Fingers): Compose
 
   function lift(_event: unknown, completed: boolean): void {
     const { touch, reached } = fingers;
-    if (!touch) return;
-    letGo();
-    if (reached) return settleCamera();
+    fingers.down = false;
+    startOver();
     // A tap never becomes a pan, so it does not complete. A stroke that does not was cut off by the system.
-    if (completed || isTap(touch)) surface.change((current) => applyTouch(current, view, touch));
+    if (touch && !reached && (completed || isTap(touch))) surface.change((now) => applyTouch(now, view, touch));
   }
 
-  function count({ numberOfTouches }: { numberOfTouches: number }): void {
-    if (numberOfTouches < 2) return;
-    letGo();
-    settleCamera();
+  function addFinger({ numberOfTouches }: GestureTouchEvent): void {
+    if (numberOfTouches > 1) startOver();
   }
 
-  function pinch(event: { scale: number; focalX: number; focalY: number; numberOfPointers: number }): void {
-    // When one finger lifts, the middle of the two jumps to the other.
-    if (event.numberOfPointers > 1) moveCamera(event.scale, { x: event.focalX, y: event.focalY });
+  // Measured from the touches: the library's own pinch ignores the first centimetre.
+  function pinch({ allTouches: [first, second] }: GestureTouchEvent): void {
+    if (!first || !second) return;
+    const apart = Math.max(1, distance(first, second));
+    fingers.apart ??= apart;
+    moveCamera(apart / fingers.apart, mixPoints(first, second, 0.5));
   }
 
-  const endPinch = (): void => void (fingers.touch ?? settleCamera());
-
-  return Gesture.Simultaneous(
-    Gesture.Pan()
-      .runOnJS(true)
-      .withTestId('board')
-      .minDistance(0)
-      .onBegin(press)
-      .onTouchesDown(count)
-      .onUpdate(slide)
-      .onFinalize(lift),
-    Gesture.Pinch().runOnJS(true).onUpdate(pinch).onFinalize(endPinch),
-  );
+  return Gesture.Pan()
+    .runOnJS(true)
+    .withTestId('board')
+    .minDistance(0)
+    .onBegin(press)
+    .onTouchesDown(addFinger)
+    .onTouchesMove(pinch)
+    .onUpdate(slide)
+    .onFinalize(lift);
 }
 
-export function useBoardTouch(surface: Surface): { gesture: ComposedGesture; live: LiveTouch } {
+export function useBoardTouch(surface: Surface): { gesture: PanGesture; live: LiveTouch } {
   const dragged = useSharedValue<Point>({ x: 0, y: 0 });
   const trail = useSharedValue('');
   const camera = useSharedValue(surface.view);
   const [live] = useState((): LiveTouch => ({ grip: observable<Grip | undefined>(undefined), dragged, trail, camera }));
-  const [fingers] = useState<Fingers>({});
+  const [fingers] = useState<Fingers>({ down: false });
+  // Left to itself, a browser takes a quick stroke for a fling, and spends the next tap on stopping it.
+  useEffect(() => lockScrollingWhile(() => fingers.down), [fingers]);
   return { gesture: gestureOn(surface, live, fingers), live };
 }
