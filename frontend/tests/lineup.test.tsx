@@ -45,7 +45,7 @@ async function openCourt() {
   const server = { team: TEAM };
   const { workspace } = await renderSignedIn(LineupScreen, {
     params: { teamId: TEAM.id },
-    answers: { 'GET /teams': () => ({ items: [server.team] }) },
+    answers: { 'GET /teams': () => ({ items: [server.team] }), 'GET /teams/team': () => server.team },
   });
   const board = await screen.findByTestId('lineup-board');
   await act(async () => fireEvent(board, 'layout', { nativeEvent: { layout: SIZE } }));
@@ -122,4 +122,17 @@ test('undo does not bring back a player who has left the roster', async () => {
   await act(async () => jest.advanceTimersByTime(10));
   await act(async () => fireEvent.press(screen.getByRole('button', { name: 'Undo' })));
   expect(saved()).toEqual([null, null, null, null, null]);
+});
+
+test.each([
+  ['is saved without the starter who left', TEAM.lineupUpdatedAt, [null, 'P1', null, null, null]],
+  ["gives way to another coach's later edit", '2999-01-01T00:00:00.000Z', undefined],
+])('a lineup that the server refused %s', async (_, lineupUpdatedAt, expected) => {
+  const { saved, server, workspace } = await openCourt();
+  const { records } = workspace;
+  await drag('P1', seatCorner(0), LAYOUT.spots[1]);
+  server.team = { ...TEAM, roster: TEAM.roster.slice(1), lineupUpdatedAt };
+  await act(() => records.setRefusal(records.pendingEdits()[0], { code: 'notOnRoster' }));
+  expect(saved()).toEqual(expected);
+  expect(records.pendingEdits().filter(({ refusal }) => refusal)).toEqual([]);
 });
