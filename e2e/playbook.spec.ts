@@ -149,7 +149,7 @@ test('a play is exported as an image, and printed with markup as text', async ({
   await button(page, 'Print').tap();
   const printout = page.frameLocator('#printout');
   await expect(printout.locator('h1')).toHaveText(name);
-  await expect(printout.locator('figcaption').first()).toHaveText(`1 ${note}`);
+  await expect(printout.locator('figcaption').first()).toHaveText(note);
   await expect(printout.locator('figure svg')).toHaveCount(5);
   await expect(printout.locator('img, i')).toHaveCount(0);
 });

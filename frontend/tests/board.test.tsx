@@ -134,6 +134,6 @@ test('Train names the newest shared play and opens it', async () => {
     answers: { 'GET /plays/news': { items } },
     routes: ['SharedPlay'],
   });
-  await press('New play: Horns, From Sample Hawks · 1 more after this');
+  await press('New play: Horns, From Sample Hawks · 1 more');
   expect(navigation.getCurrentRoute()).toMatchObject({ name: 'SharedPlay', params: { teamId: 't', playId: 'Horns' } });
 });

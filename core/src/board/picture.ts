@@ -64,8 +64,15 @@ export interface Picture {
   problems: (LineProblem | undefined)[];
 }
 
+/** So many frames as a play of their own. The frame after them gives the final positions, and none of its lines. */
+export function excerpt(frames: Frames, from: number, count: number): Frames {
+  return frames
+    .slice(from, from + count + 1)
+    .map((frame, index) => (index === count ? { ...frame, lines: [] } : frame));
+}
+
 export function pictureOf(frames: Frames, at: number, view: CourtView): Picture {
-  const timeline = timelineOf(frames.slice(at, at + 2));
+  const timeline = timelineOf(excerpt(frames, at, 1));
   const { frame, next } = timeline.beats[0]!;
   const armsLength = markerRadius(view) / markerRadius(FULL_VIEW);
   return {
@@ -96,7 +103,7 @@ export function miniatureOf(frames: Frames, extent: Extent, withDefence = false)
   const timeline = timelineOf(frames);
   const dots = timeline.frames[0]!.markers.flatMap((marker): Shape[] => {
     const d = circle(marker, markerRadius(view) * 0.5);
-    if (isAttacker(marker)) return [{ d, fill: 'offence' }];
+    if (isAttacker(marker)) return [{ d, fill: 'offenceLine' }];
     return withDefence && isDefender(marker) ? [{ d, fill: 'defence' }] : [];
   });
   const lines = strokesOf(timeline, { ...view, radius: markerRadius(view) * 0.5 }).map(({ body }) => ({

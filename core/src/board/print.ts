@@ -28,6 +28,7 @@ const STYLE = `
 body { margin: 0; font: 10pt/1.35 -apple-system, Roboto, Helvetica, Arial, sans-serif; color: #0F172A }
 h1 { margin: 0 0 5mm; font-size: 20pt; font-weight: 900; overflow-wrap: anywhere }
 p { margin: 0; font-size: 8pt; font-weight: 800; letter-spacing: 1pt; text-transform: uppercase; color: #475569 }
+b { float: left; min-width: 5mm; margin-right: 1.5mm; border: 1pt solid; border-radius: 1.5mm; font-size: 8pt; text-align: center }
 figure { display: inline-block; box-sizing: border-box; width: 33.3%; margin: 0; padding: 0 3mm 5mm 0; vertical-align: top; break-inside: avoid }
 svg { display: block; width: 100%; margin-bottom: 1.5mm; border-radius: 2mm; stroke-linecap: round; stroke-linejoin: round }
 figcaption { white-space: pre-wrap; overflow-wrap: anywhere }`;
@@ -65,7 +66,7 @@ export function printableSheet(printout: Printout): string {
   const view = BOARD_VIEWS[extentOf(frames)];
   const figures = captions.map(
     (caption, at) =>
-      `<figure>${frameMarkup(printout, at, view)}<figcaption><b>${at + 1}</b> ${escape(caption)}</figcaption></figure>`,
+      `<figure>${frameMarkup(printout, at, view)}<b>${at + 1}</b><figcaption>${escape(caption)}</figcaption></figure>`,
   );
   return `<!doctype html><html lang="${escape(language)}"><head><meta charset="utf-8">
 <meta name="viewport" content="width=device-width">

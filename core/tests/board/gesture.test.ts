@@ -30,6 +30,14 @@ test('where touch targets overlap, the nearest marker wins', () => {
   expect(taken('move', 'halfCourt')).toBeUndefined();
 });
 
+test('a frame shows its own lines and none of the next one', () => {
+  const { frames } = pageOf(touch(touch(fresh(), 'top', 'rightWing'), 'top', 'midLane'));
+  expect([0, 1].map((at) => pictureOf(frames, at, view).strokes.map(({ line }) => line.kind))).toEqual([
+    ['pass'],
+    ['cut'],
+  ]);
+});
+
 test('a dragged marker keeps its distance from the finger', () => {
   const board = touch(fresh('move'), near('leftWing', { down: 0.5 }), near('leftDeepWing', { down: 0.5 }));
   expect(distance(placeOf(pageOf(board).frames, 0, 'O3'), SPOTS.leftDeepWing)).toBeLessThan(0.01);

@@ -5,7 +5,7 @@ export const playNewsStrings = defineStrings('playNews', {
   en: {
     title: 'New play: {{name}}',
     from: 'From {{team}}',
-    andMore: 'From {{team}} · {{count}} more after this',
+    andMore: 'From {{team}} · {{count}} more',
   },
   de: {
     title: 'Neuer Spielzug: {{name}}',

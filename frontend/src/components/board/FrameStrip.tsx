@@ -1,6 +1,6 @@
 import { editBoard, pageOf, showFrame } from '@hoops/core/board/board.ts';
 import { addFrame, frameCount, hasRoomForFrame, type Frames } from '@hoops/core/board/frames.ts';
-import { extentOf } from '@hoops/core/board/picture.ts';
+import { excerpt, extentOf } from '@hoops/core/board/picture.ts';
 import { lineProblems } from '@hoops/core/board/problems.ts';
 import isEqual from 'lodash/isEqual.js';
 import range from 'lodash/range.js';
@@ -95,7 +95,7 @@ const Strip = memo(function Strip({ frames, at, change, onPreview, onOpenFrame }
         onContentSizeChange={reveal}
         renderItem={({ index }) => (
           <Tile
-            pair={frames.slice(index, index + 2).map((frame) => ({ ...frame, t: 0 }))}
+            pair={excerpt(frames, index, 1).map((frame) => ({ ...frame, t: 0 }))}
             index={index}
             open={index === at}
             hasMenu={!!onOpenFrame}

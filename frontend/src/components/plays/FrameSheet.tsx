@@ -36,9 +36,11 @@ export function FrameSheet({ name, teamName, frames, shown, ref }: FrameSheetPro
       <Column key={at} gap={4} style={{ width }}>
         <CourtFloor {...court} style={styles.court}>
           <FramePicture picture={pictureOf(frames, at, view)} {...court} />
+          <Txt kind="label" tone="onBlue" style={styles.number}>
+            {at + 1}
+          </Txt>
         </CourtFloor>
         <Txt kind="caption" tone="text">
-          <Txt kind="label" tone="blueText">{`${at + 1}  `}</Txt>
           {words.caption(frames[at]!)}
         </Txt>
       </Column>
@@ -62,5 +64,14 @@ export function FrameSheet({ name, teamName, frames, shown, ref }: FrameSheetPro
 const useStyles = themedStyles((colors) => ({
   sheet: { padding: 14, borderRadius: 20, backgroundColor: colors.card },
   grid: { flexDirection: 'row', flexWrap: 'wrap', gap: GAP, marginTop: 12 },
+  number: {
+    position: 'absolute',
+    left: 0,
+    bottom: 0,
+    paddingHorizontal: 8,
+    paddingVertical: 2,
+    borderTopRightRadius: 10,
+    backgroundColor: colors.blue,
+  },
   court: { borderRadius: 10, overflow: 'hidden' },
 }));

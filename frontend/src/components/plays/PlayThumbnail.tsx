@@ -1,5 +1,5 @@
 import type { Frames } from '@hoops/core/board/frames.ts';
-import { extentOf } from '@hoops/core/board/picture.ts';
+import { excerpt, extentOf } from '@hoops/core/board/picture.ts';
 import { memo } from 'react';
 import { View } from 'react-native';
 import { themedStyles } from '@/theme/usePalette';
@@ -9,7 +9,7 @@ const OPENING_FRAMES = 3;
 
 /** How the offence starts. A drill's thumbnail would show ten markers here, and no line between them. */
 export const PlayThumbnail = memo(function PlayThumbnail({ frames }: { frames: Frames }) {
-  const opening = frames.slice(0, OPENING_FRAMES + 1);
+  const opening = excerpt(frames, 0, OPENING_FRAMES);
   return (
     <View style={useStyles().tile}>
       <MiniCourt frames={opening} extent={extentOf(opening)} />
