@@ -58,11 +58,11 @@ test('the timer is right after 45 s in the background', async ({ training: { pag
 test('a killed app resumes at the same drill, with its timer and what was typed', async ({ server, training }) => {
   const { session } = training;
   let { page } = training;
-  async function killAndResume(awayMs: number) {
+  async function killAndResume() {
     await page.waitForTimeout(1000);
     const context = page.context();
     await page.close();
-    await context.clock.fastForward(awayMs);
+    await context.clock.setSystemTime(Date.now() + MINUTE_MS);
     page = await context.newPage();
     await page.goto(`${server.url}/app/`);
     await button(page, 'Resume session').tap();
@@ -79,13 +79,13 @@ test('a killed app resumes at the same drill, with its timer and what was typed'
   await stored;
   await button(page, 'Start now').tap();
   const startedAt = Date.now();
-  await killAndResume(MINUTE_MS);
+  await killAndResume();
   const expected = 60 * session.items[1].minutes - 60 - (Date.now() - startedAt) / 1000;
   expect(Math.abs((await secondsShown(page)) - expected)).toBeLessThan(5);
 
   await button(page, 'Finish drill').tap();
   await resultField(page).fill('7');
-  await killAndResume(0);
+  await killAndResume();
   await expect(resultField(page)).toHaveValue('7');
 });
 

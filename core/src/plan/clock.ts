@@ -38,8 +38,10 @@ function nextStage(clock: DrillClock, at: number): DrillClock {
 
 /** The clock as it stands at `now`. Each stage begins at the deadline of the one before, so no time is lost. */
 export function settle(clock: DrillClock, now: number): DrillClock {
-  const over = clock.stage !== 'entry' && clock.pausedAt === undefined && clock.endsAt <= now;
-  return over ? settle(nextStage(clock, clock.endsAt), now) : clock;
+  if (clock.stage === 'entry' || clock.pausedAt !== undefined) return clock;
+  // The phone's clock was set back, and the timer would stand still until it had caught up.
+  if (clock.endsAt - now > clock.stageMs) return enter(clock, clock.stage, clock.stageMs, now);
+  return clock.endsAt <= now ? settle(nextStage(clock, clock.endsAt), now) : clock;
 }
 
 export function remainingMs(clock: DrillClock, now: number): number {

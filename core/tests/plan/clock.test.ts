@@ -26,8 +26,9 @@ it('stands still while paused', () => {
   expect(remainingMs(resume(paused, 9e9), 9e9 + 1000)).toBe(289_000);
 });
 
-it('never shows more than the stage holds when the phone is set back', () => {
+it('runs on when the phone is set back', () => {
   expect(remainingMs(first, -3_600_000)).toBe(10_000);
+  expect(remainingMs(settle(first, -3_600_000), -3_599_000)).toBe(9000);
 });
 
 it('restarts from the get-ready count', () => {
