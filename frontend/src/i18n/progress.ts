@@ -4,6 +4,7 @@ export const progressStrings = defineStrings('progress', {
   en: {
     title: 'Progress',
     period: 'The last eight weeks',
+    isItWorking: 'Is your plan working?',
     sessions: 'Sessions',
     hours: 'Hours trained',
     nothingYet: 'Nothing to judge yet',
@@ -52,6 +53,7 @@ export const progressStrings = defineStrings('progress', {
   de: {
     title: 'Fortschritt',
     period: 'Die letzten acht Wochen',
+    isItWorking: 'Wirkt dein Plan?',
     sessions: 'Einheiten',
     hours: 'Stunden',
     nothingYet: 'Noch nichts auszuwerten',

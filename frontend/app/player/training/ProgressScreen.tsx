@@ -1,9 +1,10 @@
 import { trainedMinutes } from '@hoops/core/plan/session.ts';
 import sumBy from 'lodash/sumBy.js';
-import type { ReactElement } from 'react';
+import { useDeferredValue, type ReactElement } from 'react';
 import { GameTrends } from '@/components/games/GameTrends';
 import { LatestSessions } from '@/components/progress/LatestSessions';
 import { TopicCard } from '@/components/progress/TopicCard';
+import { VerdictOverview } from '@/components/progress/Verdicts';
 import { CombinePrompt } from '@/components/training/TrainLinks';
 import { Button } from '@/components/ui/Button';
 import { EmptyState, Notice } from '@/components/ui/Notice';
@@ -20,6 +21,8 @@ export function ProgressScreen({ navigation }: ScreenProps<'Progress'>): ReactEl
   const t = useStrings(progressStrings);
   const format = useFormat();
   const { topics, done, retestOn } = useProgress();
+  // The charts are slow to draw and begin below the overview, so they follow the first frame.
+  const withDetails = useDeferredValue(true, false);
   return (
     <Page title={t('title')} subtitle={t('period')}>
       {done.length > 0 ? (
@@ -36,13 +39,19 @@ export function ProgressScreen({ navigation }: ScreenProps<'Progress'>): ReactEl
           <Button label={t('toTrain')} onPress={() => navigation.popTo('Tabs', { screen: 'Train' })} />
         </EmptyState>
       )}
+      {done.length > 0 && topics.length > 1 && <VerdictOverview topics={topics} />}
       <CombinePrompt />
-      {topics.map((progress) => (
-        <TopicCard key={progress.topic} progress={progress} />
-      ))}
-      {!!retestOn && <Notice icon="stopwatch-outline" message={t('retestOn', { date: format.date(retestOn) })} />}
-      <GameTrends />
-      {done.length > 0 && <LatestSessions done={done} />}
+      {withDetails && (
+        <>
+          {' '}
+          {topics.map((progress) => (
+            <TopicCard key={progress.topic} progress={progress} />
+          ))}
+          {!!retestOn && <Notice icon="stopwatch-outline" message={t('retestOn', { date: format.date(retestOn) })} />}
+          <GameTrends />
+          {done.length > 0 && <LatestSessions done={done} />}
+        </>
+      )}
     </Page>
   );
 }

@@ -1,24 +1,16 @@
-import type { Verdict } from '@hoops/core/progress/verdict.ts';
-import type { ComponentProps, ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import type { FollowedTopic } from '@/hooks/training/useProgress';
 import { useTrainingText } from '@/hooks/training/useTrainingText';
 import { progressStrings } from '@/i18n/progress';
 import { useStrings } from '@/i18n/strings';
 import { themedStyles } from '@/theme/usePalette';
 import { Card } from '../ui/Card';
-import { Pill } from '../ui/Pill';
 import { ProgressBar } from '../ui/ProgressBar';
 import { Column, Row } from '../ui/Stack';
 import { Txt } from '../ui/Txt';
 import { DrillTrends } from './DrillTrends';
 import { RetestLine } from './RetestLine';
-
-const VERDICT_LOOKS: Record<Verdict, Pick<ComponentProps<typeof Pill>, 'accent' | 'icon'>> = {
-  improving: { accent: 'green', icon: 'trending-up' },
-  noClearChange: { accent: 'amber', icon: 'remove' },
-  slipping: { accent: 'red', icon: 'trending-down' },
-  tooEarly: { accent: 'neutral', icon: 'hourglass-outline' },
-};
+import { VerdictPill } from './Verdicts';
 
 /** One skill or category: the verdict, the evidence for it, and what to do next. */
 export function TopicCard({ progress }: { progress: FollowedTopic }): ReactElement {
@@ -36,7 +28,7 @@ export function TopicCard({ progress }: { progress: FollowedTopic }): ReactEleme
       <Column gap={6}>
         <Row spread wrap gap={6}>
           <Txt kind="label">{t(`kind.${kind}`)}</Txt>
-          <Pill {...VERDICT_LOOKS[verdict]} label={t(`verdict.${verdict}`)} />
+          <VerdictPill verdict={verdict} />
         </Row>
         <Txt kind="sheetTitle" role="heading">
           {text.topic(topic)}

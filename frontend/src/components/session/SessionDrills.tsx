@@ -1,5 +1,5 @@
 import type { Session, SessionItem } from '@hoops/core/plan/session.ts';
-import { useState, type ReactElement } from 'react';
+import { useDeferredValue, useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { useDrillSummaries } from '@/hooks/drills/useDrillSummaries';
 import { useItemText } from '@/hooks/training/useItemText';
@@ -14,6 +14,8 @@ import { Column } from '../ui/Stack';
 import { Txt } from '../ui/Txt';
 import { SwapSheet } from './SwapSheet';
 
+const FIRST_DRAWN = 2;
+
 /** A session's drills, each with its target and why it is there. Until the session is begun, each can be swapped. */
 export function SessionDrills({ session }: { session: Session }): ReactElement {
   const t = useStrings(sessionStrings);
@@ -23,6 +25,9 @@ export function SessionDrills({ session }: { session: Session }): ReactElement {
   const swappable = useWeek().planned.includes(session) && session.status === 'planned';
   // The item outlasts `open`, so that the sheet keeps its content while it slides away.
   const [swap, setSwap] = useState<{ item: SessionItem; from: Session; open: boolean }>();
+
+  // Thumbnails are slow to draw, so those further down follow the first frame.
+  const shownCount = useDeferredValue(Infinity, FIRST_DRAWN);
 
   function captionOf(item: SessionItem): string {
     if (item.outcome && session.status !== 'skipped') return text.result(item);
@@ -34,7 +39,7 @@ export function SessionDrills({ session }: { session: Session }): ReactElement {
     <Column gap={0} style={styles.list}>
       <Loaded read={catalogue}>
         {(drills) =>
-          session.items.map((item) => {
+          session.items.slice(0, shownCount).map((item) => {
             const drill = drills.find(({ id }) => id === item.drillId);
             const swapButton = swappable && (
               <IconButton
