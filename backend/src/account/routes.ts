@@ -1,4 +1,82 @@
+import { HOUR_MS } from '@hoops/core/dates.ts';
+import type { Tokens } from '@hoops/core/player/account.ts';
+import { passwordProblem } from '@hoops/core/player/credentials.ts';
+import { and, eq, ne } from 'drizzle-orm';
+import type { FastifyRequest } from 'fastify';
+import { z } from 'zod';
+import { announce } from '../arena/closing.ts';
+import { involves } from '../arena/readChallenges.ts';
+import { challenges } from '../arena/tables.ts';
+import { issueAccessToken } from '../auth/accessTokens.ts';
+import { hashPassword, replacePassword, userWithPassword } from '../auth/passwords.ts';
+import { beginSignIn } from '../auth/refreshTokens.ts';
+import { throttle, type Rate } from '../auth/throttle.ts';
 import type { Api } from '../http/api.ts';
+import { checkedText } from '../http/fields.ts';
+import { invalid, Refusal } from '../http/refusal.ts';
+import { loadUser, lockUser } from '../me/accounts.ts';
+import { users } from '../me/tables.ts';
+import { images } from '../media/tables.ts';
 import type { Services } from '../services.ts';
+import { leaveAllTeams } from '../teams/members.ts';
+import { exportAccount } from './exportAccount.ts';
 
-export function accountRoutes(_api: Api, _services: Services): void {}
+export const EXPORTS: Rate = { attempts: 10, windowMs: HOUR_MS };
+
+const withPassword = z.object({ password: z.string().max(1000) });
+const passwordChange = withPassword.extend({ newPassword: checkedText(passwordProblem) });
+
+export function accountRoutes(api: Api, services: Services): void {
+  const { db, clock, settings } = services;
+
+  /** A token is not enough for what cannot be undone: the phone may be in someone else's hand. */
+  async function confirmPassword({ userId, ip }: FastifyRequest, password: string): Promise<void> {
+    const { email } = await loadUser(db, userId);
+    await userWithPassword(services, { email, password, address: ip }).catch((error: unknown) => {
+      throw error instanceof Refusal && error.status === 401 ? invalid({ password: 'wrongPassword' }) : error;
+    });
+  }
+
+  api.post(
+    '/me/password',
+    { schema: { summary: 'Change the password, ending every sign-in but the one returned', body: passwordChange } },
+    async (request): Promise<Tokens> => {
+      const { userId, body } = request;
+      await confirmPassword(request, body.password);
+      const passwordHash = await hashPassword(body.newPassword, settings);
+      const refreshToken = await db.transaction(async (tx) => {
+        await replacePassword(tx, userId, passwordHash);
+        return beginSignIn(tx, userId, clock.now());
+      });
+      return { accessToken: issueAccessToken(api, userId, clock.now()), refreshToken };
+    },
+  );
+
+  api.get('/me/export', { schema: { summary: 'Everything stored about the account' } }, async ({ userId }) => {
+    await loadUser(db, userId);
+    await throttle(services, `exports ${userId}`, EXPORTS);
+    return db.transaction((tx) => exportAccount(tx, userId, clock.now()), { isolationLevel: 'repeatable read' });
+  });
+
+  api.delete('/me/card-links', { schema: { summary: 'Delete all uploads but the avatar' } }, async (request, reply) => {
+    await db.transaction(async (tx) => {
+      const { id, avatarUrl } = await lockUser(tx, request.userId);
+      await tx.delete(images).where(and(eq(images.userId, id), ne(images.url, avatarUrl ?? '')));
+    });
+    return reply.status(204).send();
+  });
+
+  api.delete('/me', { schema: { summary: 'Delete the account', body: withPassword } }, async (request, reply) => {
+    const { userId, body } = request;
+    await confirmPassword(request, body.password);
+    const ended = await db.transaction(async (tx) => {
+      await lockUser(tx, userId);
+      await leaveAllTeams(tx, userId);
+      const own = await tx.delete(challenges).where(involves(userId)).returning();
+      await tx.delete(users).where(eq(users.id, userId));
+      return own;
+    });
+    for (const challenge of ended) await announce(services, challenge);
+    return reply.status(204).send();
+  });
+}
