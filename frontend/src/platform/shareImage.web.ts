@@ -1,4 +1,5 @@
 import type { View } from 'react-native';
+import { download } from './files.web';
 
 const SHARP_SCALE = 3;
 
@@ -9,7 +10,9 @@ export async function captureImage(view: View): Promise<string> {
   return (await html2canvas(view as unknown as HTMLElement, options)).toDataURL('image/png');
 }
 
+export const captureDataUri = captureImage;
+
 /** In a browser, sharing is a download. */
 export async function shareImage(uri: string, name: string): Promise<void> {
-  Object.assign(document.createElement('a'), { href: uri, download: `${name}.png` }).click();
+  download(uri, `${name}.png`);
 }

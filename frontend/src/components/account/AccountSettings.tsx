@@ -1,5 +1,57 @@
-import type { ReactElement } from 'react';
+import { passwordProblem } from '@hoops/core/player/credentials.ts';
+import { useState, type ReactElement } from 'react';
+import { toast } from '@/context/overlays';
+import { useAccountActions } from '@/hooks/account/useAccountActions';
+import { useAccount } from '@/hooks/useAccount';
+import { accountStrings } from '@/i18n/account';
+import { useStrings } from '@/i18n/strings';
+import { PasswordField } from '../auth/PasswordField';
+import { Section } from '../ui/Card';
+import { ListRow } from '../ui/ListRow';
+import { PasswordSheet } from './PasswordSheet';
+import { PrivacySettings } from './PrivacySettings';
 
-export function AccountSettings(): ReactElement | null {
-  return null;
+export function AccountSettings(): ReactElement {
+  const t = useStrings(accountStrings);
+  const { email } = useAccount();
+  const { changePassword, deleteAccount } = useAccountActions();
+  const [sheet, setSheet] = useState<'password' | 'deletion'>();
+  const close = (): void => setSheet(undefined);
+
+  return (
+    <>
+      <PrivacySettings />
+      <Section title={t('account')}>
+        <ListRow icon="key-outline" title={t('changePassword')} caption={email} onPress={() => setSheet('password')} />
+        <ListRow
+          icon="trash-outline"
+          accent="red"
+          title={t('delete')}
+          caption={t('deleteHint')}
+          onPress={() => setSheet('deletion')}
+        />
+        <PasswordSheet
+          visible={sheet === 'password'}
+          title={t('changePassword')}
+          explanation={t('changePasswordHint')}
+          button={{ label: t('savePassword') }}
+          initialValues={{ password: '', newPassword: '' }}
+          problemsOf={({ newPassword }) => ({ newPassword: passwordProblem(newPassword) })}
+          submit={(values) => changePassword(values).then(() => toast(t('passwordChanged'), 'success'))}
+          onClose={close}
+        >
+          <PasswordField name="newPassword" label={t('newPassword')} autoComplete="new-password" />
+        </PasswordSheet>
+        <PasswordSheet
+          visible={sheet === 'deletion'}
+          title={t('delete')}
+          explanation={t('deleteWarning')}
+          button={{ label: t('deleteForGood'), look: 'destructive' }}
+          initialValues={{ password: '' }}
+          submit={(values) => deleteAccount(values).then(() => toast(t('deleted')))}
+          onClose={close}
+        />
+      </Section>
+    </>
+  );
 }

@@ -1,0 +1,55 @@
+import type { ReactElement, RefObject } from 'react';
+import type { View } from 'react-native';
+import { ask, toast } from '@/context/overlays';
+import { useKeptUpload } from '@/hooks/account/useKeptUpload';
+import { commonStrings } from '@/i18n/common';
+import { pictureStrings } from '@/i18n/pictures';
+import { useStrings } from '@/i18n/strings';
+import { SERVER_URL } from '@/platform/serverUrl';
+import { captureDataUri } from '@/platform/shareImage';
+import { shareText } from '@/platform/shareText';
+import { Button } from '../ui/Button';
+import { UploadTrouble } from './UploadTrouble';
+
+/** Puts a picture of the card online, and only after asking: sharing it as an image uploads nothing. */
+export function CardLink({ view }: { view: RefObject<View | null> }): ReactElement {
+  const t = useStrings(pictureStrings);
+  const common = useStrings(commonStrings);
+
+  // A tap of its own, because a browser allows copying only right after one.
+  async function offer(link: string): Promise<void> {
+    if (
+      !(await ask({
+        title: t('linkReady'),
+        message: link,
+        confirmLabel: common('share'),
+        cancelLabel: common('close'),
+      }))
+    )
+      return;
+    if ((await shareText(link)) === 'copied') toast(t('linkCopied'), 'success');
+  }
+
+  const upload = useKeptUpload('card', (url) => {
+    offer(SERVER_URL + url).catch(() => toast(common('error.unknown'), 'problem'));
+  });
+
+  async function makeLink(): Promise<void> {
+    if (!(await ask({ title: t('makeLinkTitle'), message: t('makeLinkHint'), confirmLabel: t('makeLink') }))) return;
+    upload.start(async () => (view.current ? captureDataUri(view.current) : undefined));
+  }
+
+  return (
+    <>
+      <Button
+        compact
+        look="link"
+        icon="link-outline"
+        label={t('shareLink')}
+        busy={upload.busy}
+        onPress={() => void makeLink()}
+      />
+      <UploadTrouble upload={upload} keptMessage={t('cardKept')} />
+    </>
+  );
+}

@@ -1,0 +1,41 @@
+import { defineStrings } from './strings';
+
+export const pictureStrings = defineStrings('pictures', {
+  en: {
+    addPhoto: 'Add a photo',
+    changePhoto: 'Change photo',
+    removePhoto: 'Remove photo',
+    removePhotoTitle: 'Remove your photo?',
+    remove: 'Remove',
+    photoKept: 'Your photo is kept on this phone, but not uploaded yet.',
+    cardKept: "Your card's picture is kept on this phone, but not uploaded yet.",
+    shareLink: 'Share as a link',
+    makeLinkTitle: 'Put this side of your card online?',
+    makeLinkHint: 'Anyone with the link can see the picture. You can withdraw your links in Settings.',
+    makeLink: 'Create link',
+    linkReady: 'Your link is ready',
+    linkCopied: 'Link copied',
+    'error.notAnImage': 'This file could not be opened as an image. Choose a photo, such as a JPEG or PNG.',
+    'error.tooLarge': 'This image is too large. Choose one of at most {{megabytes}} MB.',
+    'error.mediaFull': 'Your image storage is full. Withdraw your card links in Settings to free it.',
+  },
+  de: {
+    addPhoto: 'Foto hinzufügen',
+    changePhoto: 'Foto ändern',
+    removePhoto: 'Foto entfernen',
+    removePhotoTitle: 'Dein Foto entfernen?',
+    remove: 'Entfernen',
+    photoKept: 'Dein Foto liegt auf diesem Gerät, ist aber noch nicht hochgeladen.',
+    cardKept: 'Das Bild deiner Karte liegt auf diesem Gerät, ist aber noch nicht hochgeladen.',
+    shareLink: 'Als Link teilen',
+    makeLinkTitle: 'Diese Seite deiner Karte online stellen?',
+    makeLinkHint: 'Alle mit dem Link können das Bild sehen. In den Einstellungen kannst du deine Links zurückziehen.',
+    makeLink: 'Link erstellen',
+    linkReady: 'Dein Link ist fertig',
+    linkCopied: 'Link kopiert',
+    'error.notAnImage': 'Diese Datei lässt sich nicht als Bild öffnen. Wähl ein Foto, etwa ein JPEG oder PNG.',
+    'error.tooLarge': 'Dieses Bild ist zu groß. Wähl eines mit höchstens {{megabytes}} MB.',
+    'error.mediaFull':
+      'Dein Bildspeicher ist voll. Zieh in den Einstellungen deine Karten-Links zurück, um Platz zu schaffen.',
+  },
+});

@@ -1,0 +1,18 @@
+export async function formFile(dataUri: string, name: string): Promise<Blob> {
+  const bytes = Uint8Array.from(atob(dataUri.slice(dataUri.indexOf(',') + 1)), (char) => char.charCodeAt(0));
+  return new File([bytes], name);
+}
+
+export function download(href: string, name: string): void {
+  Object.assign(document.createElement('a'), { href, download: name }).click();
+}
+
+export async function shareJson(value: unknown, name: string): Promise<void> {
+  const href = URL.createObjectURL(new Blob([JSON.stringify(value, null, 2)], { type: 'application/json' }));
+  download(href, name);
+  // Safari asks before it downloads, and needs the address until then.
+  setTimeout(() => URL.revokeObjectURL(href), 60_000);
+}
+
+/** A browser has written none. */
+export function eraseFiles(): void {}
