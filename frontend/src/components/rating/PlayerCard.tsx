@@ -9,6 +9,7 @@ import { ratingStrings } from '@/i18n/rating';
 import { useStrings } from '@/i18n/strings';
 import { haptic } from '@/platform/haptics';
 import { GUTTER, useIsWide } from '@/theme/layout';
+import { CardLink } from '../profile/CardLink';
 import { Button } from '../ui/Button';
 import { Flip } from '../ui/Flip';
 import { Column, EvenRow } from '../ui/Stack';
@@ -63,6 +64,7 @@ export function PlayerCard({ person, runs, level = person.level, shareable }: Pl
         <Button compact look="tinted" icon="sync" label={t('flip')} onPress={flip} />
         {shareable && <Button compact icon="share-outline" label={t('share')} busy={sharing} onPress={share} />}
       </EvenRow>
+      {shareable && <CardLink view={flipped ? back : front} />}
     </Column>
   );
 }
