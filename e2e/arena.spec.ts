@@ -18,7 +18,7 @@ test('check 11: B accepts, re-tests with +4, and has won once the window ends', 
 }) => {
   const [ofA, ofB] = [await phoneOf(a), await phoneOf(b)];
   for (const page of [ofA, ofB]) await tab(page, 'Arena').tap();
-  await expect(shownText(ofB, 'No challenges yet')).toBeVisible();
+  await expect(shownText(ofB, 'No open challenges')).toBeVisible();
 
   await ofA.getByLabel('Find players').fill('BJORN');
   await button(ofA, /^Sample Björn/).tap();

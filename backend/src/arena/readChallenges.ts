@@ -13,7 +13,7 @@ export function involves(userId: string): SQL | undefined {
 }
 
 export function newestChallenges(db: Db, where: SQL | undefined, limit: number): Promise<ChallengeRow[]> {
-  return db.select().from(challenges).where(where).orderBy(desc(challenges.sentAt), challenges.id).limit(limit);
+  return db.select().from(challenges).where(where).orderBy(desc(challenges.closesAt), challenges.id).limit(limit);
 }
 
 function standingOf({ baseline, gain }: typeof challengeSides.$inferSelect): Standing {

@@ -59,7 +59,7 @@ test('an answer that cannot be sent says why, and the invitation stays', async (
   await renderArena(INVITATION);
   fireEvent.press(await screen.findByRole('button', { name: 'Accept' }));
   expect(await screen.findByText(/^You're offline/)).toBeOnTheScreen();
-  expect(screen.getByText('5 h left')).toBeOnTheScreen();
+  expect(screen.getByText('5 h left to answer')).toBeOnTheScreen();
 });
 
 test('only a category in which both have a result can be picked', async () => {

@@ -2,12 +2,12 @@ import { SEARCH_LENGTH } from '@hoops/core/arena/players.ts';
 import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, useRef, useState, type ReactElement } from 'react';
 import type { TextInput } from 'react-native';
-import { Challenges } from '@/components/arena/Challenges';
+import { ChallengeGroup, CurrentChallenges } from '@/components/arena/Challenges';
 import { FollowedPlayers, FoundPlayers } from '@/components/arena/PlayerLists';
 import { IconButton } from '@/components/ui/Button';
 import { Field } from '@/components/ui/Field';
 import { Loaded } from '@/components/ui/Loaded';
-import { Panes } from '@/components/ui/Stack';
+import { Column, Panes } from '@/components/ui/Stack';
 import { TabPage } from '@/components/ui/TabPage';
 import { useChallenges } from '@/hooks/arena/useChallenges';
 import { useAccount } from '@/hooks/useAccount';
@@ -49,8 +49,11 @@ export function ArenaScreen(): ReactElement {
         <Loaded read={challenges}>
           {({ items }) => (
             <Panes>
-              <Challenges challenges={items} onFindPlayer={() => searchField.current?.focus()} />
-              <FollowedPlayers />
+              <CurrentChallenges challenges={items} onFindPlayer={() => searchField.current?.focus()} />
+              <Column gap={16}>
+                <FollowedPlayers />
+                <ChallengeGroup group="closed" challenges={items} />
+              </Column>
             </Panes>
           )}
         </Loaded>

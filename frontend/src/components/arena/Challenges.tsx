@@ -1,7 +1,8 @@
 import type { Challenge } from '@hoops/core/arena/challenge.ts';
-import groupBy from 'lodash/groupBy.js';
-import type { ReactElement } from 'react';
+import { DAY_MS } from '@hoops/core/dates.ts';
+import type { ComponentType, ReactElement } from 'react';
 import { useAccount } from '@/hooks/useAccount';
+import { serverNow } from '@/hooks/useNow';
 import { arenaStrings } from '@/i18n/arena';
 import { useStrings } from '@/i18n/strings';
 import { Button } from '../ui/Button';
@@ -12,20 +13,42 @@ import { ActiveChallenge } from './ActiveChallenge';
 import { ClosedChallenge, SentChallenge } from './ChallengeRows';
 import { Invitation } from './Invitation';
 
-/** What needs an answer comes first. */
-const GROUPS = [
-  ['invitations', Invitation],
-  ['active', ActiveChallenge],
-  ['waiting', SentChallenge],
-  ['closed', ClosedChallenge],
-] as const;
+type Group = 'invitations' | 'active' | 'waiting' | 'recent' | 'closed';
 
-function groupOf({ status, toId }: Challenge, userId: string): (typeof GROUPS)[number][0] {
+const ITEMS: Record<Group, ComponentType<{ challenge: Challenge }>> = {
+  invitations: Invitation,
+  active: ActiveChallenge,
+  waiting: SentChallenge,
+  recent: ClosedChallenge,
+  closed: ClosedChallenge,
+};
+
+/** A result stays at the top this long, so that it is seen. */
+const RECENT_MS = 3 * DAY_MS;
+
+function groupOf({ status, toId, endAt }: Challenge, userId: string): Group {
   if (status === 'pending') return toId === userId ? 'invitations' : 'waiting';
-  return status === 'active' ? 'active' : 'closed';
+  if (status === 'active') return 'active';
+  return endAt && serverNow() - Date.parse(endAt) < RECENT_MS ? 'recent' : 'closed';
 }
 
-export function Challenges({
+/** Those of the challenges that belong to the group, or nothing. */
+export function ChallengeGroup({ group, challenges }: { group: Group; challenges: Challenge[] }): ReactElement | null {
+  const t = useStrings(arenaStrings);
+  const { id } = useAccount();
+  const members = challenges.filter((challenge) => groupOf(challenge, id) === group);
+  const Item = ITEMS[group];
+  if (members.length === 0) return null;
+  return (
+    <Section title={t(`group.${group}`)}>
+      {members.map((challenge) => (
+        <Item key={challenge.id} challenge={challenge} />
+      ))}
+    </Section>
+  );
+}
+
+export function CurrentChallenges({
   challenges,
   onFindPlayer,
 }: {
@@ -34,8 +57,7 @@ export function Challenges({
 }): ReactElement {
   const t = useStrings(arenaStrings);
   const { id } = useAccount();
-  const grouped = groupBy(challenges, (challenge) => groupOf(challenge, id));
-  if (challenges.length === 0) {
+  if (challenges.every((challenge) => groupOf(challenge, id) === 'closed')) {
     return (
       <EmptyState icon="trophy-outline" title={t('noChallenges')} message={t('noChallengesHint')}>
         <Button icon="search" label={t('findOpponent')} onPress={onFindPlayer} />
@@ -44,13 +66,10 @@ export function Challenges({
   }
   return (
     <Column gap={16}>
-      {GROUPS.filter(([group]) => grouped[group]).map(([group, Item]) => (
-        <Section key={group} title={t(`group.${group}`)}>
-          {grouped[group]?.map((challenge) => (
-            <Item key={challenge.id} challenge={challenge} />
-          ))}
-        </Section>
-      ))}
+      <ChallengeGroup group="invitations" challenges={challenges} />
+      <ChallengeGroup group="recent" challenges={challenges} />
+      <ChallengeGroup group="active" challenges={challenges} />
+      <ChallengeGroup group="waiting" challenges={challenges} />
     </Column>
   );
 }

@@ -31,7 +31,7 @@ export function Scoreboard({ challenge }: { challenge: Challenge }): ReactElemen
             <Txt kind="label" tone={tone} centered numberOfLines={1}>
               {side === mine ? t('you') : players[side].displayName}
             </Txt>
-            <Txt kind="result" tone={tone} centered>
+            <Txt kind="result" tone={gain === null ? 'muted' : tone} centered>
               {gain === null ? BLANK : format.change(gain)}
             </Txt>
             <Txt kind="caption" tone={tone} centered>

@@ -24,12 +24,13 @@ export function useChallengeWords(challenge: Challenge): ChallengeWords {
   function timeLeft(): string {
     if (leftMs >= 2 * DAY_MS) return t('daysLeft', { count: Math.round(leftMs / DAY_MS) });
     if (leftMs >= HOUR_MS) return t('hoursLeft', { count: Math.floor(leftMs / HOUR_MS) });
-    return leftMs > 0 ? t('minutesLeft', { count: Math.floor(leftMs / MINUTE_MS) }) : t('timeUp');
+    return t('minutesLeft', { count: Math.floor(leftMs / MINUTE_MS) });
   }
+  const left = challenge.endAt ? timeLeft() : t('toAnswer', { timeLeft: timeLeft() });
 
   return {
     opponent: challenge.players[theirs],
     terms: `${term(`category.${challenge.category}`)} · ${t('days', { count: challenge.days })}`,
-    timeLeft: timeLeft(),
+    timeLeft: leftMs > 0 ? left : t('timeUp'),
   };
 }
