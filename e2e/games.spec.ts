@@ -86,6 +86,11 @@ test('acceptance 12: a game logged offline is pending, and syncs once online', a
   await goOnline(page);
   await expect(shownText(page, 'Pending')).toBeHidden();
   expect(await storedGames(person)).toMatchObject([{ opponent: 'Sample Owls', pts: 3, ftm: 3, fta: 4 }]);
+
+  // The server's copy of the first badge is not announced again.
+  await expect(shownText(page, /unlocked/)).toBeHidden();
+  await logGame(page, { Rebounds: 10 });
+  await expect(shownText(page, /unlocked/)).toHaveText('Badge unlocked: Double-digit rebounds');
 });
 
 test('a game logged offline in a season deleted elsewhere stays, and can be saved', async ({ newPerson, phoneOf }) => {

@@ -19,7 +19,7 @@ export function GamesScreen(): ReactElement {
       eyebrow={common('space.player')}
       title={common('tab.Games')}
       actions={
-        <IconButton look="primary" icon="add" label={t('addGame')} onPress={() => navigation.navigate('GameForm')} />
+        <IconButton look="tinted" icon="add" label={t('addGame')} onPress={() => navigation.navigate('GameForm')} />
       }
     >
       {log && <GameList log={log} />}

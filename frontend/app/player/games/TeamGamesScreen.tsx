@@ -19,7 +19,7 @@ export function TeamGamesScreen({ navigation, route }: ScreenProps<'TeamGames'>)
       scroll={!read.data}
       title={t('teamGames')}
       subtitle={useTeam(teamId).data?.name}
-      actions={read.data && <IconButton look="primary" icon="add" label={t('addGame')} onPress={addGame} />}
+      actions={read.data && <IconButton look="tinted" icon="add" label={t('addGame')} onPress={addGame} />}
     >
       <Loaded read={read}>{(log) => <GameList log={log} />}</Loaded>
     </Page>

@@ -2,6 +2,7 @@ import type { Season } from '@hoops/core/games/game.ts';
 import { newestSeasonsFirst } from '@hoops/core/games/seasons.ts';
 import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 import type { GameLog } from '@/hooks/games/useGameLog';
 import { useFormat } from '@/i18n/format';
 import { gameStrings } from '@/i18n/games';
@@ -69,7 +70,7 @@ export function SeasonPicker({
         onClose={() => setOpen(false)}
         footer={<Button icon="add" label={t('newSeason')} onPress={() => edit()} />}
       >
-        <Column gap={0}>
+        <Column gap={0} style={styles.rows}>
           {newestSeasonsFirst(log.seasons).map((it) => (
             <ListRow
               key={it.id}
@@ -88,3 +89,6 @@ export function SeasonPicker({
     </>
   );
 }
+
+// The rows bring their own padding, which the sheet's would double.
+const styles = StyleSheet.create({ rows: { marginLeft: -14, marginRight: -15 } });
