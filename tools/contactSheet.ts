@@ -19,7 +19,7 @@ import { COURT_INKS } from '../frontend/src/theme/courtInks.ts';
 
 const PANEL = { width: 270, height: 230, gap: 8 };
 const ROW_HEIGHT = PANEL.height + 84;
-const PANELS_PER_ROW = 7;
+const PANELS_PER_ROW = 6;
 const ROWS_PER_SHEET = 6;
 
 const { positionals, values } = parseArgs({

@@ -1,3 +1,4 @@
+import { SHOULDER } from './handPoses.ts';
 import { valueAt, type Sprite } from './sprites.ts';
 
 /** In a close-up, what ties a hand to the player. `side` is -1 on the left. */
@@ -9,7 +10,6 @@ export interface Arm {
 
 /** In metres. */
 export const ARM_WIDTH = 0.075;
-const SHOULDER = 0.24;
 const ELBOW_OUT = 0.09;
 const WRIST = 0.07;
 
@@ -19,7 +19,7 @@ export function armsOf(sprites: readonly Sprite[]): Arm[] {
   return body ? hands.map((hand) => ({ body, hand, side: hand.look === 'leftHand' ? -1 : 1 })) : [];
 }
 
-/** A path from each shoulder toward its hand. An arm reaches out and draws back as its hand comes and goes. */
+/** A path from each shoulder to its hand, while that hand is in sight. */
 export function armsAt(arms: readonly Arm[], time: number): string {
   'worklet';
   let d = '';
@@ -32,8 +32,8 @@ export function armsAt(arms: readonly Arm[], time: number): string {
     const outY = Math.sin(radians) * side;
     const fromX = valueAt(body.x, time) + outX * SHOULDER;
     const fromY = valueAt(body.y, time) + outY * SHOULDER;
-    const toX = (valueAt(hand.x, time) - fromX) * reach;
-    const toY = (valueAt(hand.y, time) + WRIST - fromY) * reach;
+    const toX = valueAt(hand.x, time) - fromX;
+    const toY = valueAt(hand.y, time) + WRIST * reach - fromY;
     const numbers = [fromX, fromY, toX / 2 + outX * ELBOW_OUT * reach, toY / 2 + ELBOW_OUT * reach, toX, toY];
     const [x, y, ...bend] = numbers.map((number) => number.toFixed(3));
     d += `M${x} ${y}q${bend.join(' ')}`;

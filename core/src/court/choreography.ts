@@ -16,7 +16,7 @@ export interface Choreography {
 
 interface Staging {
   /** Changes or replaces the view that fits the action. */
-  frame?: (fitted: CourtView) => CourtView;
+  frame?: (fitted: CourtView, timeline: Timeline) => CourtView;
   mirrored?: boolean;
   /** Samples only the start, for a picture that does not move. */
   still?: boolean;
@@ -29,7 +29,8 @@ export function choreograph(
 ): Choreography | undefined {
   if (findDamage(frames)) return undefined;
   const timeline = timelineOf(mirrored ? mirrorFrames(frames) : frames);
-  const view = frame?.(fitView(timeline)) ?? fitView(timeline);
+  const fitted = fitView(timeline);
+  const view = frame?.(fitted, timeline) ?? fitted;
   return {
     timeline,
     view,

@@ -105,7 +105,7 @@ function styleMarks({ kind, style }: Styled, path: Path, from: number, to: numbe
     );
     return [{ d: bars.join(''), stroke: ink, width }];
   }
-  if (kind !== 'cut') return [];
+  if (kind !== 'cut' || to - from < unit * 1.5) return [];
   const atEach = (shapeAt: (at: number) => Shape): Mark[] =>
     stations.map((at) => ({ ...shapeAt(at), at: (at - from) / (to - from || 1) }));
   if (style === 'slide')

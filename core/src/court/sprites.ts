@@ -3,7 +3,7 @@ import sortBy from 'lodash/sortBy.js';
 import uniqBy from 'lodash/uniqBy.js';
 import { ballPoses } from './ballPoses.ts';
 import type { Marker, MarkerRole } from './diagram.ts';
-import { isBall, isFoot } from './frames.ts';
+import { isBall, isFoot, isPlayer } from './frames.ts';
 import { clamp, mix, mixPoints } from './geometry.ts';
 import { glyphRadius, lookOf, type Look } from './glyphs.ts';
 import { handPoses } from './handPoses.ts';
@@ -112,20 +112,32 @@ export function spritesOf(timeline: Timeline, view: CourtView, until = timeline.
 
   function ballSprites({ id }: Marker): Sprite[] {
     const flown = ballPoses(beats, moments, id, view, poseAt);
-    const rise = markerRadius(view) * 1.3;
+    // The ball keeps to its drawn line, and its shadow falls away from it as it rises.
+    const fall = markerRadius(view) * (view.closeUp ? 2 : 1.2);
     const ball = flown.map(({ x, y, height, shown }) => ({
       x,
-      y: y - Math.max(0, height) * rise,
+      y,
       scale: shown ? 1 + height * (height > 0 ? 0.8 : 0.4) : 0,
       angle: 30,
     }));
-    const shadow = flown.map(({ x, y, height }) => ({ x, y, scale: clamp(height * 4, 0, 1), angle: 0 }));
+    const shadow = flown.map(({ x, y, height }) => ({
+      x: x + height * fall * 0.6,
+      y: y + height * fall,
+      scale: clamp(height * 4, 0, 1),
+      angle: 0,
+    }));
+    const body = poses.get(markers.find(isPlayer)?.id ?? '') ?? [];
     const hands = view.closeUp ? (['left', 'right'] as const) : [];
     return [
       sprite(id, 'ball', 'ball', ball),
       sprite(`${id} shadow`, 'ball', 'shadow', shadow),
       ...hands.map((side) =>
-        sprite(`${id} ${side} hand`, 'ball', `${side}Hand`, handPoses(beats, moments, { id, poses: flown }, side)),
+        sprite(
+          `${id} ${side} hand`,
+          'ball',
+          `${side}Hand`,
+          handPoses(beats, moments, { id, poses: flown }, side, body),
+        ),
       ),
     ];
   }

@@ -1,10 +1,12 @@
 import { choreograph } from './choreography.ts';
 import type { DiagramFrame } from './diagram.ts';
 import { floorShapes, propShapes } from './floor.ts';
+import { isPlayer } from './frames.ts';
 import { GLYPHS } from './glyphs.ts';
 import { mergeShapes, shapesOf } from './layers.ts';
 import type { Shape } from './shapes.ts';
 import type { Sprite } from './sprites.ts';
+import type { Timeline } from './timeline.ts';
 import { markerRadius, type CourtView } from './view.ts';
 
 export interface Thumbnail {
@@ -14,15 +16,10 @@ export interface Thumbnail {
 }
 
 /** Markers and lines are this much bolder than in the player, or they would vanish at this size. */
-const BOLDNESS = 1.9;
+const BOLDNESS = { few: 1.9, crowd: 1.45 };
 const MOST_LINES = 5;
 
 const made = new WeakMap<readonly DiagramFrame[], Thumbnail | undefined>();
-
-const bolder = (view: CourtView): CourtView => ({
-  ...view,
-  radius: markerRadius(view) * BOLDNESS * (view.height > view.width * 1.3 ? 1.2 : 1),
-});
 
 function startingShapes({ look, radius, x, y, angle, opacity }: Sprite): Shape[] {
   const transform = `translate(${x[0]} ${y[0]}) rotate(${angle[0]}) scale(${radius})`;
@@ -30,6 +27,10 @@ function startingShapes({ look, radius, x, y, angle, opacity }: Sprite): Shape[]
 }
 
 function draw(frames: readonly DiagramFrame[]): Thumbnail | undefined {
+  const bolder = (view: CourtView, { frames: [first] }: Timeline): CourtView => ({
+    ...view,
+    radius: markerRadius(view) * BOLDNESS[first!.markers.filter(isPlayer).length > 4 ? 'crowd' : 'few'],
+  });
   const choreography = choreograph(frames, { still: true, frame: bolder });
   if (!choreography) return undefined;
   const { view, timeline, strokes, sprites } = choreography;

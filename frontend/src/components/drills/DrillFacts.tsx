@@ -17,13 +17,14 @@ export function DrillFacts({ drill }: { drill: Drill }): ReactElement {
   const term = useStrings(termStrings);
   const { number } = useFormat();
   const { measure, reps, jumps, players, topic } = drill;
+  const level = term(`level.${drill.minLevel}`);
   return (
     <Column>
       <Row wrap gap={6}>
         <Pill label={term(`category.${drill.category}`)} />
         {topic && <Pill label={t(`topic.${topic}`)} />}
         {drill.phase === 'warmUp' && <Pill accent="green" label={t('trait.warmUp')} />}
-        <Pill accent="neutral" label={t('fromLevel', { level: term(`level.${drill.minLevel}`) })} />
+        <Pill accent="neutral" label={drill.minLevel === 'elite' ? level : t('fromLevel', { level })} />
         {drill.positions.length < POSITIONS.length && <Pill accent="neutral" label={drill.positions.join(' · ')} />}
       </Row>
       <Txt>{useDrillText(drill).description}</Txt>
