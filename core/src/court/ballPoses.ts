@@ -2,6 +2,7 @@ import type { DiagramFrame, Hand, Marker, Point } from './diagram.ts';
 import { COURT } from './dimensions.ts';
 import { isBall, markerIn } from './frames.ts';
 import { clamp, distance, facingOf, mix, mixPoints, stepFrom } from './geometry.ts';
+import { bounceShare } from './pace.ts';
 import { endOf, pointAlong } from './path.ts';
 import { arch, shareOf, type Moment, type Pose } from './playerPoses.ts';
 import type { TimedFlight } from './schedule.ts';
@@ -40,7 +41,7 @@ function flightHeight({ line }: TimedFlight, share: number, rebound: number): nu
   if (line.style === 'lob') return arch(share) * 0.8;
   if (line.style === 'roll') return -Math.min(1, arch(share) * 3);
   if (line.kind !== 'dribble' && line.style !== 'bounce') return 0;
-  const floorAt = line.kind === 'dribble' ? rebound : line.off ? rebound * 0.65 : 0.62;
+  const floorAt = line.kind === 'dribble' ? rebound : bounceShare(line);
   const fallen = share < floorAt ? share / floorAt : (1 - share) / (1 - floorAt);
   return -(fallen ** 1.5) * (line.style === 'low' ? 0.7 : 1);
 }

@@ -2,6 +2,7 @@ import range from 'lodash/range.js';
 import type { DiagramLine, Point } from './diagram.ts';
 import { isFlight } from './frames.ts';
 import { clamp, distance, facingOf, stepFrom } from './geometry.ts';
+import { bounceShare } from './pace.ts';
 import { endOf, headingAlong, pointAlong, straightPath, type Path } from './path.ts';
 import { circle, polyline, type Ink, type Shape } from './shapes.ts';
 
@@ -34,7 +35,6 @@ type Styled = Pick<DiagramLine, 'kind' | 'style' | 'off' | 'times'>;
 const WIDTH = 0.17;
 const SPACING = 0.36;
 const HEAD = 0.62;
-const BOUNCE_AT = 0.62;
 const CHEVRON: [ahead: number, right: number][] = [
   [0.2, -0.34],
   [-0.16, 0],
@@ -117,6 +117,15 @@ function styleMarks({ kind, style }: Styled, path: Path, from: number, to: numbe
     : [];
 }
 
+/** A ring where the ball hits the floor. */
+function bounceMarks(line: Styled, path: Path, { unit, ink }: Pen): Mark[] {
+  const dribbled = line.kind === 'dribble' ? line.off : undefined;
+  if (!dribbled && line.style !== 'bounce') return [];
+  const at = dribbled ? 0.5 : bounceShare(line);
+  const d = circle(dribbled ?? pointAlong(path, path.length * at), unit * (dribbled ? 0.5 : 0.24));
+  return [{ d, at, fill: 'floor', stroke: ink, width: unit * WIDTH }];
+}
+
 /** How far to the side of its path a line runs: a dribble zigzags, and jumps go in arches. */
 function swing(line: Styled, index: number, count: number, unit: number): number {
   if (line.kind === 'dribble' && !line.off)
@@ -143,23 +152,6 @@ export function notate(line: Styled, route: Path, pen: Pen): Notation {
   const { unit, ink } = pen;
   const path = spread(line, route, unit);
   const width = unit * WIDTH * (line.kind === 'shot' ? 1.25 : 1);
-  const floorSpot =
-    line.kind === 'dribble'
-      ? line.off
-      : line.style === 'bounce' && !line.off
-        ? pointAlong(path, path.length * BOUNCE_AT)
-        : undefined;
-  const bounce: Mark[] = floorSpot
-    ? [
-        {
-          d: circle(floorSpot, unit * (line.off ? 0.5 : 0.24)),
-          fill: 'floor',
-          stroke: ink,
-          width,
-          at: line.off ? 0.5 : BOUNCE_AT,
-        },
-      ]
-    : [];
   if (path.length < unit * 0.6) {
     return {
       points: [],
@@ -194,7 +186,7 @@ export function notate(line: Styled, route: Path, pen: Pen): Notation {
   return {
     points,
     body: { d: polyline(points), stroke: ink, width, dash: dashOf(line, unit) },
-    marks: [...ending, ...styleMarks(line, path, from, to, pen), ...bounce],
+    marks: [...ending, ...styleMarks(line, path, from, to, pen), ...bounceMarks(line, path, pen)],
     from: from / path.length,
     to: to / path.length,
   };

@@ -45,3 +45,6 @@ export function flightMs(line: DiagramLine, metres: number): number {
 
 /** A ball that nobody has thrown: dropping from the net, or being picked up. */
 export const looseBallMs = (metres: number): number => 450 + metres * 130;
+
+/** The share of its way at which a bounce pass hits the floor: two thirds of the way to the receiver or the wall. */
+export const bounceShare = ({ off }: Pick<DiagramLine, 'off'>): number => (off ? 0.32 : 0.64);

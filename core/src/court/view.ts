@@ -24,9 +24,10 @@ export const HALF_VIEW: CourtView = { ...FULL_VIEW, height: COURT.length / 2 + 2
 /** Width over height, wherever the action allows it. */
 const USUAL_ASPECT = 1.3;
 const WALL_ASPECT = 1.7;
-const NARROWEST = { court: 12.6, wall: 8, closeUp: 2.1 };
+const NARROWEST = { lane: 9.4, arc: 12.6, wall: 8, closeUp: 2.1 };
 /** Action that comes this near the baseline is shown with its basket. */
 const NEAR_BASKET = 6.5;
+const OPEN_FLOOR = 10;
 
 /** The radius of a player's marker in metres. It grows with the view, so that it is the same size on screen. */
 export const markerRadius = ({ width, height, radius }: CourtView): number =>
@@ -69,7 +70,7 @@ function extent(values: number[], padding: number): { low: number; high: number 
 export function fitView(timeline: Timeline, alsoShown: readonly Point[] = []): CourtView {
   const first = timeline.frames[0]!;
   const closeUp = isCloseUp(first);
-  const bare = first.markers.some((marker) => marker.shape === 'wall');
+  const wall = first.markers.some((marker) => marker.shape === 'wall');
   const points = [...pointsOfAction(timeline, closeUp), ...alsoShown];
   const padding = closeUp ? 0.36 : 1.1;
   const across = extent(
@@ -81,11 +82,13 @@ export function fitView(timeline: Timeline, alsoShown: readonly Point[] = []): C
     padding,
   );
 
-  if (closeUp || bare) {
+  if (closeUp || wall) {
     const [wide, long] = [across.high - across.low, along.high - along.low];
     const width = Math.max(closeUp ? NARROWEST.closeUp : NARROWEST.wall, wide, long * (closeUp ? 1 : USUAL_ASPECT));
-    const height = Math.max(width / (bare ? WALL_ASPECT : USUAL_ASPECT), long);
-    const y = bare ? along.low + padding * 0.4 : (along.low + along.high - height) / 2;
+    const height = Math.max(width / (wall ? WALL_ASPECT : USUAL_ASPECT), long);
+    const y = wall ? along.low + padding * 0.4 : (along.low + along.high - height) / 2;
+    // A close-up away from the baskets could be anywhere, and a stray piece of a line would only puzzle.
+    const bare = wall || Math.min(first.markers[0]!.y, COURT.length - first.markers[0]!.y) > OPEN_FLOOR;
     return { x: (across.low + across.high - width) / 2, y, width, height, bare, closeUp };
   }
 
@@ -94,7 +97,9 @@ export function fitView(timeline: Timeline, alsoShown: readonly Point[] = []): C
   if (long > HALF_VIEW.height + 0.5) return FULL_VIEW;
   const middle = COURT.width / 2;
   const wide = 2 * Math.max(middle - across.low, across.high - middle);
-  const width = clamp(Math.max(wide, long * USUAL_ASPECT), NARROWEST.court, FLOOR.width);
+  const needed = Math.max(wide, long * USUAL_ASPECT);
+  const inTheLane = top === FULL_VIEW.y && needed <= NARROWEST.lane;
+  const width = inTheLane ? NARROWEST.lane : clamp(needed, NARROWEST.arc, FLOOR.width);
   // A view that nearly reaches the sidelines looks cut off, so it takes them in.
   const shown = width > COURT.width - 1.5 ? FLOOR.width : width;
   const height = Math.max(shown / USUAL_ASPECT, long);

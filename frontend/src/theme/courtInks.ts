@@ -23,7 +23,7 @@ export const COURT_INKS: Record<'light' | 'dark', CourtInks> = {
     cone: '#F59E0B',
     wall: '#B6C2D2',
     shadow: 'rgba(15, 23, 42, 0.2)',
-    body: '#C3D5F5',
+    body: '#A5BEEC',
   },
   dark: {
     apron: '#111A2D',
@@ -45,6 +45,6 @@ export const COURT_INKS: Record<'light' | 'dark', CourtInks> = {
     cone: '#F59E0B',
     wall: '#475569',
     shadow: 'rgba(0, 0, 0, 0.4)',
-    body: '#3A4D6E',
+    body: '#4B628C',
   },
 };
