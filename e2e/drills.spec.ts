@@ -65,17 +65,19 @@ test('without the loop it stops at the end, and with it starts again', async ({ 
 });
 
 test('with reduced motion it waits, steps at once, and mirrors with its words', async ({ newPerson, phoneOf }) => {
-  const page = await phoneOf(await newPerson(), `drills/${ELBOWS.id}`, { reducedMotion: 'reduce' });
+  const page = await phoneOf(await newPerson(), 'drills/half-court-lay-up-loop', { reducedMotion: 'reduce' });
   await expect(button(page, 'Play')).toBeVisible();
   expect(await isStill(page)).toBe(true);
   const middle = page.viewportSize()!.width / 2;
+  const start = await placeOf(page, 'O1');
   await button(page, 'Next step').tap();
-  await expect.poll(async () => (await placeOf(page, 'O1')).x).toBeGreaterThan(middle + 40);
-  await expect(page.getByRole('status').filter({ hasText: 'Step 1' })).toContainText('right elbow');
+  await expect.poll(async () => (await placeOf(page, 'O1')).y).toBeLessThan(start.y - 80);
+  await expect.poll(async () => (await placeOf(page, 'O1')).x).toBeGreaterThan(middle + 10);
+  await expect(page.getByRole('status').filter({ hasText: 'Step 1' })).toContainText('from the right');
 
   await page.getByRole('switch', { name: 'Mirror' }).tap();
-  await expect.poll(async () => (await placeOf(page, 'O1')).x).toBeLessThan(middle - 40);
-  await expect(page.getByRole('status').filter({ hasText: 'Step 1' })).toContainText('left elbow');
+  await expect.poll(async () => (await placeOf(page, 'O1')).x).toBeLessThan(middle - 10);
+  await expect(page.getByRole('status').filter({ hasText: 'Step 1' })).toContainText('from the left');
   await button(page, 'Play').tap();
   await expect.poll(() => isStill(page)).toBe(false);
 });

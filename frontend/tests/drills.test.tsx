@@ -1,7 +1,7 @@
 import { DRILLS } from '@hoops/core/catalog/catalog.ts';
 import { favorites } from '@hoops/core/catalog/favorite.ts';
 import { TEST_IDS } from '@hoops/core/rating/tests.ts';
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { SetUpDiagram } from '@/components/court/SetUpDiagram';
 import { DrillDetailScreen } from '../app/player/drills/DrillDetailScreen';
 import { DrillLibraryScreen } from '../app/player/drills/DrillLibraryScreen';
@@ -44,6 +44,20 @@ test('the library narrows by skill and words, and offers a way out of no match',
   fireEvent.changeText(screen.getByLabelText('Search drills'), 'defence');
   fireEvent.press(await screen.findByRole('button', { name: 'Clear search and filters' }));
   expect(await screen.findByText('3 drills')).toBeOnTheScreen();
+});
+
+test('the stored catalogue is fetched again only when its version changes', async () => {
+  let version = 'first';
+  const catalogue = jest.fn(() => ({ items: drills, version }));
+  const versioned = { 'GET /drills': catalogue, 'GET /drills/summaries': () => ({ items: drills, version }) };
+  const { workspace } = await renderSignedIn(DrillLibraryScreen, { answers: versioned });
+  const renewSummaries = () => act(() => workspace.queries.refetchQueries({ queryKey: ['/drills/summaries'] }));
+  await waitFor(() => expect(catalogue).toHaveBeenCalled());
+  await renewSummaries();
+  version = 'second';
+  await renewSummaries();
+  await waitFor(() => expect(workspace.queries.getQueryData(['/drills']).version).toBe('second'));
+  expect(catalogue).toHaveBeenCalledTimes(2);
 });
 
 test.each([

@@ -1,7 +1,7 @@
 import { createHash } from 'node:crypto';
 import { gzipSync } from 'node:zlib';
 import { DRILLS } from '@hoops/core/catalog/catalog.ts';
-import type { Drill, DrillSummary } from '@hoops/core/catalog/drill.ts';
+import type { Drill, DrillList, DrillSummary } from '@hoops/core/catalog/drill.ts';
 import type { Api } from '../http/api.ts';
 
 interface Prepared {
@@ -10,10 +10,13 @@ interface Prepared {
   etag: string;
 }
 
+const hashOf = (content: string | Buffer): string => createHash('sha256').update(content).digest('base64url');
+const VERSION = hashOf(JSON.stringify(DRILLS));
+
 /** The catalogue changes only with a release, so each answer is serialised and compressed once. */
-function prepare(items: readonly unknown[]): Prepared {
-  const json = Buffer.from(JSON.stringify({ items }));
-  return { json, gzipped: gzipSync(json), etag: `W/"${createHash('sha256').update(json).digest('base64url')}"` };
+function prepare(items: readonly DrillSummary[]): Prepared {
+  const json = Buffer.from(JSON.stringify({ items: [...items], version: VERSION } satisfies DrillList<DrillSummary>));
+  return { json, gzipped: gzipSync(json), etag: `W/"${hashOf(json)}"` };
 }
 
 function summaryOf({ name, description, text, diagram, ...summary }: Drill): DrillSummary {

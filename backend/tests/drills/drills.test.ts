@@ -9,7 +9,8 @@ test('the catalogue comes whole, compressed or plain', async () => {
   const compressed = await player.get('/drills');
   const plain = await player.get('/drills', { 'accept-encoding': 'identity' });
   expect([compressed, plain].map(({ headers }) => headers.get('content-encoding'))).toEqual(['gzip', null]);
-  expect(compressed.body).toEqual({ items: JSON.parse(JSON.stringify(DRILLS)) });
+  expect(compressed.body.items).toEqual(JSON.parse(JSON.stringify(DRILLS)));
+  expect((await player.get('/drills/summaries')).body.version).toBe(compressed.body.version);
   expect(plain.body).toEqual(compressed.body);
 });
 

@@ -58,3 +58,10 @@ export interface Drill extends DrillSummary {
   text: Localized<DrillText>;
   diagram: DiagramFrame[];
 }
+
+/** The answer of `GET /drills` and of `GET /drills/summaries`. */
+export interface DrillList<Item extends DrillSummary> {
+  items: Item[];
+  /** Changes with anything in the catalogue, so the small list tells a phone whether to fetch the large one. */
+  version: string;
+}

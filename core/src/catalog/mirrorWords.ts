@@ -19,7 +19,12 @@ const OPPOSITES: Localized<[string, string][]> = {
 
 /** Where the same words mean something else, or speak of the player and not of the drill. */
 const UNCHANGED: Localized<string> = {
-  en: '(?:left|right)-handers?|right (?:away|after|at|behind|beside|in front|next|under)|right angles?',
+  en: [
+    '(?:left|right)-handers?',
+    '(?:is|are) left',
+    'right (?:shot|moment|angles?)',
+    '(?<!your |the )right (?:away|after|at|behind|beside|in front|next|under)',
+  ].join('|'),
   de: 'recht(?:e|em|en|er) Winkel',
 };
 

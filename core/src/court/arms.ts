@@ -34,9 +34,8 @@ export function armsAt(arms: readonly Arm[], time: number): string {
     const fromY = valueAt(body.y, time) + outY * SHOULDER;
     const toX = valueAt(hand.x, time) - fromX;
     const toY = valueAt(hand.y, time) + WRIST * reach - fromY;
-    const numbers = [fromX, fromY, toX / 2 + outX * ELBOW_OUT * reach, toY / 2 + ELBOW_OUT * reach, toX, toY];
-    const [x, y, ...bend] = numbers.map((number) => number.toFixed(3));
-    d += `M${x} ${y}q${bend.join(' ')}`;
+    const bend = [toX / 2 + outX * ELBOW_OUT * reach, toY / 2 + ELBOW_OUT * reach, toX, toY];
+    d += `M${fromX.toFixed(3)} ${fromY.toFixed(3)}q${bend.map((number) => number.toFixed(3)).join(' ')}`;
   }
   return d;
 }

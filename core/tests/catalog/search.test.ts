@@ -58,6 +58,11 @@ test.each([
     'Left hand, right foot. Stay upright and go right away.',
     'Right hand, left foot. Stay upright and go right away.',
   ],
+  [
+    'en',
+    'Pick the right shot in what is left, your left behind you.',
+    'Pick the right shot in what is left, your right behind you.',
+  ],
   ['en', 'Left-handers start on the right, clockwise.', 'Left-handers start on the left, anticlockwise.'],
   ['de', 'Links aufrecht ums Rechteck, mit der rechten Hand.', 'Rechts aufrecht ums Rechteck, mit der linken Hand.'],
   ['de', 'Lauf im Uhrzeigersinn, dann linksherum.', 'Lauf gegen den Uhrzeigersinn, dann rechtsherum.'],

@@ -1,20 +1,28 @@
-import type { List } from '@hoops/core/api/list.ts';
-import type { DrillSummary } from '@hoops/core/catalog/drill.ts';
-import { useQuery, useQueryClient, type UseQueryResult } from '@tanstack/react-query';
+import type { DrillList, DrillSummary } from '@hoops/core/catalog/drill.ts';
+import { useQuery, useQueryClient, type QueryClient, type UseQueryResult } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { serverRead } from '@/hooks/useServerRead';
 import { whenIdle } from '@/platform/idle';
 import { CATALOGUE } from './useDrill';
 
-const SUMMARIES = serverRead<List<DrillSummary>>('/drills/summaries', { keep: 'lasting' });
-const itemsOf = ({ items }: List<DrillSummary>): DrillSummary[] => items;
+const SUMMARIES = serverRead<DrillList<DrillSummary>>('/drills/summaries', { keep: 'lasting' });
+const itemsOf = ({ items }: DrillList<DrillSummary>): DrillSummary[] => items;
+
+async function keepCatalogue(queries: QueryClient): Promise<void> {
+  await whenIdle();
+  await queries.prefetchQuery(CATALOGUE);
+  const versionOf = (key: string[]): string | undefined => queries.getQueryData<DrillList<DrillSummary>>(key)?.version;
+  if (versionOf(CATALOGUE.queryKey) !== versionOf(SUMMARIES.queryKey))
+    await queries.prefetchQuery({ ...CATALOGUE, staleTime: 0 });
+}
 
 /** Every drill, without texts and diagrams. Those follow in idle time, so that they are there offline. */
 export function useDrillSummaries(): UseQueryResult<DrillSummary[]> {
   const queries = useQueryClient();
   const summaries = useQuery({ ...SUMMARIES, select: itemsOf });
+  const { dataUpdatedAt } = summaries;
   useEffect(() => {
-    if (summaries.isSuccess) void whenIdle().then(() => queries.prefetchQuery(CATALOGUE));
-  }, [queries, summaries.isSuccess]);
+    if (dataUpdatedAt > 0) void keepCatalogue(queries);
+  }, [queries, dataUpdatedAt]);
   return summaries;
 }
