@@ -9,6 +9,8 @@ const mockPhoto = 'data:image/jpeg;base64,AAAA';
 jest.mock('@/platform/pickAvatar', () => ({ pickAvatar: async () => mockPhoto }));
 jest.mock('@/platform/files', () => ({ formFile: async () => new Blob([]), eraseFiles() {} }));
 jest.mock('@/offline/signedIn', () => ({ eraseSignIn: jest.fn() }));
+// The real one animates on timers that outlast the test.
+jest.mock('react-native-modal', () => (props) => (props.isVisible ? props.children : null));
 
 const press = (name) => fireEvent.press(screen.getByRole('button', { name }));
 const refusing = (status, detail) => () => Promise.reject(new ApiFailure('refused', status, detail));

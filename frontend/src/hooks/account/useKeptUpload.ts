@@ -4,6 +4,7 @@ import { isRefusal } from '@/api/failure';
 import { server } from '@/api/server';
 import { formFile } from '@/platform/files';
 import { useDeviceValue } from '../useDeviceValue';
+import { reportingFailure, useWorkspace } from '../useWorkspace';
 
 const UPLOAD_TIMEOUT_MS = 30_000;
 
@@ -27,12 +28,15 @@ async function upload(picture: string, name: string): Promise<string> {
 
 /** Sends a picture to `POST /media`. It stays on the phone, through a restart too, until `onUploaded` has worked. */
 export function useKeptUpload(name: string, onUploaded: (url: string) => unknown): KeptUpload {
-  const [kept, keep] = useDeviceValue<string>(`uploads.${name}`);
+  const key = `uploads.${name}`;
+  const { values } = useWorkspace();
+  const [kept, keep] = useDeviceValue<string>(key);
   const { mutate, reset, isPending, error } = useMutation({
     mutationFn: async (make: () => Promise<string | undefined>) => {
       const picture = await make();
       if (!picture) return;
-      keep(picture);
+      // On disk before the upload can fail, since the failure says that it is kept.
+      await reportingFailure(values.set(key, picture));
       await onUploaded(await upload(picture, name));
       keep(undefined);
     },
