@@ -13,7 +13,8 @@ import { createPerson, signIn, type Person } from './people.ts';
 export { expect };
 
 /** The browser logs each refused or dropped request, which tests cause on purpose. */
-const NETWORK_NOISE = /Failed to load resource|WebSocket (connection|is closed)/;
+const NETWORK_NOISE =
+  /Failed to load resource|WebSocket (connection|is closed)|error occurred when fetching the script/;
 
 interface Fixtures {
   /** The stand-in, emptied for this test. */
@@ -86,6 +87,7 @@ export async function goOffline(page: Page) {
   await page.waitForFunction(() => performance.getEntriesByName('parts-preloaded').length > 0, null, {
     timeout: 60_000,
   });
+  await page.waitForFunction(() => navigator.serviceWorker.controller);
   await page.context().setOffline(true);
 }
 

@@ -7,6 +7,7 @@ import { State } from 'react-native-gesture-handler';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 import { COURT_TOKEN_WIDTH } from '@/components/lineup/Token';
 import { LineupScreen } from '../app/coach/teams/LineupScreen';
+import { keepLineupsMended } from '@/offline/lineupMending';
 import { renderSignedIn } from './support/render';
 
 jest.mock('expo-haptics', () => ({
@@ -130,6 +131,7 @@ test.each([
 ])('a lineup that the server refused %s', async (_, lineupUpdatedAt, expected) => {
   const { saved, server, workspace } = await openCourt();
   const { records } = workspace;
+  keepLineupsMended(workspace);
   await drag('P1', seatCorner(0), LAYOUT.spots[1]);
   server.team = { ...TEAM, roster: TEAM.roster.slice(1), lineupUpdatedAt };
   await act(() => records.setRefusal(records.pendingEdits()[0], { code: 'notOnRoster' }));

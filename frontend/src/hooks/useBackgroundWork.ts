@@ -1,6 +1,7 @@
 import { useEffect } from 'react';
 import { prefer, preferences } from '@/context/preferences';
 import { keepInSync } from '@/offline/keepInSync';
+import { keepLineupsMended } from '@/offline/lineupMending';
 import { phoneTimeZone } from '@/platform/locale';
 import { useAccount, useChangeSettings } from './useAccount';
 import { useDeviceValue } from './useDeviceValue';
@@ -14,6 +15,7 @@ export function useBackgroundWork(): void {
   const [lastZone, keepZone] = useDeviceValue<string>('shell.timeZone');
 
   useEffect(() => keepInSync(workspace), [workspace]);
+  useEffect(() => keepLineupsMended(workspace), [workspace]);
 
   useEffect(() => {
     if (preferences.get().language !== locale) void prefer({ language: locale });

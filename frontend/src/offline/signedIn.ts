@@ -1,8 +1,8 @@
 import type { SignedIn } from '@hoops/core/player/account.ts';
-import { openDatabaseAsync } from 'expo-sqlite';
 import { credentials, keepCredentials, restoreCredentials } from '@/api/credentials';
 import { client } from '@/api/server';
 import { observable } from '@/observable';
+import { openSqlite } from '@/platform/sqlite';
 import { accountChanges, currentAccount } from './accountRecords';
 import { eraseAccount, prepareDatabase, type Database } from './database';
 import { openWorkspace, type Workspace } from './workspace';
@@ -16,7 +16,7 @@ export const activeWorkspace = observable<Workspace | null>(null);
 credentials.subscribe(() => credentials.get() === null && activeWorkspace.set(null));
 
 export async function resumeSignIn(): Promise<void> {
-  [database] = await Promise.all([openDatabaseAsync('hoops.db').then(prepareDatabase), restoreCredentials()]);
+  [database] = await Promise.all([openSqlite('hoops.db').then(prepareDatabase), restoreCredentials()]);
   const accountId = credentials.get()?.accountId;
   if (!accountId) return;
   const workspace = await openWorkspace(database, accountId);

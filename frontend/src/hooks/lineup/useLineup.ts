@@ -1,17 +1,13 @@
 import { keepToRoster, lineups, type Lineup } from '@hoops/core/lineup/lineup.ts';
 import type { CoachedTeam } from '@hoops/core/teams/team.ts';
-import { useEffect, useMemo } from 'react';
-import { keepLineupsMended } from '@/offline/lineupMending';
+import { useMemo } from 'react';
 import { useRecord, useRecordWriter } from '../useRecords';
-import { useWorkspace } from '../useWorkspace';
 
 /** The later of this phone's edit and the server's lineup, without anyone who has left. A change saves by itself. */
 export function useLineup(team: CoachedTeam): [Lineup, (lineup: Lineup) => void] {
   const { id, roster, lineupUpdatedAt } = team;
   const own = useRecord(lineups, id);
   const { save } = useRecordWriter(lineups);
-  const workspace = useWorkspace();
-  useEffect(() => keepLineupsMended(workspace), [workspace]);
   const latest = own && own.updatedAt > lineupUpdatedAt ? own.lineup : team.lineup;
   // The server's echo of an edit is another array with the same five, and should not render the court again.
   const spelled = JSON.stringify(keepToRoster(latest, roster));

@@ -1,0 +1,21 @@
+import { openDatabaseAsync, type SQLiteDatabase } from 'expo-sqlite';
+
+const TRIES = 'sqlite.tries';
+const MOST_TRIES = 5;
+const PAUSE_MS = 500;
+
+/**
+ * After a reload, the old page's worker may hold the files for up to two seconds. The new worker does not recover
+ * from a failed open, so the page loads again. If the files stay held, another tab has them.
+ */
+export async function openSqlite(name: string): Promise<SQLiteDatabase> {
+  const tries = Number(sessionStorage.getItem(TRIES)) + 1;
+  sessionStorage.removeItem(TRIES);
+  try {
+    return await openDatabaseAsync(name);
+  } catch (error) {
+    if (tries >= MOST_TRIES) throw error;
+    sessionStorage.setItem(TRIES, String(tries));
+    return new Promise(() => setTimeout(() => location.reload(), PAUSE_MS));
+  }
+}
