@@ -10,6 +10,7 @@ import { withdrawFeats } from '../badges/award.ts';
 import type { Api } from '../http/api.ts';
 import { idParams } from '../http/fields.ts';
 import { notFound, refuseProblems } from '../http/refusal.ts';
+import { ownerIdOf } from '../records/owner.ts';
 import { locateRecord, readRecords } from '../records/read.ts';
 import { recordRoutes, type RecordContext } from '../records/recordRoutes.ts';
 import { removeRecords, writeRecords } from '../records/write.ts';
@@ -38,10 +39,10 @@ export function seasonRoutes(api: Api, services: Services): void {
       teamOf: ({ teamId }) => teamId,
       authorize: (tx, teamId, userId) => requireCoach(tx, teamId, userId, { lock: true }),
     },
-    prepare: ({ endDate, targets, ...upload }, { userId, owner, previous }): Season => {
+    prepare: ({ endDate, targets, ...upload }, { owner }): Season => {
       const season = {
         ...upload,
-        ownerId: previous?.ownerId ?? userId,
+        ownerId: ownerIdOf(owner),
         teamId: owner.teamId,
         endDate: endDate ?? undefined,
         targets: omitBy(targets, (target) => target === null),

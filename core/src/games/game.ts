@@ -30,7 +30,7 @@ export type Target = (typeof TARGETS)[number];
 export type Targets = Partial<Record<Target, number>>;
 
 export interface Season extends SyncedRecord {
-  /** The server sets it: the account that made the season. */
+  /** The server sets it: the player whose season it is, or the team. */
   ownerId?: string;
   teamId?: string;
   name: string;
