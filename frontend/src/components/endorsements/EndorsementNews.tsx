@@ -1,5 +1,7 @@
-import type { ReactElement } from 'react';
+import { lazyPart } from '../ui/lazyPart';
 
-export function EndorsementNews(): ReactElement | null {
-  return null;
-}
+/** Train is in the start-up bundle, so the news loads after it. */
+export const EndorsementNews = lazyPart(
+  async () => (await import('./NewestEndorsement')).NewestEndorsement,
+  () => null,
+);

@@ -11,7 +11,8 @@ import { ListRow } from '../ui/ListRow';
 
 const SHOWN = 5;
 
-export function LatestSessions({ done }: { done: DoneSession[] }): ReactElement {
+/** For an `onlooker`, such as a coach, the rows do not open: the sessions are not on that phone. */
+export function LatestSessions({ done, onlooker }: { done: DoneSession[]; onlooker?: boolean }): ReactElement {
   const t = useStrings(progressStrings);
   const train = useStrings(trainStrings);
   const text = useTrainingText();
@@ -27,7 +28,7 @@ export function LatestSessions({ done }: { done: DoneSession[] }): ReactElement 
             accent="green"
             title={text.title(session)}
             caption={`${format.date(session.completedOn)} · ${train('minutes', { count: trainedMinutes(session) })}`}
-            onPress={() => navigation.navigate('Session', { sessionId: session.id })}
+            onPress={onlooker ? undefined : () => navigation.navigate('Session', { sessionId: session.id })}
           />
         ))}
       </Card>

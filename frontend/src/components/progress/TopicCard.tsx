@@ -1,5 +1,5 @@
+import type { FollowedTopic } from '@hoops/core/progress/follow.ts';
 import type { ReactElement } from 'react';
-import type { FollowedTopic } from '@/hooks/training/useProgress';
 import { useTrainingText } from '@/hooks/training/useTrainingText';
 import { progressStrings } from '@/i18n/progress';
 import { useStrings } from '@/i18n/strings';
@@ -12,8 +12,14 @@ import { DrillTrends } from './DrillTrends';
 import { RetestLine } from './RetestLine';
 import { VerdictPill } from './Verdicts';
 
+interface TopicCardProps {
+  progress: FollowedTopic;
+  /** For a coach: without the texts that speak to the player. */
+  onlooker?: boolean;
+}
+
 /** One skill or category: the verdict, the evidence for it, and what to do next. */
-export function TopicCard({ progress }: { progress: FollowedTopic }): ReactElement {
+export function TopicCard({ progress, onlooker }: TopicCardProps): ReactElement {
   const t = useStrings(progressStrings);
   const text = useTrainingText();
   const styles = useStyles();
@@ -33,7 +39,11 @@ export function TopicCard({ progress }: { progress: FollowedTopic }): ReactEleme
         <Txt kind="sheetTitle" role="heading">
           {text.topic(topic)}
         </Txt>
-        <Txt tone="muted">{verdict === 'tooEarly' ? lacking?.filter(Boolean).join(' ') : t(`meaning.${verdict}`)}</Txt>
+        {verdict === 'tooEarly' ? (
+          <Txt tone="muted">{lacking?.filter(Boolean).join(' ')}</Txt>
+        ) : (
+          !onlooker && <Txt tone="muted">{t(`meaning.${verdict}`)}</Txt>
+        )}
       </Column>
       {attendance.planned > 0 && (
         <Column gap={6}>
@@ -53,12 +63,14 @@ export function TopicCard({ progress }: { progress: FollowedTopic }): ReactEleme
           ))}
         </Column>
       )}
-      <Column gap={4} style={styles.next}>
-        <Txt kind="label" tone="blueText">
-          {t('nextStep')}
-        </Txt>
-        <Txt>{t(kind === 'earlier' ? 'next.earlier' : `next.${nextStep}`)}</Txt>
-      </Column>
+      {!onlooker && (
+        <Column gap={4} style={styles.next}>
+          <Txt kind="label" tone="blueText">
+            {t('nextStep')}
+          </Txt>
+          <Txt>{t(kind === 'earlier' ? 'next.earlier' : `next.${nextStep}`)}</Txt>
+        </Column>
+      )}
     </Card>
   );
 }

@@ -1,7 +1,6 @@
 import type { Level, Position, Skill } from '@hoops/core/player/terms.ts';
 import type { TestResult } from '@hoops/core/rating/tests.ts';
-import { useContext, type ReactElement, type Ref } from 'react';
-import type { View } from 'react-native';
+import { useContext, type ReactElement } from 'react';
 import { useResultText } from '@/hooks/combine/useResultText';
 import { ratingStrings } from '@/i18n/rating';
 import { useStrings } from '@/i18n/strings';
@@ -25,10 +24,9 @@ export interface CardPerson {
 interface CardBackProps {
   person: CardPerson;
   bests: TestResult[];
-  ref?: Ref<View>;
 }
 
-export function CardBack({ person, bests, ref }: CardBackProps): ReactElement {
+export function CardBack({ person, bests }: CardBackProps): ReactElement {
   const t = useStrings(ratingStrings);
   const term = useStrings(termStrings);
   const testName = useStrings(testStrings);
@@ -44,7 +42,7 @@ export function CardBack({ person, bests, ref }: CardBackProps): ReactElement {
     .join('. ');
 
   return (
-    <CardFace ref={ref} label={label} note={handle ? `@${handle}` : ''}>
+    <CardFace label={label} note={handle ? `@${handle}` : ''}>
       <Column grow gap={14 * scale} style={{ padding: 20 * scale }}>
         <Avatar name={displayName} url={avatarUrl} size={104 * scale} />
         <Column gap={2}>

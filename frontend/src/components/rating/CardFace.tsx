@@ -1,4 +1,4 @@
-import { createContext, useContext, type ReactElement, type ReactNode, type Ref } from 'react';
+import { createContext, useContext, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View, type TextProps } from 'react-native';
 import Svg, { Circle, G, Path } from 'react-native-svg';
 import { commonStrings } from '@/i18n/common';
@@ -51,10 +51,9 @@ interface CardFaceProps {
   /** Beside the app's name at the foot. */
   note: string;
   children: ReactNode;
-  ref?: Ref<View>;
 }
 
-export function CardFace({ label, note, children, ref }: CardFaceProps): ReactElement {
+export function CardFace({ label, note, children }: CardFaceProps): ReactElement {
   const common = useStrings(commonStrings);
   const colors = usePalette();
   const scale = useContext(CardScale);
@@ -65,7 +64,7 @@ export function CardFace({ label, note, children, ref }: CardFaceProps): ReactEl
     backgroundColor: colors.blue,
   };
   return (
-    <View ref={ref} collapsable={false} accessible role="img" aria-label={label} style={[styles.face, frame]}>
+    <View accessible role="img" aria-label={label} style={[styles.face, frame]}>
       <CourtLines scale={scale} />
       {children}
       <View style={[styles.foot, { height: 30 * scale, paddingHorizontal: 20 * scale, backgroundColor: colors.amber }]}>

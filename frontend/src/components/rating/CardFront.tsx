@@ -1,7 +1,7 @@
 import { CATEGORIES, type Category, type Position } from '@hoops/core/player/terms.ts';
 import type { RatingCard } from '@hoops/core/rating/card.ts';
 import clamp from 'lodash/clamp.js';
-import { useContext, type ReactElement, type Ref } from 'react';
+import { useContext, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useRatingWords } from '@/hooks/combine/useRatingWords';
 import { useFormat } from '@/i18n/format';
@@ -98,10 +98,9 @@ interface CardFrontProps {
   card: RatingCard;
   name: string;
   position: Position;
-  ref?: Ref<View>;
 }
 
-export function CardFront({ card, name, position, ref }: CardFrontProps): ReactElement {
+export function CardFront({ card, name, position }: CardFrontProps): ReactElement {
   const t = useStrings(ratingStrings);
   const term = useStrings(termStrings);
   const format = useFormat();
@@ -110,11 +109,7 @@ export function CardFront({ card, name, position, ref }: CardFrontProps): ReactE
   const scale = useContext(CardScale);
   const inset = { paddingHorizontal: 20 * scale };
   return (
-    <CardFace
-      ref={ref}
-      label={`${name}. ${words.whole}`}
-      note={card.date ? format.date(card.date, 'dated') : t('noCombine')}
-    >
+    <CardFace label={`${name}. ${words.whole}`} note={card.date ? format.date(card.date, 'dated') : t('noCombine')}>
       <View style={[inset, { height: 164 * scale, paddingTop: 6 * scale }]}>
         <Row spread>
           <Row gap={8 * scale}>

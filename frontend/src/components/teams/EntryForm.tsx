@@ -10,6 +10,7 @@ import { toast } from '@/context/overlays';
 import { useAttempt, useTeamActions } from '@/hooks/teams/useTeamActions';
 import { useLeaveGuard } from '@/hooks/useLeaveGuard';
 import { useProblemForm } from '@/hooks/useProblemForm';
+import { coachingStrings } from '@/i18n/coaching';
 import { commonStrings } from '@/i18n/common';
 import { useStrings } from '@/i18n/strings';
 import { teamStrings } from '@/i18n/teams';
@@ -19,7 +20,7 @@ import { ChipChoice, Segmented } from '../ui/Choice';
 import { Labelled } from '../ui/Field';
 import { FormFailure } from '../ui/FormFailure';
 import { FormField } from '../ui/FormField';
-import { SwitchRow } from '../ui/ListRow';
+import { ListRow, SwitchRow } from '../ui/ListRow';
 import { Page } from '../ui/Page';
 import { EntryAccount } from './EntryAccount';
 
@@ -28,6 +29,7 @@ export function EntryForm({ team, entry }: { team: CoachedTeam; entry?: RosterEn
   const t = useStrings(teamStrings);
   const term = useStrings(termStrings);
   const common = useStrings(commonStrings);
+  const coaching = useStrings(coachingStrings);
   const navigation = useNavigation();
   const { addEntry, changeEntry, removeEntry } = useTeamActions().of(team.id);
   const { attempt, busy } = useAttempt();
@@ -85,6 +87,14 @@ export function EntryForm({ team, entry }: { team: CoachedTeam; entry?: RosterEn
           </>
         }
       >
+        {!!entry?.userId && (
+          <ListRow
+            icon="stats-chart-outline"
+            title={coaching('playerView')}
+            caption={coaching('playerViewHint')}
+            onPress={() => navigation.navigate('PlayerView', { teamId: team.id, entryId: entry.id })}
+          />
+        )}
         <FormField
           ref={nameInput}
           name="name"

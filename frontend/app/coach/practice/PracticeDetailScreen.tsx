@@ -1,0 +1,98 @@
+import { availablePlayers, type Practice } from '@hoops/core/practice/practice.ts';
+import { useNavigation } from '@react-navigation/native';
+import { FormikProvider } from 'formik';
+import type { ReactElement } from 'react';
+import { PracticeHero } from '@/components/practice/PracticeHero';
+import { PracticeItems } from '@/components/practice/PracticeItems';
+import { Button, IconButton } from '@/components/ui/Button';
+import { DateField } from '@/components/ui/DateField';
+import { FormFailure } from '@/components/ui/FormFailure';
+import { Loaded } from '@/components/ui/Loaded';
+import { Notice } from '@/components/ui/Notice';
+import { Page } from '@/components/ui/Page';
+import { useDrillSummaries } from '@/hooks/drills/useDrillSummaries';
+import { PLANNED_DAYS_AHEAD, usePracticeForm } from '@/hooks/practice/usePracticeForm';
+import { usePractice, usePracticeRequests } from '@/hooks/practice/usePractices';
+import { usePracticeText } from '@/hooks/practice/usePracticeText';
+import { useAttempt } from '@/hooks/teams/useTeamActions';
+import { useCoachedTeam } from '@/hooks/teams/useTeams';
+import { useLeaveGuard } from '@/hooks/useLeaveGuard';
+import { commonStrings } from '@/i18n/common';
+import { practiceStrings } from '@/i18n/practice';
+import { useStrings } from '@/i18n/strings';
+import type { ScreenProps } from '../../navigation/screenTable';
+
+function PracticeEditor({ practice }: { practice: Practice }): ReactElement {
+  const t = useStrings(practiceStrings);
+  const common = useStrings(commonStrings);
+  const text = usePracticeText();
+  const navigation = useNavigation();
+  const team = useCoachedTeam(practice.teamId).data;
+  const catalogue = useDrillSummaries();
+  const form = usePracticeForm(practice);
+  const release = useLeaveGuard(form.dirty);
+  const { remove } = usePracticeRequests(practice.id);
+  const { attempt, busy } = useAttempt();
+  const { items } = form.values;
+
+  async function removeAndLeave(): Promise<void> {
+    await remove();
+    release();
+    navigation.goBack();
+  }
+  const question = { title: t('deleteTitle'), message: t('deleteBody'), confirmLabel: common('delete') };
+
+  return (
+    <FormikProvider value={form}>
+      <Page
+        title={text.title(practice)}
+        subtitle={text.sizeAgainst(items, practice.durationMin)}
+        actions={
+          <IconButton
+            look="bare"
+            tone="redText"
+            icon="trash-outline"
+            label={t('deletePractice')}
+            busy={busy}
+            onPress={() => attempt(removeAndLeave, { ...question, destructive: true })}
+          />
+        }
+        footer={
+          form.dirty && (
+            <>
+              {/* The date field may have scrolled out of sight. */}
+              {form.submitCount > 0 && !!form.errors.date && <Notice accent="red" message={t('checkDate')} />}
+              <FormFailure />
+              <Button label={common('save')} busy={form.isSubmitting} onPress={form.submitForm} />
+            </>
+          )
+        }
+      >
+        <PracticeHero practice={practice} teamName={team?.name ?? ''} />
+        <DateField name="date" label={t('date')} daysAhead={PLANNED_DAYS_AHEAD} editable={!form.isSubmitting} />
+        <Loaded read={catalogue}>
+          {(drills) => (
+            <PracticeItems
+              items={items}
+              drills={drills}
+              players={team ? availablePlayers(team.roster).length : practice.players}
+              // The saved version replaces the form's, so an edit made meanwhile would vanish.
+              onChange={(edited) => !form.isSubmitting && form.setFieldValue('items', edited)}
+            />
+          )}
+        </Loaded>
+      </Page>
+    </FormikProvider>
+  );
+}
+
+export function PracticeDetailScreen({ route: { params } }: ScreenProps<'PracticeDetail'>): ReactElement {
+  const common = useStrings(commonStrings);
+  const read = usePractice(params.teamId, params.practiceId);
+  if (read.data) return <PracticeEditor key={read.data.id} practice={read.data} />;
+  return (
+    <Page title={common('tab.Practice')}>
+      <Loaded read={read}>{() => null}</Loaded>
+    </Page>
+  );
+}

@@ -1,0 +1,46 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { useDrillSummaries } from '@/hooks/drills/useDrillSummaries';
+import { usePractices } from '@/hooks/practice/usePractices';
+import { usePracticeText } from '@/hooks/practice/usePracticeText';
+import { useFormat } from '@/i18n/format';
+import { practiceStrings } from '@/i18n/practice';
+import { useStrings } from '@/i18n/strings';
+import { CATEGORY_ICONS } from '../combine/icons';
+import { Section } from '../ui/Card';
+import { ListRow } from '../ui/ListRow';
+import { Loaded } from '../ui/Loaded';
+import { EmptyState } from '../ui/Notice';
+import { ShowMore } from '../ui/ShowMore';
+
+export function SavedPractices({ teamId }: { teamId: string }): ReactElement {
+  const t = useStrings(practiceStrings);
+  const text = usePracticeText();
+  const format = useFormat();
+  const navigation = useNavigation();
+  // Fetched with the list, so that a practice opens offline with its drills.
+  useDrillSummaries();
+  return (
+    <Section title={t('saved')}>
+      <Loaded read={usePractices(teamId)}>
+        {(practices) =>
+          practices.length === 0 ? (
+            <EmptyState icon="clipboard-outline" message={t('none')} />
+          ) : (
+            <ShowMore items={practices} step={10}>
+              {(practice) => (
+                <ListRow
+                  key={practice.id}
+                  icon={CATEGORY_ICONS[practice.focus]}
+                  title={text.title(practice)}
+                  caption={`${format.date(practice.date, 'dated')} · ${text.size(practice.items)}`}
+                  onPress={() => navigation.navigate('PracticeDetail', { teamId, practiceId: practice.id })}
+                />
+              )}
+            </ShowMore>
+          )
+        }
+      </Loaded>
+    </Section>
+  );
+}
