@@ -61,6 +61,16 @@ CREATE TABLE "training_days" (
 	CONSTRAINT "training_days_key" PRIMARY KEY("user_id","day","utc_offset_min")
 );
 --> statement-breakpoint
+CREATE TABLE "endorsements" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"team_id" uuid NOT NULL,
+	"coach_id" uuid NOT NULL,
+	"player_id" uuid NOT NULL,
+	"drill_id" text NOT NULL,
+	"note" text NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "users" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"email" text NOT NULL,
@@ -105,6 +115,20 @@ CREATE TABLE "plays" (
 	"shared_at" timestamp (3) with time zone,
 	"updated_at" timestamp (3) with time zone NOT NULL,
 	"editor_id" uuid
+);
+--> statement-breakpoint
+CREATE TABLE "practices" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"team_id" uuid NOT NULL,
+	"created_by" uuid,
+	"date" text NOT NULL,
+	"items" jsonb NOT NULL,
+	"duration_min" integer NOT NULL,
+	"focus" text NOT NULL,
+	"level" text NOT NULL,
+	"players" integer NOT NULL,
+	"weak_categories" jsonb NOT NULL,
+	"updated_at" timestamp (3) with time zone NOT NULL
 );
 --> statement-breakpoint
 CREATE TABLE "generation_receipts" (
@@ -187,9 +211,14 @@ ALTER TABLE "follows" ADD CONSTRAINT "follows_followee_id_users_id_fk" FOREIGN K
 ALTER TABLE "sign_ins" ADD CONSTRAINT "sign_ins_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "feat_tallies" ADD CONSTRAINT "feat_tallies_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "training_days" ADD CONSTRAINT "training_days_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "endorsements" ADD CONSTRAINT "endorsements_coach_id_users_id_fk" FOREIGN KEY ("coach_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "endorsements" ADD CONSTRAINT "endorsements_player_id_users_id_fk" FOREIGN KEY ("player_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "endorsements" ADD CONSTRAINT "endorsements_membership" FOREIGN KEY ("team_id","player_id") REFERENCES "public"."memberships"("team_id","user_id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "images" ADD CONSTRAINT "images_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "plays" ADD CONSTRAINT "plays_team_id_teams_id_fk" FOREIGN KEY ("team_id") REFERENCES "public"."teams"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "plays" ADD CONSTRAINT "plays_editor_id_users_id_fk" FOREIGN KEY ("editor_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "practices" ADD CONSTRAINT "practices_team_id_teams_id_fk" FOREIGN KEY ("team_id") REFERENCES "public"."teams"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "practices" ADD CONSTRAINT "practices_created_by_users_id_fk" FOREIGN KEY ("created_by") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "generation_receipts" ADD CONSTRAINT "generation_receipts_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "quotas" ADD CONSTRAINT "quotas_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "records" ADD CONSTRAINT "records_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -206,8 +235,12 @@ CREATE INDEX "challenges_to" ON "challenges" USING btree ("to_id");--> statement
 CREATE INDEX "challenges_due" ON "challenges" USING btree ("closes_at") WHERE status in ('pending', 'active');--> statement-breakpoint
 CREATE INDEX "follows_followee" ON "follows" USING btree ("followee_id");--> statement-breakpoint
 CREATE INDEX "sign_ins_user" ON "sign_ins" USING btree ("user_id");--> statement-breakpoint
+CREATE UNIQUE INDEX "endorsements_once" ON "endorsements" USING btree ("player_id","team_id","drill_id","coach_id");--> statement-breakpoint
+CREATE INDEX "endorsements_coach" ON "endorsements" USING btree ("coach_id");--> statement-breakpoint
 CREATE INDEX "users_name_words" ON "users" USING gin ("name_words");--> statement-breakpoint
 CREATE INDEX "plays_team" ON "plays" USING btree ("team_id");--> statement-breakpoint
+CREATE INDEX "practices_team" ON "practices" USING btree ("team_id");--> statement-breakpoint
+CREATE INDEX "practices_creator" ON "practices" USING btree ("created_by");--> statement-breakpoint
 CREATE UNIQUE INDEX "records_unique_id" ON "records" USING btree ("unique_id","kind");--> statement-breakpoint
 CREATE INDEX "records_changes" ON "records" USING btree ("user_id","version");--> statement-breakpoint
 CREATE INDEX "records_team" ON "records" USING btree ("team_id") WHERE team_id is not null;--> statement-breakpoint
