@@ -45,7 +45,8 @@ test('acceptance 8: five players dragged onto the court outlast a reload and a s
   let server = await startServer({ DATA_DIR, PORT: '0' });
   try {
     const { coach, savedFive, court } = await createTeam(server.url);
-    const page = await newPhone();
+    // The offline copy would look for an update while the server is down, and log an error.
+    const page = await newPhone({ serviceWorkers: 'block' });
     await signIn(page, server.url, coach, 'coach/team');
     await button(page, /^Starting five/).tap();
     for (const [index, position] of POSITIONS.entries())
@@ -54,12 +55,13 @@ test('acceptance 8: five players dragged onto the court outlast a reload and a s
     await page.reload();
     await expectFive(page, FIVE);
 
+    await page.goto('about:blank');
     await server.close();
     server = await startServer({ DATA_DIR, PORT: new URL(server.url).port });
-    await page.reload();
+    await page.goto(`${server.url}/app/${court}`);
     await expectFive(page, FIVE);
     // A phone with empty storage shows that the server kept it too.
-    const other = await newPhone();
+    const other = await newPhone({ serviceWorkers: 'block' });
     await signIn(other, server.url, coach, court);
     await expectFive(other, FIVE);
   } finally {
@@ -233,4 +235,38 @@ test("another coach's change shows on an open court", async ({ server, phoneOf }
   await expect.poll(savedFive).toContain('Sofia');
   await setFive(...FIVE);
   await expectFive(page, FIVE);
+});
+
+test('a mouse drags too, with reduced motion, and the click that ends a drag selects nothing', async ({
+  server,
+  phoneOf,
+}) => {
+  const { coach, court } = await createTeam(server.url);
+  const desktop = { viewport: { width: 1200, height: 800 }, hasTouch: false, isMobile: false };
+  const page = await phoneOf(coach, court, { ...desktop, reducedMotion: 'reduce' });
+  for (const [from, to] of [
+    [substitute(page, 'Mia'), spot(page, 'PG')],
+    [spot(page, 'PG'), spot(page, 'C')],
+  ]) {
+    await from.hover();
+    await page.mouse.down();
+    const { x, y } = await centreOf(to);
+    await page.mouse.move(x, y, { steps: 8 });
+    await page.mouse.up();
+    await expect(carried(page)).toHaveCount(0);
+  }
+  await expectFive(page, [null, null, null, null, 'Mia']);
+  await expect(page.getByRole('button', { pressed: true })).toHaveCount(0);
+});
+
+test('slanting swipes straight from a scrolling bench reach all five spots', async ({ server, phoneOf }) => {
+  const { coach, court, savedFive } = await createTeam(server.url, { players: 25 });
+  const page = await phoneOf(coach, court);
+  const seat = await restingCentre(bench(page).getByRole('button').nth(3));
+  for (const position of POSITIONS) {
+    await touchDrag(page, [seat, await centreOf(spot(page, position))]);
+    await expect(carried(page)).toHaveCount(0);
+  }
+  await expect.poll(async () => (await savedFive()).filter(Boolean)).toHaveLength(5);
+  expect(await page.getByTestId('bench-scroll').evaluate((view) => view.scrollLeft)).toBe(0);
 });

@@ -1,6 +1,7 @@
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
 import { contains, layOutBoard, placeAt, seatBench, SEAT_HEIGHT, TOKEN } from '../../src/lineup/layout.ts';
+import { swipeIntent } from '../../src/lineup/swipe.ts';
 import { afterTap } from '../../src/lineup/taps.ts';
 
 const anyScreen = fc.record({
@@ -44,6 +45,19 @@ describe('the lineup screen', () => {
     const layout = layOutBoard({ width: 366, height: 700 });
     expect(placeAt(layout, { x: 20, y: 690 })).toBe('bench');
     expect(placeAt(layout, { x: 180, y: 40 })).toBeNull();
+  });
+});
+
+describe('a swipe on the bench', () => {
+  it.each([
+    [6, -6, 'undecided'],
+    [0, -9, 'lift'],
+    [-28, -30, 'lift'],
+    [-30, -20, 'lift'],
+    [17, 2, 'scroll'],
+    [-60, -12, 'scroll'],
+  ])('of %i along and %i across is a %s', (along, across, intent) => {
+    expect(swipeIntent(along, across)).toBe(intent);
   });
 });
 

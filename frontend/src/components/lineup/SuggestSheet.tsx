@@ -22,7 +22,7 @@ function Reason({ choice: { entry, spot, asset } }: { choice: Choice }): ReactEl
   const term = useStrings(termStrings);
   const position = entry.position === spot ? t('why.natural') : t('why.moved', { position: entry.position });
   const merit = asset
-    ? `${term(`category.${asset.category}`)} ${asset.rating}`
+    ? `${term(`category.${asset.category}`)}\u00a0${asset.rating}`
     : t('why.unrated', { level: term(`level.${entry.level}`) });
   return (
     <Row gap={10} accessible>

@@ -1,13 +1,13 @@
 import type { Point } from '@hoops/core/court/diagram.ts';
 import { placeAt, TOKEN, zoomOn, type BoardLayout } from '@hoops/core/lineup/layout.ts';
+import { swipeIntent, TAP_DRIFT } from '@hoops/core/lineup/swipe.ts';
 import { useEffect, useMemo } from 'react';
-import { Gesture, type ComposedGesture, type PanGesture } from 'react-native-gesture-handler';
-import { useSharedValue, withTiming } from 'react-native-reanimated';
+import { Gesture, State, type ComposedGesture, type PanGesture } from 'react-native-gesture-handler';
+import { useSharedValue, withTiming, type SharedValue } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 import type { Drag } from './useDrag';
 
-/** A finger may wander this far, along each axis, and still be tapping. */
-const TAP_DRIFT = 8;
+const { ACTIVE } = State;
 const HOLD_MS = 220;
 const LIFT = { duration: 110 };
 const LIFTED_SCALE = 1.22;
@@ -24,12 +24,24 @@ export interface TokenPlace {
 }
 
 /** Only a swipe across the bench's direction lifts a token; one along it is left to scroll. */
-function swipeFor(bench: TokenPlace['bench']): PanGesture {
-  const drift: [number, number] = [-TAP_DRIFT, TAP_DRIFT];
-  const scroll: [number, number] = [-2 * TAP_DRIFT, 2 * TAP_DRIFT];
-  if (bench === 'sideways') return Gesture.Pan().activeOffsetY(drift).failOffsetX(scroll);
-  if (bench === 'upAndDown') return Gesture.Pan().activeOffsetX(drift).failOffsetY(scroll);
-  return Gesture.Pan().activeOffsetX(drift).activeOffsetY(drift);
+function swipeFor(bench: TokenPlace['bench'], touchedAt: SharedValue<Point>): PanGesture {
+  if (!bench || bench === 'still') {
+    return Gesture.Pan().activeOffsetX([-TAP_DRIFT, TAP_DRIFT]).activeOffsetY([-TAP_DRIFT, TAP_DRIFT]);
+  }
+  return Gesture.Pan()
+    .manualActivation(true)
+    .onTouchesDown(({ allTouches: [touch] }) => {
+      'worklet';
+      if (touch) touchedAt.set({ x: touch.absoluteX, y: touch.absoluteY });
+    })
+    .onTouchesMove(({ allTouches: [touch], state }, gesture) => {
+      'worklet';
+      if (!touch || state === ACTIVE) return;
+      const [dx, dy] = [touch.absoluteX - touchedAt.get().x, touch.absoluteY - touchedAt.get().y];
+      const intent = bench === 'sideways' ? swipeIntent(dx, dy) : swipeIntent(dy, dx);
+      if (intent === 'lift') gesture.activate();
+      if (intent === 'scroll') gesture.fail();
+    });
 }
 
 /** A swipe or a short hold lifts the token. `press` is for the button inside the gesture's view. */
@@ -39,6 +51,7 @@ export function useTokenGesture(
   { entryId, width, zoom, bench }: TokenPlace,
   onTap: () => void,
 ): { gesture: ComposedGesture; press: () => void } {
+  const touchedAt = useSharedValue({ x: 0, y: 0 });
   const droppedAt = useSharedValue(0);
 
   const gesture = useMemo(() => {
@@ -107,10 +120,10 @@ export function useTokenGesture(
         });
 
     return Gesture.Race(
-      carrying(swipeFor(bench), 'swipe'),
+      carrying(swipeFor(bench, touchedAt), 'swipe'),
       carrying(Gesture.Pan().activateAfterLongPress(HOLD_MS), 'hold'),
     );
-  }, [drag, layout, entryId, width, zoom, bench, droppedAt]);
+  }, [drag, layout, entryId, width, zoom, bench, touchedAt, droppedAt]);
 
   // Another coach's change can take a token away in mid-drag, and its gesture then never ends.
   useEffect(
