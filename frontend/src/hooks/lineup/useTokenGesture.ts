@@ -11,8 +11,8 @@ const { ACTIVE } = State;
 const HOLD_MS = 220;
 const LIFT = { duration: 110 };
 const LIFTED_SCALE = 1.22;
-/** A browser follows the end of a drag with a click on where it began. */
-const CLICK_AFTER_DRAG_MS = 300;
+/** A browser follows the end of a drag with a click on where it began, late if it is busy. A new touch ends the wait. */
+const CLICK_AFTER_DRAG_MS = 1000;
 
 export interface TokenPlace {
   /** Null on an open spot. */
