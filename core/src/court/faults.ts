@@ -23,7 +23,7 @@ export interface Fault {
 }
 
 /** In metres, and metres a second. */
-export const SENSE_LIMITS = { topSpeed: 9, stepsWithBall: 3, handoff: 2.2, tolerance: 0.05 } as const;
+const SENSE_LIMITS = { topSpeed: 9, stepsWithBall: 3, handoff: 2.2, tolerance: 0.05 } as const;
 
 const holds = (frame: DiagramFrame, id: string): boolean =>
   frame.markers.some((marker) => isBall(marker) && marker.holder === id);

@@ -65,15 +65,16 @@ function gridLines({ x, y, width, height, closeUp }: CourtView): string {
 export function floorShapes(view: CourtView): Shape[] {
   const width = Math.max(TRUE_LINE_WIDTH, markerRadius(view) * 0.11);
   const everything = box(view.x - view.width, view.y - view.height, view.width * 3, view.height * 3);
-  const grid: Shape[] =
-    view.bare || view.closeUp ? [{ d: gridLines(view), stroke: 'grid', width: view.width / 340 }] : [];
-  if (view.bare) return [{ d: everything, fill: 'floor' }, ...grid];
+  if (view.bare)
+    return [
+      { d: everything, fill: 'floor' },
+      { d: gridLines(view), stroke: 'grid', width: view.width / 340 },
+    ];
   return [
     { d: everything, fill: 'apron' },
     { d: BOUNDARY, fill: 'floor' },
     { d: bothEnds('insideArc'), fill: 'insideArc' },
     { d: bothEnds('lane') + CENTRE_CIRCLE, fill: 'lane' },
-    ...grid,
     { d: BOUNDARY + HALF_WAY_LINE + CENTRE_CIRCLE + bothEnds('lines'), stroke: 'courtLine', width },
     { d: bothEnds('hiddenCircle'), stroke: 'courtLine', width: width * 0.7, dash: [0.3, 0.37] },
     { d: bothEnds('board'), stroke: 'defence', width: width * 1.6 },

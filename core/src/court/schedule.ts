@@ -63,7 +63,7 @@ function waitForScreens(moves: TimedMove[]): TimedMove[] {
   return screens;
 }
 
-export function flightPath({ via = [], off }: DiagramLine, from: Point, to: Point): Path {
+function flightPath({ via = [], off }: DiagramLine, from: Point, to: Point): Path {
   return off && via.length === 0 ? straightPath([from, off, to]) : curvedPath([from, ...via, to]);
 }
 

@@ -20,7 +20,7 @@ import { Scrubber } from './Scrubber';
 import { StepCaption } from './StepCaption';
 
 /** The most of the window's height that the court takes. */
-const HEIGHT_SHARE = { full: 0.54, compact: 0.3 };
+const HEIGHT_SHARE = { full: 0.54, compact: 0.33 };
 
 export interface DiagramPlayerProps {
   /** Keep the same array between renders. Give the player a `key` to start another diagram from its beginning. */
