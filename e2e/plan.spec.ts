@@ -1,6 +1,6 @@
-import { DAY_MS } from '@hoops/core/dates.ts';
+import { DAY_MS, HOUR_MS } from '@hoops/core/dates.ts';
 import { button, expect, goOffline, goOnline, shownText, tab, test } from './support/fixtures.ts';
-import { PASSWORD } from './support/people.ts';
+import { PASSWORD, signIn } from './support/people.ts';
 import { plannedSessions, sessionRows } from './support/training.ts';
 
 const MONDAY = '2027-03-01T08:00:00Z';
@@ -137,4 +137,22 @@ test("last week's sessions stay open until the next plan", async ({ server, newP
   await expect(shownText(page, '2 generations left this week')).toBeVisible();
   await sessionRows(page).last().getByRole('button').first().tap();
   await expect(button(page, 'Start session')).toBeEnabled();
+});
+
+test('an open page gives the reminder of a training day at its hour', async ({ server, newPerson, newPhone }) => {
+  const page = await newPhone();
+  const shown: string[] = [];
+  await page.exposeFunction('noteShown', (title: string) => shown.push(title));
+  await page.addInitScript(`Notification.requestPermission = async () => 'granted';
+    ServiceWorkerRegistration.prototype.showNotification = (title) => noteShown(title);`);
+  await page.clock.install({ time: MONDAY });
+  await signIn(page, server.url, await newPerson(), 'settings');
+  await page.evaluate('navigator.serviceWorker.ready.then(() => true)');
+  await page.getByRole('switch', { name: 'Training reminders' }).tap();
+  await page.getByRole('radio', { name: '12:00' }).tap();
+
+  await page.clock.fastForward(2.5 * HOUR_MS);
+  expect(shown).toEqual([]);
+  await page.clock.fastForward(HOUR_MS);
+  await expect.poll(() => shown).toEqual(['Training day']);
 });

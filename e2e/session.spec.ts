@@ -122,9 +122,10 @@ test('a drill on its own refuses impossible results, counts for the streak and c
 
 test("a timed drill's stopwatch fills in the best run", async ({ newPerson, phoneOf }) => {
   const page = await phoneOf(await newPerson(), 'session?drillId=three-quarter-court-sprints');
+  const now = Date.now();
+  await page.clock.setFixedTime(now);
   await button(page, 'Start session').tap();
   await button(page, 'Start now').tap();
-  const now = Date.now();
   for (const seconds of [4.2, 3.9, 4.5]) {
     await page.clock.setFixedTime(now);
     await button(page, 'Time a run').tap();

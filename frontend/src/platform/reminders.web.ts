@@ -10,13 +10,17 @@ export async function allowReminders(_channelName: string): Promise<boolean> {
   return 'Notification' in globalThis && (await Notification.requestPermission()) === 'granted';
 }
 
+/** Through the service worker, since Chrome on Android shows notifications in no other way. */
+async function show({ at, title, body }: TimedNotice): Promise<void> {
+  await (await navigator.serviceWorker.ready).showNotification(title, { body, tag: `${title} ${at}` });
+}
+
 let timers: ReturnType<typeof setTimeout>[] = [];
 
 export async function scheduleReminders(notices: TimedNotice[]): Promise<void> {
   timers.forEach((timer) => clearTimeout(timer));
   timers = notices
     .filter(({ at }) => at - Date.now() <= LONGEST_WAIT_MS)
-    .map(({ at, title, body }) =>
-      setTimeout(() => new Notification(title, { body, tag: `${title} ${at}` }), at - Date.now()),
-    );
+    // The permission may have been taken back since.
+    .map((notice) => setTimeout(() => show(notice).catch(() => undefined), notice.at - Date.now()));
 }
