@@ -42,11 +42,13 @@ function ballAfter(frame: DiagramFrame, ball: Marker): Marker {
   return { ...loose, ...pointOf(typeof to === 'string' ? (markerIn(frame, to) ?? ball) : to) };
 }
 
+export const withoutAnchor = ({ anchor: _anchor, ...free }: Marker): Marker => free;
+
 /** Where a frame's lines leave everyone, before the defence follows. In metres. */
 export function markersAfter(frame: DiagramFrame): Marker[] {
   return afterMoves(frame).map((marker) => {
-    const { anchor: _spent, ...after } = isBall(marker) ? ballAfter(frame, marker) : marker;
-    return after;
+    const after = isBall(marker) ? ballAfter(frame, marker) : marker;
+    return after.anchor ? withoutAnchor(after) : after;
   });
 }
 
@@ -73,22 +75,27 @@ function withBallInHand(markers: readonly Marker[]): Marker[] {
 /**
  * Works out every frame from the first one, the lines and the markers that were set by hand.
  * Each edit ends here, which is how a change to an early frame reaches the later ones.
+ * Timing costs as much again and no picture needs it, so every `t` is 0 until `withTiming`.
  */
 export function carryThrough(frames: readonly DiagramFrame[]): DiagramFrame[] {
   const following = new Set<string>();
   let before: DiagramFrame | undefined;
-  const carried = frames.map((stored) => {
-    const frame = frameInMetres(stored);
-    const anchored = new Map(frame.markers.filter((marker) => marker.anchor).map((marker) => [marker.id, marker]));
-    const markers = before ? markersAfter(before).map((marker) => anchored.get(marker.id) ?? marker) : frame.markers;
-    for (const { id, anchor } of markers) {
+  return frames.map((stored) => {
+    const given = frameInMetres(
+      before ? { ...stored, markers: stored.markers.filter(({ anchor }) => anchor) } : stored,
+    );
+    const placed = before ? markersAfter(before).map((marker) => markerIn(given, marker.id) ?? marker) : given.markers;
+    for (const { id, anchor } of placed) {
       if (anchor === 'player') following.add(id);
       else if (anchor || (before && moveBy(before, id))) following.delete(id);
     }
-    const settled = frameFromMetres({ ...frame, markers: withBallInHand(withFollowers(markers, following)) });
-    // Going on from the rounded figures makes a second pass, or a saved copy, come out the same.
-    before = frameInMetres(settled);
-    return settled;
+    const markers = withBallInHand(withFollowers(placed, following));
+    before = { ...given, markers };
+    return { ...stored, t: 0, markers: frameFromMetres({ t: 0, markers, lines: [] }).markers };
   });
-  return retime(carried);
+}
+
+/** For playing and saving. A document that brings its own times keeps them. */
+export function withTiming(frames: readonly DiagramFrame[]): readonly DiagramFrame[] {
+  return frames.at(-1)?.t === 0 ? retime(frames) : frames;
 }

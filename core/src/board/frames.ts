@@ -1,14 +1,6 @@
 import uniqBy from 'lodash/uniqBy.js';
 import type { DiagramFrame, Marker, PACES } from '../court/diagram.ts';
-import {
-  frameFromMetres,
-  frameInMetres,
-  isBall,
-  isFlight,
-  mapPoints,
-  markerIn,
-  mirrorFrames,
-} from '../court/frames.ts';
+import { frameFromMetres, frameInMetres, isFlight, mapPoints, markerIn, mirrorFrames } from '../court/frames.ts';
 import { distance } from '../court/geometry.ts';
 import { withHolders } from '../court/possession.ts';
 import { carryThrough, markersAfter } from './carry.ts';
@@ -93,27 +85,29 @@ export const mirrorPlay = (frames: Frames): Frames =>
 
 const SAME_SPOT = 0.02;
 
-/** Readies any valid document for the board: a marker that stands where no line put it counts as set by hand. */
-export function openOnBoard(stored: Frames): Frames {
-  const everyMarker = stored.flatMap((frame) => frame.markers);
+/** For a document from elsewhere: a marker that stands where no line put it counts as set by hand. */
+function withAnchors(stored: Frames): Frames {
   // The board carries one cast through a play, so whoever comes on later is there from the start.
-  const cast = [{ ...stored[0]!, markers: uniqBy(everyMarker, 'id') }, ...stored.slice(1)].map(frameInMetres);
-  // Anchors come from the board, where a ball without a holder is loose on purpose.
-  const measured = everyMarker.some((marker) => marker.anchor) ? cast : withHolders(cast);
-  const following = new Set<string>();
-  const anchored = measured.map((frame, index) => {
-    const before = measured[index - 1];
-    const expected = before ? markersAfter(before) : frame.markers;
+  const cast = uniqBy(
+    stored.flatMap((frame) => frame.markers),
+    'id',
+  );
+  const measured = withHolders([{ ...stored[0]!, markers: cast }, ...stored.slice(1)].map(frameInMetres));
+  return measured.map((frame, index) => {
+    const expected = index > 0 ? markersAfter(measured[index - 1]!) : frame.markers;
     const markers = frame.markers.map((marker): Marker => {
-      if (marker.anchor === 'player') following.add(marker.id);
-      const derived = expected.find(({ id }) => id === marker.id);
-      if (marker.anchor || following.has(marker.id) || !derived) return marker;
-      const sameHands = !isBall(marker) || marker.holder === derived.holder;
-      const agrees = sameHands && (marker.holder !== undefined || distance(marker, derived) < SAME_SPOT);
+      const derived = expected.find(({ id }) => id === marker.id) ?? marker;
+      const agrees = marker.holder === derived.holder && (!!marker.holder || distance(marker, derived) < SAME_SPOT);
       return agrees ? marker : { ...marker, anchor: 'spot' };
     });
     return frameFromMetres({ ...frame, markers });
   });
+}
+
+/** Readies any valid document for the board. */
+export function openOnBoard(stored: Frames): Frames {
+  const isFromBoard = stored.some(({ markers }) => markers.some(({ anchor }) => anchor));
+  const anchored = isFromBoard ? stored : withAnchors(stored);
   const last = anchored.at(-1)!;
   const saysNothing = last.lines.length === 0 && !last.caption && !last.markers.some((marker) => marker.anchor);
   return carryThrough(anchored.length > 1 && saysNothing ? anchored : [...anchored, blankFrame()]);

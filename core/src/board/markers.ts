@@ -1,6 +1,7 @@
 import type { DiagramFrame, Marker, Point } from '../court/diagram.ts';
 import { frameInMetres, isBall, isDefender, isPlayer, markerIn } from '../court/frames.ts';
 import { pointOf } from '../court/geometry.ts';
+import { withoutAnchor } from './carry.ts';
 import { moveBy, nearest } from './cast.ts';
 import { editFrame, type Frames } from './frames.ts';
 import { onFloor } from './spacing.ts';
@@ -43,5 +44,5 @@ export function releaseMarker(frames: Frames, at: number, id: string): Frames {
     return editFrame(frames, at, (frame) => changeMarker(frame, id, (held) => ({ ...held, anchor: 'player' })));
   }
   if (at === 0 || !marker.anchor) return frames;
-  return editFrame(frames, at, (frame) => changeMarker(frame, id, ({ anchor: _anchor, ...free }) => free));
+  return editFrame(frames, at, (frame) => changeMarker(frame, id, withoutAnchor));
 }

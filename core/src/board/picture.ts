@@ -1,10 +1,10 @@
 import type { Marker, Point } from '../court/diagram.ts';
-import { COURT, toMetres } from '../court/dimensions.ts';
+import { COURT, fromMetres } from '../court/dimensions.ts';
 import { floorShapes } from '../court/floor.ts';
 import { isDefender, isMover, markerIn } from '../court/frames.ts';
 import { clamp, mixPoints } from '../court/geometry.ts';
 import { mergeShapes } from '../court/layers.ts';
-import { circle, type Shape } from '../court/shapes.ts';
+import { circle, polyline, type Shape } from '../court/shapes.ts';
 import { strokesOf, type Stroke } from '../court/strokes.ts';
 import { timelineOf } from '../court/timeline.ts';
 import { FULL_VIEW, HALF_VIEW, markerRadius, type CourtView } from '../court/view.ts';
@@ -28,10 +28,11 @@ export const ARRIVAL_OPACITY = 0.5;
 /** Defenders stand back in a still picture, and under the lines, so that the offence reads first. */
 export const DEFENDER_LOOK = { opacity: 0.68, size: 0.86 };
 const MOST_ZOOM = 3;
+const BACK_COURT = fromMetres({ x: 0, y: (COURT.length + COURT.margin) / 2 }).y;
 
 /** Half a court, unless somebody or a line is in the back court. */
 export function extentOf(frames: Frames): Extent {
-  const isBack = (point: Point): boolean => toMetres(point).y > COURT.length / 2 + COURT.margin / 2;
+  const isBack = (point: Point): boolean => point.y > BACK_COURT;
   const usesBackCourt = frames.some(
     ({ markers, lines }) => markers.some(isBack) || lines.some(({ via }) => via?.some(isBack)),
   );
@@ -106,10 +107,17 @@ export function miniatureOf(frames: Frames, extent: Extent, withDefence = false)
     if (isAttacker(marker)) return [{ d, fill: 'offenceLine' }];
     return withDefence && isDefender(marker) ? [{ d, fill: 'defence' }] : [];
   });
-  const lines = strokesOf(timeline, { ...view, radius: markerRadius(view) * 0.5 }).map(({ body }) => ({
-    ...body,
-    dash: body.dash?.map((length) => length * 2.5),
-    width: markerRadius(view) * 0.26,
-  }));
+  const width = markerRadius(view) * 0.26;
+  const lines = timeline.beats.flatMap(({ moves, flights }): Shape[] => [
+    ...moves.flatMap(({ line, path }): Shape[] =>
+      line ? [{ d: polyline(path.points), stroke: 'offenceLine', width }] : [],
+    ),
+    ...flights.map(({ path }): Shape => ({
+      d: polyline(path.points),
+      stroke: 'ballLine',
+      width,
+      dash: [width * 2, width * 2],
+    })),
+  ]);
   return [...MINIATURE_FLOOR, ...mergeShapes([...lines, ...dots])];
 }

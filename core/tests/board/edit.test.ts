@@ -1,4 +1,5 @@
 import { describe, expect, test } from 'vitest';
+import { withTiming } from '../../src/board/carry.ts';
 import { holderIn } from '../../src/board/cast.ts';
 import { applyFormation, DEFENCE_FORMATIONS, newPlay, OFFENCE_FORMATIONS } from '../../src/board/formations.ts';
 import {
@@ -89,7 +90,7 @@ describe('frames', () => {
   });
 
   test('a pace changes how long that frame takes', () => {
-    const [slow, normal, fast] = ['slow', 'normal', 'fast'].map((pace) => setPace(swing(), 0, pace)[1].t);
+    const [slow, normal, fast] = ['slow', 'normal', 'fast'].map((pace) => withTiming(setPace(swing(), 0, pace))[1].t);
     expect(slow).toBeGreaterThan(normal);
     expect(fast).toBeLessThan(normal);
   });

@@ -1,5 +1,6 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
+import { withTiming } from '../../src/board/carry.ts';
 import { drawStroke, DRAWING_TOOLS } from '../../src/board/draw.ts';
 import { applyFormation, DEFENCE_FORMATIONS, newPlay, OFFENCE_FORMATIONS } from '../../src/board/formations.ts';
 import {
@@ -87,7 +88,9 @@ test('any edit sequence leaves a valid document that plays', () => {
         expect(new Set(lines.map((line) => `${line.from} ${isFlight(line)}`)).size).toBe(lines.length);
       }
     }
-    expect(timelineOf(present).duration).toBe(present.at(-1).t);
+    const timed = withTiming(present);
+    expect(playDamage(timed)).toBeUndefined();
+    expect(timelineOf(timed).duration).toBe(timed.at(-1).t);
     present.forEach((frame, at) => expect(lineProblems(present, at)).toHaveLength(frame.lines.length));
   });
 });
@@ -108,7 +111,7 @@ test('mirroring twice changes nothing', () => {
 
 test('saving and loading changes nothing', () => {
   check([plays], (frames) => {
-    expect(openOnBoard(JSON.parse(JSON.stringify(frames)))).toEqual(frames);
+    expect(openOnBoard(JSON.parse(JSON.stringify(withTiming(frames))))).toEqual(frames);
   });
 });
 

@@ -1,7 +1,7 @@
 import { pageOf, type Board } from '@hoops/core/board/board.ts';
 import { MAX_PLAY_FRAMES } from '@hoops/core/board/play.ts';
 import { firstProblem, lineProblems } from '@hoops/core/board/problems.ts';
-import { useEffect, type ReactElement } from 'react';
+import { useDeferredValue, useEffect, useMemo, type ReactElement } from 'react';
 import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import { useFrameWords } from '@/hooks/plays/useFrameWords';
 import { boardStrings } from '@/i18n/board';
@@ -14,6 +14,9 @@ function useStatus(board: Board): [text: string, tone: Tone] {
   const { frames, at } = pageOf(board);
   const { remark, drew, selected = -1, tool } = board;
   const frame = frames[at]!;
+  // Searching the whole play can wait until the stroke is on screen.
+  const checked = useDeferredValue(frames);
+  const marked = useMemo(() => firstProblem(checked), [checked]);
   if (remark) return [t(`remark.${remark}`, { most: MAX_PLAY_FRAMES }), 'amberText'];
 
   const line = frame.lines[selected];
@@ -21,9 +24,8 @@ function useStatus(board: Board): [text: string, tone: Tone] {
     const [action, problem] = [words.action(frame, line), lineProblems(frames, at)[selected]];
     return problem ? [t(`problem.${problem}`, { action }), 'redText'] : [t('hint.selected', { action }), 'text'];
   }
-  const marked = firstProblem(frames);
   if (marked) {
-    const action = t(`problem.${marked.problem}`, { action: words.action(frames[marked.at]!, marked.line) });
+    const action = t(`problem.${marked.problem}`, { action: words.action(checked[marked.at]!, marked.line) });
     return [t('drew', { frame: marked.at + 1, action }), 'redText'];
   }
   return drew

@@ -22,7 +22,7 @@ const TILE = { width: 62, gap: 6 };
 const STRIDE = TILE.width + TILE.gap;
 
 interface TileProps {
-  /** The frame and the one after it, with their times left out so that an earlier edit changes nothing here. */
+  /** The frame and the one after it. */
   pair: Frames;
   index: number;
   open: boolean;
@@ -95,7 +95,7 @@ const Strip = memo(function Strip({ frames, at, change, onPreview, onOpenFrame }
         onContentSizeChange={reveal}
         renderItem={({ index }) => (
           <Tile
-            pair={excerpt(frames, index, 1).map((frame) => ({ ...frame, t: 0 }))}
+            pair={excerpt(frames, index, 1)}
             index={index}
             open={index === at}
             hasMenu={!!onOpenFrame}

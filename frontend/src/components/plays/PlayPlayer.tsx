@@ -1,3 +1,4 @@
+import { withTiming } from '@hoops/core/board/carry.ts';
 import type { Frames } from '@hoops/core/board/frames.ts';
 import { BOARD_VIEWS, extentOf } from '@hoops/core/board/picture.ts';
 import { useMemo, type ReactElement } from 'react';
@@ -15,7 +16,7 @@ export function PlayPlayer({
 }: Omit<DiagramPlayerProps, 'frames' | 'view'> & { frames: Frames }): ReactElement {
   const words = useFrameWords();
   const captioned = useMemo(
-    () => frames.map((frame) => ({ ...frame, caption: words.caption(frame) })),
+    () => withTiming(frames).map((frame) => ({ ...frame, caption: words.caption(frame) })),
     [frames, words],
   );
   const maxHeight = useWindowDimensions().height * HEIGHT_SHARE;

@@ -1,4 +1,5 @@
 import type { List } from '@hoops/core/api/list.ts';
+import { withTiming } from '@hoops/core/board/carry.ts';
 import { playDamage, type Play } from '@hoops/core/board/play.ts';
 import type { Draft, PlaybookEntry, PlayContent } from '@hoops/core/board/playbook.ts';
 import isEqual from 'lodash/isEqual.js';
@@ -12,7 +13,8 @@ import { teamPlaysPath } from './useTeamPlays';
 
 type PlayKey = Pick<Play, 'id' | 'teamId'>;
 
-const contentOf = ({ name, frames }: PlayContent): PlayContent => ({ name, frames });
+/** As the server stores it. */
+const contentOf = ({ name, frames }: PlayContent): PlayContent => ({ name, frames: withTiming(frames) });
 
 function amendDraft({ values }: Workspace, id: string, changes: Partial<Draft>): void {
   const draft = values.get<Draft>(draftKey(id));
@@ -56,11 +58,11 @@ async function baseOf({ id, sent, baseUpdatedAt }: Draft): Promise<string | unde
 export async function uploadPlay(workspace: Workspace, entry: PlaybookEntry): Promise<Play> {
   const draft = writeDraft(workspace, entry);
   const { id, teamId, editedAt: updatedAt } = draft;
-  const damage = playDamage(draft.frames);
+  const sent = contentOf(draft);
+  const damage = playDamage(sent.frames);
   if (damage) throw new ApiFailure('refused', 400, { code: damage.code, message: damage.code });
   await requireConnection();
   const baseUpdatedAt = await baseOf(draft);
-  const sent = contentOf(draft);
   amendDraft(workspace, id, { baseUpdatedAt, sent });
 
   const play = await server.put<Play>(`/plays/${id}`, { teamId, ...sent, updatedAt, baseUpdatedAt });
