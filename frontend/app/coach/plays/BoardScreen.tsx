@@ -1,5 +1,5 @@
 import { pageOf } from '@hoops/core/board/board.ts';
-import { useCallback, useState, type ReactElement } from 'react';
+import { useCallback, useEffect, useState, type ReactElement } from 'react';
 import { BoardHeader, type HeaderButton, type PlayState } from '@/components/board/BoardHeader';
 import { TacticBoard } from '@/components/board/TacticBoard';
 import { PlayMenu, type MenuPage } from '@/components/plays/PlayMenu';
@@ -34,6 +34,13 @@ function Editor({ play, route, navigation }: ScreenProps<'Board'> & { play: Open
     onRemoved: () => navigation.goBack(),
   });
 
+  // Once it is saved, its link must wait for the saved play and never show the template in its place.
+  const { template } = route.params;
+  const isSaved = !!play.saved;
+  useEffect(() => {
+    if (isSaved && template) navigation.setParams({ template: undefined });
+  }, [isSaved, template, navigation]);
+
   const title = play.name || t('untitled');
   const presses: Record<HeaderButton, () => void> = {
     back: previewing ? endPreview : () => navigation.goBack(),
@@ -59,7 +66,7 @@ function Editor({ play, route, navigation }: ScreenProps<'Board'> & { play: Open
       {menu && (
         <PlayMenu
           entry={play}
-          template={route.params.template}
+          template={template}
           actions={actions}
           firstPage={menu}
           onClosed={() => setMenu(undefined)}

@@ -16,16 +16,18 @@ type PlayKey = Pick<Play, 'id' | 'teamId'>;
 /** As the server stores it. */
 const contentOf = ({ name, frames }: PlayContent): PlayContent => ({ name, frames: withTiming(frames) });
 
-function amendDraft({ values }: Workspace, id: string, changes: Partial<Draft>): void {
-  const draft = values.get<Draft>(draftKey(id));
-  if (draft) void reportingFailure(keepDraft(values, { ...draft, ...changes }));
+export const draftOf = ({ values }: Workspace, id: string): Draft | undefined => values.get<Draft>(draftKey(id));
+
+function amendDraft(workspace: Workspace, id: string, changes: Partial<Draft>): void {
+  const draft = draftOf(workspace, id);
+  if (draft) void reportingFailure(keepDraft(workspace.values, { ...draft, ...changes }));
 }
 
 /** A draft remembers the version that it began from, however the saved play moves on. */
-export function writeDraft({ values }: Workspace, { id, teamId, name, frames, saved }: PlaybookEntry): Draft {
-  const begun = values.get<Draft>(draftKey(id)) ?? { baseUpdatedAt: saved?.updatedAt };
+export function writeDraft(workspace: Workspace, { id, teamId, name, frames, saved }: PlaybookEntry): Draft {
+  const begun = draftOf(workspace, id) ?? { baseUpdatedAt: saved?.updatedAt };
   const draft = { ...begun, id, teamId, name, frames, editedAt: new Date(serverNow()).toISOString() };
-  void reportingFailure(keepDraft(values, draft));
+  void reportingFailure(keepDraft(workspace.values, draft));
   return draft;
 }
 
@@ -67,7 +69,7 @@ export async function uploadPlay(workspace: Workspace, entry: PlaybookEntry): Pr
 
   const play = await server.put<Play>(`/plays/${id}`, { teamId, ...sent, updatedAt, baseUpdatedAt });
   await showInList(workspace, play, play);
-  const latest = workspace.values.get<Draft>(draftKey(id));
+  const latest = draftOf(workspace, id);
   if (latest && isEqual(contentOf(latest), sent)) discardDraft(workspace, play);
   else amendDraft(workspace, id, { baseUpdatedAt: play.updatedAt, sent: undefined });
   return play;

@@ -1,12 +1,10 @@
 import { openBoard, pageOf, type Board } from '@hoops/core/board/board.ts';
-import type { Draft } from '@hoops/core/board/playbook.ts';
 import isEqual from 'lodash/isEqual.js';
 import { useCallback, useEffect, useState } from 'react';
 import { observable } from '@/observable';
-import { draftKey } from '@/offline/playDrafts';
 import { useObserved } from '../useObserved';
 import { useWorkspace } from '../useWorkspace';
-import { discardDraft, writeDraft } from './playRequests';
+import { discardDraft, draftOf, writeDraft } from './playRequests';
 import type { OpenPlay } from './usePlaybook';
 
 export type ChangeBoard = (change: (board: Board) => Board) => void;
@@ -28,7 +26,7 @@ export function useBoard({ id, teamId, frames, saved, original }: OpenPlay): [Bo
       store.set(step(store.get()));
       const after = pageOf(store.get()).frames;
       if (after === before) return;
-      const draft = workspace.values.get<Draft>(draftKey(id));
+      const draft = draftOf(workspace, id);
       const content = { name: draft?.name ?? original?.name ?? '', frames: after };
       if (!draft?.sent && isEqual(content, original)) discardDraft(workspace, { id, teamId });
       else writeDraft(workspace, { id, teamId, saved, ...content });

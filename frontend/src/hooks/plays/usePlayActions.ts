@@ -12,7 +12,7 @@ import { newId } from '@/platform/ids';
 import { useTeam } from '../teams/useTeams';
 import { useErrorText } from '../useErrorText';
 import { useWorkspace } from '../useWorkspace';
-import { deletePlay, discardDraft, setPlayShared, uploadPlay, writeDraft } from './playRequests';
+import { deletePlay, discardDraft, draftOf, setPlayShared, uploadPlay, writeDraft } from './playRequests';
 
 type Action = (entry: PlaybookEntry) => void;
 
@@ -62,7 +62,8 @@ export function usePlayActions(teamId: string, { onMoved, onRemoved }: Listeners
   async function offerCopy(entry: PlaybookEntry): Promise<PlaybookEntry | undefined> {
     const question = { title: t('conflictTitle'), message: t('conflict'), cancelLabel: t('keepDraft') };
     if (!(await ask({ ...question, confirmLabel: t('saveCopy') }))) return undefined;
-    const copy = copyOf(entry);
+    // The coach may have gone on drawing while the save was under way.
+    const copy = copyOf(draftOf(workspace, entry.id) ?? entry);
     writeDraft(workspace, copy);
     onMoved?.(copy.id);
     discardDraft(workspace, entry);
