@@ -64,6 +64,9 @@ test('a draft outlives going back, a kill and being offline, and sharing says so
   await button(page, 'New play').tap();
   await stroke(page, 'O1', 'O2');
   await expect(shownText(page, 'Draft on this phone')).toBeVisible();
+  await button(page, 'Back').tap();
+  await button(page, /^Untitled play,.*Draft$/).tap();
+  await expect(page.getByTestId('board')).toBeVisible();
   await page.reload();
 
   await goOffline(page);

@@ -9,7 +9,7 @@ import type { OpenPlay } from './usePlaybook';
 
 export type ChangeBoard = (change: (board: Board) => Board) => void;
 
-/** The board of an open play. Every edit is in the draft before the next one can be made. */
+/** The board of an open play. Each edit is written to its draft at once. */
 export function useBoard({ id, teamId, frames, saved, original }: OpenPlay): [Board, ChangeBoard] {
   const workspace = useWorkspace();
   // Outside React, like the draft, so that the two never disagree for a render.
