@@ -141,7 +141,7 @@ export async function startStandIn({ database, settings, extraFeatures = [] }: O
         sql`select string_agg(quote_ident(tablename), ', ') as tables from pg_tables
             where schemaname = 'public' and tablename <> 'secrets'`,
       );
-      await db.execute(sql.raw(`truncate ${rows[0].tables}`));
+      await db.execute(sql.raw(`truncate ${rows[0]!.tables}`));
     },
     async close() {
       const closing = app.close();
