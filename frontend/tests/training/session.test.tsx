@@ -15,7 +15,8 @@ async function openSession(answers = CATALOGUE_ANSWERS) {
   return () => workspace.records.get(sessions, 'session-1');
 }
 
-afterEach(() => jest.restoreAllMocks());
+beforeEach(() => jest.useFakeTimers({ doNotFake: ['nextTick', 'setImmediate', 'queueMicrotask'] }));
+afterEach(() => jest.useRealTimers());
 
 test('the briefing says what to bring and why each drill is there', async () => {
   await openSession();
@@ -48,9 +49,7 @@ test('a session runs to its summary without the catalogue, and keeps the screen 
 
 test('the timer has moved on after 45 s in the background', async () => {
   await openSession({});
-  const start = Date.now();
-  const now = jest.spyOn(Date, 'now').mockReturnValue(start);
   await press('Start session');
-  now.mockReturnValue(start + 45_000);
+  jest.setSystemTime(Date.now() + 45_000);
   expect(await screen.findByText('3:25')).toBeOnTheScreen();
 });
