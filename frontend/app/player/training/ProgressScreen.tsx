@@ -1,16 +1,13 @@
-import { trainedMinutes } from '@hoops/core/plan/session.ts';
-import sumBy from 'lodash/sumBy.js';
 import { useDeferredValue, type ReactElement } from 'react';
 import { GameTrends } from '@/components/games/GameTrends';
 import { LatestSessions } from '@/components/progress/LatestSessions';
 import { TopicCard } from '@/components/progress/TopicCard';
+import { TrainingTotals } from '@/components/progress/TrainingTotals';
 import { VerdictOverview } from '@/components/progress/Verdicts';
 import { CombinePrompt } from '@/components/training/TrainLinks';
 import { Button } from '@/components/ui/Button';
 import { EmptyState, Notice } from '@/components/ui/Notice';
 import { Page } from '@/components/ui/Page';
-import { EvenRow } from '@/components/ui/Stack';
-import { StatTile } from '@/components/ui/StatTile';
 import { useProgress } from '@/hooks/training/useProgress';
 import { useFormat } from '@/i18n/format';
 import { progressStrings } from '@/i18n/progress';
@@ -26,14 +23,7 @@ export function ProgressScreen({ navigation }: ScreenProps<'Progress'>): ReactEl
   return (
     <Page title={t('title')} subtitle={t('period')}>
       {done.length > 0 ? (
-        <EvenRow gap={14}>
-          <StatTile icon="checkmark-done" accent="green" figure={String(done.length)} label={t('sessions')} />
-          <StatTile
-            icon="time-outline"
-            figure={format.number(sumBy(done, trainedMinutes) / 60, 1)}
-            label={t('hours')}
-          />
-        </EvenRow>
+        <TrainingTotals done={done} />
       ) : (
         <EmptyState icon="trending-up" title={t('nothingYet')} message={t('nothingYetHint')}>
           <Button label={t('toTrain')} onPress={() => navigation.popTo('Tabs', { screen: 'Train' })} />
@@ -43,7 +33,6 @@ export function ProgressScreen({ navigation }: ScreenProps<'Progress'>): ReactEl
       <CombinePrompt />
       {withDetails && (
         <>
-          {' '}
           {topics.map((progress) => (
             <TopicCard key={progress.topic} progress={progress} />
           ))}
