@@ -1,5 +1,6 @@
 import { expect, test } from 'vitest';
 import { useApi } from '../support/api.ts';
+import { PASSWORD } from '../support/client.ts';
 import { setUpTeam } from '../support/team.ts';
 
 const api = useApi();
@@ -44,4 +45,17 @@ test('only a coach endorses or withdraws, and only a known drill for a player of
   expect([(await player.delete(address)).status, (await outsider.delete(address)).status]).toEqual([403, 404]);
   expect((await assistant.delete(address)).status).toBe(204);
   expect(await received()).toEqual([]);
+});
+
+test("the export has one's endorsements and practices, and deleting a coach leaves the team only the practices", async () => {
+  const { head, assistant, player, path, endorse, received } = await setUp();
+  await endorse(assistant, { note: 'Stay low' });
+  const { id } = (await assistant.post(`${path}/practices`, { durationMin: 60, focus: 'pace' })).body;
+  const endorsements = [{ note: 'Stay low' }];
+  expect((await assistant.get('/me/export')).body).toMatchObject({ endorsements, practices: [{ id }] });
+  expect((await player.get('/me/export')).body).toMatchObject({ endorsements, practices: [] });
+
+  expect((await assistant.delete('/me', { password: PASSWORD })).status).toBe(204);
+  expect(await received()).toEqual([]);
+  expect((await head.get(`/practices/${id}`)).body.createdBy).toBeNull();
 });

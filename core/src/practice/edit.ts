@@ -49,7 +49,11 @@ export function drillsToOffer(
   replaced?: DrillSummary,
 ): DrillSummary[] {
   const likeness = (drill: DrillSummary): number =>
-    replaced ? 2 * Number(partOf(drill) === partOf(replaced)) + Number(drill.category === replaced.category) : 0;
+    replaced
+      ? 3 * Number(partOf(drill) === partOf(replaced)) +
+        Number(drill.category === replaced.category) +
+        Number(drill.skill === replaced.skill)
+      : 0;
   return catalogue
     .filter((drill) => drill.players <= players && !items.some(({ drillId }) => drillId === drill.id))
     .sort((a, b) => likeness(b) - likeness(a));

@@ -3,6 +3,7 @@ import sumBy from 'lodash/sumBy.js';
 import { PHASES, type DrillSummary } from '../catalog/drill.ts';
 import { teamRatings } from '../coaching/overview.ts';
 import { weakCategoriesOf } from '../plan/aims.ts';
+import { trains } from '../plan/eligibility.ts';
 import { JUMPS_PER_SESSION } from '../plan/load.ts';
 import { LEVELS, type Category, type Level } from '../player/terms.ts';
 import { pickWeighted, seededRandom } from '../random.ts';
@@ -47,14 +48,16 @@ export function generatePractice(
 ): Pick<Practice, 'items' | 'weakCategories'> {
   const { durationMin, focus, level, players, seed } = request;
   const random = seededRandom(seed);
-  const weakCategories = weakCategoriesOf(teamRatings(players));
-  const weaknesses = weakCategories.filter((category) => category !== focus);
+  const weakest = weakCategoriesOf(teamRatings(players));
+  // Stamina is the finish's to work on.
+  const weaknesses = weakest.filter((category) => category !== focus && category !== 'stamina');
   const weights = new Map(catalogue.map((drill) => [drill, weightFor(drill, request)]));
   const chosen: DrillSummary[] = [];
 
   /** The focus takes every other slot, and the weaknesses, or else any other category, those between. */
   function isAim({ category }: DrillSummary, part: PracticePart, slot: number): boolean {
-    if (slot % 2 === 0 || part === 'finish') return category === focus;
+    if (part === 'finish') return category === (weakest.includes('stamina') ? 'stamina' : focus);
+    if (slot % 2 === 0) return category === focus;
     const weakness = weaknesses[((slot - 1) / 2 + (part === 'team' ? 1 : 0)) % weaknesses.length];
     return weakness ? category === weakness : category !== focus;
   }
@@ -88,5 +91,6 @@ export function generatePractice(
   }
 
   const minutes = minutesByPart(durationMin, focus, players.length);
-  return { weakCategories, items: PRACTICE_PARTS.flatMap((part) => fill(part, minutes[part])) };
+  const items = PRACTICE_PARTS.flatMap((part) => fill(part, minutes[part]));
+  return { items, weakCategories: weakest.filter((category) => chosen.some((drill) => trains(drill, category))) };
 }

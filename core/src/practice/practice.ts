@@ -34,6 +34,7 @@ export interface Practice extends PracticeEdit {
   focus: Category;
   level: Level;
   players: number;
+  /** Those of the roster's two lowest that got a drill. A short practice has no room for both. */
   weakCategories: Category[];
 }
 

@@ -49,7 +49,7 @@ test('minutes add up exactly for every duration and every roster of 1 to 30', ()
 test('a practice has its parts in order, within the level, the headcount and the jump limit', () => {
   fc.assert(
     fc.property(requests, (request) => {
-      const { items } = generatePractice(request, DRILLS);
+      const { items, weakCategories } = generatePractice(request, DRILLS);
       const drills = drillsOf(request);
       expect(totalMinutes(items)).toBe(request.durationMin);
       expect(hasRepeats(items)).toBe(false);
@@ -61,7 +61,8 @@ test('a practice has its parts in order, within the level, the headcount and the
         expect(request.players.some(({ position }) => drill.positions.includes(position))).toBe(true);
       }
       expect(drills.reduce((sum, { jumps }) => sum + jumps, 0)).toBeLessThanOrEqual(JUMPS_PER_SESSION[request.level]);
-      expect(drills.some((drill) => drill.category === request.focus && drill.phase !== 'warmUp')).toBe(true);
+      const worked = drills.filter(({ phase }) => phase !== 'warmUp').map(({ category }) => category);
+      expect(worked).toEqual(expect.arrayContaining([request.focus, ...weakCategories]));
     }),
     { numRuns: 300 },
   );
@@ -85,4 +86,10 @@ test("the roster's two weakest categories get drills beside the focus, and a bla
     const worked = drillsOf(request).filter((drill) => ['skill', 'team'].includes(partOf(drill)));
     expect(new Set(worked.map(({ category }) => category))).toEqual(new Set(['perimeter', 'agility', 'pace']));
   }
+});
+
+test('a roster that lacks stamina finishes with conditioning, whatever the focus', () => {
+  const players = squad(10, { perimeter: 80, paint: 70, stamina: 20 });
+  const request = { durationMin: 60, focus: 'perimeter', level: 'beginner', players, seed: 1 } as const;
+  expect(drillsOf(request).at(-1)?.category).toBe('stamina');
 });

@@ -27,7 +27,10 @@ export function CoachFront({ profile: { role, since, totals } }: FaceProps): Rea
   const scale = useContext(CardScale);
   const { displayName, avatarUrl } = useAccount();
   const title = role ? teamText(`role.${role}`) : t('coach');
-  const figures = TOTALS.map((total) => ({ name: t(`total.${total}`), figure: format.number(totals[total]) }));
+  const figures = TOTALS.map((total) => ({
+    name: t(`total.${total}`, { count: totals[total] ?? 0 }),
+    figure: format.number(totals[total]),
+  }));
   const label = [displayName, title, ...figures.map(({ name, figure }) => `${name} ${figure}`)].join('. ');
   return (
     <CardFace label={label} note={since ? t('since', { year: since }) : ''}>
@@ -76,15 +79,15 @@ export function CoachBack({ profile }: FaceProps): ReactElement {
   const label = [displayName, ...teams.map(({ name, facts }) => `${name}: ${facts}`)].join('. ');
   return (
     <CardFace label={label} note={`@${handle}`}>
-      <Column grow style={[styles.top, { padding: 20 * scale }]}>
+      <Column grow gap={14 * scale} style={{ padding: 20 * scale }}>
         <Avatar name={displayName} url={avatarUrl} size={(teams.length > 3 ? 64 : 104) * scale} />
-        <CardText size={22} numberOfLines={2} style={styles.name}>
+        <CardText size={displayName.length > 17 || teams.length > 3 ? 22 : 32} numberOfLines={2} style={styles.name}>
           {displayName}
         </CardText>
       </Column>
       <Column gap={12 * scale} style={[styles.well, { padding: 20 * scale }]}>
         <CardText label size={10} tone="onBlueMuted">
-          {t(teams.length > 0 ? 'total.teams' : 'noTeams')}
+          {teams.length > 0 ? t('total.teams', { count: teams.length }) : t('noTeams')}
         </CardText>
         {teams.map(({ id, name, facts }) => (
           <Column key={id} gap={2}>

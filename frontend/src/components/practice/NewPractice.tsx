@@ -34,7 +34,6 @@ export function NewPractice({ team }: { team: CoachedTeam }): ReactElement {
   const generation = usePracticeGeneration(team.id, { durationMin, focus }, ({ id }) =>
     navigation.navigate('PracticeDetail', { teamId: team.id, practiceId: id }),
   );
-  const others = weakest.filter((category) => category !== focus);
 
   return (
     <Card>
@@ -54,7 +53,7 @@ export function NewPractice({ team }: { team: CoachedTeam }): ReactElement {
       </Labelled>
       <Labelled
         label={t('focus')}
-        hint={weakest.length === 0 ? t('noRatings') : others.length > 0 ? text.alsoWorks(others) : undefined}
+        hint={weakest.length === 0 ? t('noRatings') : t('lowest', { categories: text.categories(weakest) })}
       >
         <ChipChoice
           paired

@@ -14,7 +14,7 @@ interface PracticeText {
   sizeAgainst: (items: readonly PracticeItem[], durationMin: number) => string;
   /** "12 players · Advanced". */
   squad: (players: number, level: Level) => string;
-  alsoWorks: (categories: readonly Category[]) => string;
+  categories: (categories: readonly Category[]) => string;
 }
 
 export function usePracticeText(): PracticeText {
@@ -33,7 +33,6 @@ export function usePracticeText(): PracticeText {
       return over === 0 ? size(items) : `${size(items)} · ${t(over > 0 ? 'over' : 'under', { count: Math.abs(over) })}`;
     },
     squad: (count, level) => `${t('players', { count })} · ${term(`level.${level}`)}`,
-    alsoWorks: (categories) =>
-      t('alsoWorks', { categories: categories.map((category) => term(`category.${category}`)).join(', ') }),
+    categories: (categories) => categories.map((category) => term(`category.${category}`)).join(', '),
   };
 }

@@ -1,0 +1,73 @@
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { EndorsementBanner } from '@/components/endorsements/EndorsementBanner';
+import { NewestEndorsement } from '@/components/endorsements/NewestEndorsement';
+import { OverviewScreen } from '../../app/coach/insights/OverviewScreen';
+import { PlayerViewScreen } from '../../app/coach/insights/PlayerViewScreen';
+import { renderSignedIn } from '../support/render';
+import { entry, teamAnswers, UNRATED } from './samples';
+
+const row = (name, overall, change) => ({
+  ...UNRATED,
+  entryId: name,
+  userId: `account of ${name}`,
+  name,
+  overall,
+  change,
+  averages: null,
+  sessionsDone: 0,
+});
+const spokenRows = () =>
+  screen.getAllByRole('button', { name: /, Overall/ }).map(({ props }) => props.accessibilityLabel);
+
+test('the overview sorts, and leaves out whoever the roster no longer links', async () => {
+  const items = [row('Mia', 50, 4), row('Ben', 70, -2), row('Left', 99, 0), row('Unlinked', 98, 0)];
+  await renderSignedIn(OverviewScreen, {
+    params: { teamId: 'hawks' },
+    answers: {
+      ...teamAnswers([entry('Mia'), entry('Ben'), entry('Unlinked', { userId: null })]),
+      'GET /teams/hawks/overview': { level: 'beginner', items },
+    },
+  });
+  await screen.findByText(/on the Beginner scale/);
+  const [ben, mia] = ['Ben, Overall 70, Change −2, Sessions 0', 'Mia, Overall 50, Change +4, Sessions 0'];
+  expect(spokenRows()).toEqual([ben, mia]);
+  fireEvent.press(screen.getByRole('button', { name: 'Sort by Change' }));
+  expect(spokenRows()).toEqual([mia, ben]);
+});
+
+test('a player without an account has nothing to show or endorse, and the view says why', async () => {
+  await renderSignedIn(PlayerViewScreen, {
+    params: { teamId: 'hawks', entryId: 'Mia' },
+    answers: teamAnswers([entry('Mia', { userId: null })]),
+  });
+  expect(await screen.findByText(/once Mia has joined/)).toBeTruthy();
+  expect(screen.queryByRole('button', { name: 'Endorse drill' })).toBeNull();
+});
+
+test('an endorsement is news until its banner is seen, and news again when it is renewed', async () => {
+  const word = (drillId, createdAt) => ({ id: drillId, drillId, createdAt, coachName: 'Kim', note: `On ${drillId}` });
+  const items = [word('carioca', '2027-01-05T10:00:00.000Z'), word('mikan-drill', '2027-01-04T10:00:00.000Z')];
+  const { workspace } = await renderSignedIn(
+    () => (
+      <>
+        <NewestEndorsement />
+        <EndorsementBanner drillId="carioca" />
+      </>
+    ),
+    { answers: { ...teamAnswers([]), 'GET /endorsements': { items } } },
+  );
+  expect(await screen.findByText('On carioca')).toBeTruthy();
+  expect(screen.queryByText('On mikan-drill')).toBeNull();
+  expect(await screen.findByRole('button', { name: 'Kim endorsed a drill, Mikan drill' })).toBeTruthy();
+
+  await act(() =>
+    workspace.values.set('endorsements.seen', {
+      ...workspace.values.get('endorsements.seen'),
+      'mikan-drill': items[1].createdAt,
+    }),
+  );
+  expect(screen.queryByText('Kim endorsed a drill')).toBeNull();
+  const renewed = [word('mikan-drill', '2027-01-06T10:00:00.000Z'), items[0]];
+  await act(async () => void workspace.queries.setQueryData(['/endorsements'], { items: renewed }));
+  expect(await screen.findByText('Kim endorsed a drill')).toBeTruthy();
+});

@@ -1,0 +1,28 @@
+import { DRILLS } from '@hoops/core/catalog/catalog.ts';
+import { rateResults } from '@hoops/core/rating/score.ts';
+import { SAMPLE_ACCOUNT } from '../support/render';
+
+export const UNRATED = rateResults([], 'beginner');
+
+export const entry = (id, fields = {}) => ({
+  ...UNRATED,
+  id,
+  name: id,
+  number: null,
+  position: 'PG',
+  level: 'beginner',
+  available: true,
+  avatarUrl: null,
+  handle: null,
+  userId: `account of ${id}`,
+  ...fields,
+});
+
+/** The answers for a head coach of the team `hawks`. */
+export function teamAnswers(roster) {
+  const staff = [{ userId: SAMPLE_ACCOUNT.id, role: 'head', joinedAt: '2026-09-01T10:00:00.000Z' }];
+  return {
+    'GET /teams': { items: [{ id: 'hawks', name: 'Sample Hawks', role: 'head', level: 'beginner', staff, roster }] },
+    'GET /drills/summaries': { items: DRILLS },
+  };
+}
