@@ -1,5 +1,5 @@
 import { sortingAfterTap, sortRows, type OverviewRow, type Sorting } from '@hoops/core/coaching/overview.ts';
-import { useMemo, useState, type ReactElement } from 'react';
+import { useDeferredValue, useMemo, useState, type ReactElement } from 'react';
 import { ScrollView, useWindowDimensions, View } from 'react-native';
 import { useColumns } from '@/hooks/coaching/useColumns';
 import { useLinkedScroll } from '@/hooks/coaching/useLinkedScroll';
@@ -31,7 +31,8 @@ export function OverviewTable({ rows, onOpen }: OverviewTableProps): ReactElemen
   const styles = useStyles();
   const [headings, figures] = useLinkedScroll();
   const [sorting, setSorting] = useState<Sorting>({ by: 'overall', descending: true });
-  const scale = Math.min(MAX_TEXT_SCALE, Math.max(1, useWindowDimensions().fontScale));
+  const { fontScale, height: screenHeight } = useWindowDimensions();
+  const scale = Math.min(MAX_TEXT_SCALE, Math.max(1, fontScale));
   const nameWidth = NAME_WIDTH[useIsWide() ? 'wide' : 'narrow'] * scale;
   const unsized = useColumns();
   const columns = useMemo(
@@ -42,7 +43,9 @@ export function OverviewTable({ rows, onOpen }: OverviewTableProps): ReactElemen
       })),
     [unsized, scale],
   );
-  const sorted = sortRows(rows, sorting);
+  // The rows below the fold follow the first frame.
+  const drawn = useDeferredValue(Infinity, Math.floor(screenHeight / ROW_HEIGHT));
+  const sorted = sortRows(rows, sorting).slice(0, drawn);
   const shared = { columns, onOpen, height: Math.round(ROW_HEIGHT * scale) };
 
   function sortButton(by: Sorting['by'], heading: string, name: string, width: number): ReactElement {
