@@ -33,7 +33,7 @@ export const GUARD: Character = {
   growth: { shooting: 0.3, finishing: 0.25, jumping: 0.1, speed: 0.1, footwork: 0.06, freeThrows: -0.22 },
 };
 
-/** The first five start, from PG to C. */
+/** The first five start, from PG to C. No two share an initial, since the court shortens names to it. */
 export const ROSTER: Character[] = [
   GUARD,
   character('Shooter', 3, 'SG', 0.66, 28, ['shooting', 'speed']),
@@ -41,9 +41,9 @@ export const ROSTER: Character[] = [
   character('Forward', 21, 'PF', 0.56, 26, ['jumping', 'freeThrows']),
   character('Center', 33, 'C', 0.52, 24, ['finishing', 'conditioning']),
   character('Playmaker', 1, 'PG', 0.46, 12, ['passing', 'shooting']),
-  character('Slasher', 9, 'SG', 0.5, 14, ['finishing']),
-  character('Stopper', 14, 'SF', 0.42, 12, ['shooting', 'footwork']),
-  character('Rebounder', 24, 'PF', 0.38, 10, ['freeThrows']),
+  character('Driver', 9, 'SG', 0.5, 14, ['finishing']),
+  character('Hustler', 14, 'SF', 0.42, 12, ['shooting', 'footwork']),
+  character('Leaper', 24, 'PF', 0.38, 10, ['freeThrows']),
   character('Big', 42, 'C', 0.32, 8, ['footwork', 'conditioning']),
   character('Rookie', 5, 'SG', 0.2, 3, null),
   character('Newcomer', 17, 'PF', 0.2, 3, null),
