@@ -6,7 +6,7 @@ import { ProRow } from '@/components/billing/ProRow';
 import { PaywallScreen } from '../app/shared/billing/PaywallScreen';
 import { renderSignedIn } from './support/render';
 
-jest.mock('@/platform/ids', () => ({ newId: () => require('node:crypto').randomUUID() }));
+jest.mock('@/platform/ids', () => ({ newId: () => jest.requireActual('node:crypto').randomUUID() }));
 // The real one animates on timers that outlast the test.
 jest.mock('react-native-modal', () => (props) => (props.isVisible ? props.children : null));
 
