@@ -18,8 +18,10 @@ const UNUSED_ON_WEB = [
 
 const config = getDefaultConfig(__dirname);
 
-// The address is written into the code, and Metro's cache does not notice when it changes.
-config.cacheVersion += process.env.EXPO_PUBLIC_API_URL ?? '';
+// These settings are written into the code, and Metro's cache does not notice when they change.
+config.cacheVersion += Object.entries(process.env)
+  .filter(([name]) => name.startsWith('EXPO_PUBLIC_'))
+  .join();
 
 // SQLite and Inter, in the web build.
 config.resolver.assetExts.push('wasm', 'woff2');

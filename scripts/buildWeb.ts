@@ -49,7 +49,8 @@ async function compress(file: string): Promise<void> {
   writeFileSync(`${file}.br`, await promisify(brotliCompress)(content, { params }));
 }
 
-const sources = `${fingerprint(SOURCES)} ${process.env.EXPO_PUBLIC_API_URL ?? ''}`;
+const publicSettings = Object.entries(process.env).filter(([name]) => name.startsWith('EXPO_PUBLIC_'));
+const sources = `${fingerprint(SOURCES)} ${publicSettings.join(' ')}`;
 
 if (!existsSync(STAMP) || readFileSync(STAMP, 'utf8') !== sources) {
   console.log('Building the app…');
