@@ -25,7 +25,7 @@ export function bendsOf(stroke: readonly Point[]): Point[] {
   const samples = steadied(stroke);
   const tolerance = Math.max(WOBBLE.metres, straightPath(samples).length * WOBBLE.share);
   // A bend close to an end would only be the finger landing or lifting.
-  const candidates = range(3, SAMPLES - 2);
+  const candidates = range(4, SAMPLES - 2, 2);
   let kept: number[] = [];
   while (kept.length < MOST_BENDS) {
     const curve = curvedPath([0, ...kept, SAMPLES].map((index) => samples[index]!));

@@ -1,8 +1,9 @@
 import { pageOf, type Board } from '@hoops/core/board/board.ts';
 import { MAX_PLAY_FRAMES } from '@hoops/core/board/play.ts';
 import { firstProblem, lineProblems } from '@hoops/core/board/problems.ts';
-import { useDeferredValue, useEffect, useMemo, type ReactElement } from 'react';
+import { useEffect, useMemo, type ReactElement } from 'react';
 import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { useAfterPaint } from '@/hooks/plays/useAfterPaint';
 import { useFrameWords } from '@/hooks/plays/useFrameWords';
 import { boardStrings } from '@/i18n/board';
 import { useStrings } from '@/i18n/strings';
@@ -15,7 +16,7 @@ function useStatus(board: Board): [text: string, tone: Tone] {
   const { remark, drew, selected = -1, tool } = board;
   const frame = frames[at]!;
   // Searching the whole play can wait until the stroke is on screen.
-  const checked = useDeferredValue(frames);
+  const checked = useAfterPaint(frames);
   const marked = useMemo(() => firstProblem(checked), [checked]);
   if (remark) return [t(`remark.${remark}`, { most: MAX_PLAY_FRAMES }), 'amberText'];
 

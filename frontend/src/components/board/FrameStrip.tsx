@@ -4,8 +4,9 @@ import { excerpt, extentOf } from '@hoops/core/board/picture.ts';
 import { lineProblems } from '@hoops/core/board/problems.ts';
 import isEqual from 'lodash/isEqual.js';
 import range from 'lodash/range.js';
-import { memo, useCallback, useDeferredValue, useEffect, useRef, type ReactElement } from 'react';
+import { memo, useCallback, useEffect, useRef, type ReactElement } from 'react';
 import { FlatList, View } from 'react-native';
+import { useAfterPaint } from '@/hooks/plays/useAfterPaint';
 import type { ChangeBoard } from '@/hooks/plays/useBoard';
 import { boardStrings } from '@/i18n/board';
 import { useStrings } from '@/i18n/strings';
@@ -117,7 +118,7 @@ const Strip = memo(function Strip({ frames, at, change, onPreview, onOpenFrame }
 
 /** The thumbnails follow a stroke a moment after the court has shown it. */
 export function FrameStrip({ frames, at, ...rest }: FrameStripProps): ReactElement {
-  return <Strip frames={useDeferredValue(frames)} at={useDeferredValue(at)} {...rest} />;
+  return <Strip frames={useAfterPaint(frames)} at={useAfterPaint(at)} {...rest} />;
 }
 
 const useStyles = themedStyles((colors) => ({
