@@ -1,5 +1,5 @@
-import { dirname } from 'node:path';
 import ts from 'typescript';
+import { everyNode, openProgram, placeOf } from './program.ts';
 
 export interface WorkletFault {
   file: string;
@@ -28,12 +28,6 @@ function hasDirective(node: ts.Node): boolean {
     ts.isStringLiteral(first.expression) &&
     first.expression.text === 'worklet'
   );
-}
-
-function everyNode(node: ts.Node): ts.Node[] {
-  const nodes = [node];
-  for (const each of nodes) each.forEachChild((child) => void nodes.push(child));
-  return nodes;
 }
 
 function takesWorklets(call: ts.CallExpression): boolean {
@@ -89,8 +83,7 @@ function faultsIn(file: ts.SourceFile, checker: ts.TypeChecker): WorkletFault[] 
   }
 
   return [...faults].map(([node, problem]) => ({
-    file: file.fileName,
-    line: file.getLineAndCharacterOfPosition(node.getStart()).line + 1,
+    ...placeOf(node),
     callee: node.getText(),
     problem,
   }));
@@ -98,9 +91,7 @@ function faultsIn(file: ts.SourceFile, checker: ts.TypeChecker): WorkletFault[] 
 
 /** Every place in a project where a worklet uses a plain function. That passes in a browser and in Jest, and crashes a phone. */
 export function findWorkletFaults(tsconfig: string, onlyFiles?: string[]): WorkletFault[] {
-  const { config } = ts.readConfigFile(tsconfig, ts.sys.readFile);
-  const { fileNames, options } = ts.parseJsonConfigFileContent(config, ts.sys, dirname(tsconfig));
-  const program = ts.createProgram(onlyFiles ?? fileNames, options);
+  const program = openProgram(tsconfig, (included) => onlyFiles ?? included);
   const checker = program.getTypeChecker();
   return program
     .getSourceFiles()
