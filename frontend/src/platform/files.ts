@@ -9,12 +9,16 @@ function emptyFile(name: string): File {
   return file;
 }
 
-/** What a `FormData` takes as a file. On a phone that is the description of one on disk. */
-export async function formFile(dataUri: string, name: string): Promise<Blob> {
+export function writePicture(dataUri: string, name: string): { uri: string; name: string; type?: string } {
   const [type, base64 = ''] = dataUri.slice('data:'.length).split(';base64,');
   const file = emptyFile(name);
   file.write(base64, { encoding: 'base64' });
-  return { uri: file.uri, name, type } as unknown as Blob;
+  return { uri: file.uri, name, type };
+}
+
+/** What a `FormData` takes as a file. On a phone that is the description of one on disk. */
+export async function formFile(dataUri: string, name: string): Promise<Blob> {
+  return writePicture(dataUri, name) as unknown as Blob;
 }
 
 export async function shareJson(value: unknown, name: string): Promise<void> {

@@ -4,6 +4,7 @@ import { Inter_700Bold } from '@expo-google-fonts/inter/700Bold';
 import { Inter_800ExtraBold } from '@expo-google-fonts/inter/800ExtraBold';
 import { Inter_900Black } from '@expo-google-fonts/inter/900Black';
 import { loadAsync } from 'expo-font';
+import { Glyph } from './Glyph';
 
 export type FontWeight = '400' | '600' | '700' | '800' | '900';
 
@@ -19,6 +20,8 @@ export function inter(weight: FontWeight): Font {
 
 export function loadFonts(): Promise<void> {
   return loadAsync({
+    // Otherwise the first screen shows without its icons.
+    ...Glyph.font,
     Inter400: Inter_400Regular,
     Inter600: Inter_600SemiBold,
     Inter700: Inter_700Bold,

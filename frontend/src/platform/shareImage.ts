@@ -1,17 +1,16 @@
 import { shareAsync } from 'expo-sharing';
 import type { View } from 'react-native';
 import { captureRef } from 'react-native-view-shot';
+import { writePicture } from './files';
 
-/** Gives the address of a PNG of the view. */
-export function captureImage(view: View, name: string): Promise<string> {
-  return captureRef(view, { format: 'png', fileName: name });
-}
-
-/** The PNG itself, for keeping: the system may clear a captured file at any time. */
-export function captureDataUri(view: View): Promise<string> {
+/** A PNG of the view. Not as a file of view-shot's: iOS ignores its name, and Android refuses one under three letters. */
+export function captureImage(view: View, _name?: string): Promise<string> {
   return captureRef(view, { format: 'png', result: 'data-uri' });
 }
 
-export function shareImage(uri: string, name: string): Promise<void> {
-  return shareAsync(uri, { mimeType: 'image/png', UTI: 'public.png', dialogTitle: name });
+export const captureDataUri = captureImage;
+
+export async function shareImage(dataUri: string, name: string): Promise<void> {
+  const { uri, type } = writePicture(dataUri, `${name}.png`);
+  await shareAsync(uri, { mimeType: type, UTI: 'public.png', dialogTitle: name });
 }

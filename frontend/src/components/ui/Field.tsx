@@ -1,5 +1,7 @@
 import type { ReactElement, ReactNode, Ref } from 'react';
 import { TextInput, View, type TextInputProps } from 'react-native';
+import { commonStrings } from '@/i18n/common';
+import { useStrings } from '@/i18n/strings';
 import { inter } from '@/platform/fonts';
 import { themedStyles, usePalette } from '@/theme/usePalette';
 import { Column } from './Stack';
@@ -39,6 +41,7 @@ export interface FieldProps extends LabelledProps, TextInputProps {
 }
 
 export function Field({ label, hint, error, measurement, unit, trailing, style, ...input }: FieldProps): ReactElement {
+  const t = useStrings(commonStrings);
   const styles = useStyles();
   const colors = usePalette();
   return (
@@ -47,8 +50,12 @@ export function Field({ label, hint, error, measurement, unit, trailing, style, 
         <TextInput
           aria-label={label}
           aria-invalid={!!error}
+          // A phone's screen reader knows no `aria-invalid`.
+          accessibilityHint={error ?? hint}
           placeholderTextColor={colors.muted}
           keyboardAppearance={colors.scheme}
+          // iOS's number pads have no key that closes them. This puts one above those pads alone.
+          inputAccessoryViewButtonLabel={t('done')}
           maxFontSizeMultiplier={1.5}
           {...input}
           style={[styles.input, measurement && styles.measurement, style]}

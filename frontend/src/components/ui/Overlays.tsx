@@ -1,11 +1,12 @@
 import { useEffect, useId, type ReactElement } from 'react';
-import { AccessibilityInfo, Modal, ScrollView, View } from 'react-native';
+import { AccessibilityInfo, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { openQuestion, openToast } from '@/context/overlays';
 import { useObserved } from '@/hooks/useObserved';
 import { commonStrings } from '@/i18n/common';
 import { useStrings } from '@/i18n/strings';
 import { observable } from '@/observable';
+import { DialogLayer } from '@/platform/DialogLayer';
 import { themedStyles } from '@/theme/usePalette';
 import { Button } from './Button';
 import { Icon } from './Icon';
@@ -23,8 +24,8 @@ function Dialog(): ReactElement | null {
   const question = useObserved(openQuestion);
   if (!question) return null;
   return (
-    <Modal transparent statusBarTranslucent aria-label={question.title} onRequestClose={() => question.answer(false)}>
-      <ScrollView style={styles.scrim} contentContainerStyle={styles.centre}>
+    <DialogLayer label={question.title} onDismiss={() => question.answer(false)}>
+      <ScrollView keyboardShouldPersistTaps="handled" style={styles.scrim} contentContainerStyle={styles.centre}>
         <Column style={styles.dialog}>
           <Txt kind="sheetTitle" role="heading">
             {question.title}
@@ -44,7 +45,7 @@ function Dialog(): ReactElement | null {
           </Column>
         </Column>
       </ScrollView>
-    </Modal>
+    </DialogLayer>
   );
 }
 

@@ -1,5 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
-import { ScrollView, View } from 'react-native';
+import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
 import Modal from 'react-native-modal';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useReducedMotion } from '@/hooks/useReducedMotion';
@@ -36,7 +36,6 @@ export function Sheet({ visible, title, onClose, onHidden, children, footer }: S
       onBackdropPress={onClose}
       onBackButtonPress={onClose}
       onModalHide={onHidden}
-      avoidKeyboard
       statusBarTranslucent
       backdropColor={usePalette().scrim}
       backdropOpacity={1}
@@ -46,25 +45,29 @@ export function Sheet({ visible, title, onClose, onHidden, children, footer }: S
       backdropTransitionOutTiming={1}
       style={[styles.modal, { paddingTop: insets.top + 24 }]}
     >
-      <View style={[styles.sheet, { paddingBottom: insets.bottom + 12 }]}>
-        <Row style={styles.header}>
-          <Txt kind="sheetTitle" role="heading" style={styles.title}>
-            {title}
-          </Txt>
-          <IconButton round icon="close" label={t('close')} onPress={onClose} />
-        </Row>
-        <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
-          {children}
-        </ScrollView>
-        {footer ? <View style={styles.content}>{footer}</View> : null}
-      </View>
+      {/* The library's own `avoidKeyboard` does nothing on Android, whose edge-to-edge windows never shrink. */}
+      <KeyboardAvoidingView behavior="padding" style={styles.room}>
+        <View onAccessibilityEscape={onClose} style={[styles.sheet, { paddingBottom: insets.bottom + 12 }]}>
+          <Row style={styles.header}>
+            <Txt kind="sheetTitle" role="heading" style={styles.title}>
+              {title}
+            </Txt>
+            <IconButton round icon="close" label={t('close')} onPress={onClose} />
+          </Row>
+          <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+            {children}
+          </ScrollView>
+          {footer ? <View style={styles.content}>{footer}</View> : null}
+        </View>
+      </KeyboardAvoidingView>
       {visible && <Overlays />}
     </Modal>
   );
 }
 
 const useStyles = themedStyles((colors) => ({
-  modal: { margin: 0, justifyContent: 'flex-end' },
+  modal: { margin: 0 },
+  room: { flex: 1, justifyContent: 'flex-end', pointerEvents: 'box-none' },
   sheet: {
     flexShrink: 1,
     width: '100%',
