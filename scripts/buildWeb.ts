@@ -1,12 +1,14 @@
 import { existsSync, readFileSync, writeFileSync } from 'node:fs';
-import { relative } from 'node:path';
+import { relative, resolve } from 'node:path';
 import { promisify } from 'node:util';
 import { brotliCompress, constants, gzip } from 'node:zlib';
 import { build } from 'esbuild';
 import { expo } from './expo.ts';
 import { filesUnder, fingerprint } from './files.ts';
+import { subsetIcons } from './subsetIcons.ts';
 
 const DIST = 'frontend/dist';
+const ICON_SUBSET = resolve('frontend/generated');
 const STAMP = `${DIST}/.sources`;
 const SOURCES = [
   'core/src',
@@ -20,6 +22,7 @@ const SOURCES = [
     'web',
     'app.config.js',
     'index.ts',
+    'index.web.ts',
     'app.json',
     'babel.config.js',
     'metro.config.js',
@@ -54,7 +57,8 @@ const sources = `${fingerprint(SOURCES)} ${publicSettings.join(' ')}`;
 
 if (!existsSync(STAMP) || readFileSync(STAMP, 'utf8') !== sources) {
   console.log('Building the app…');
-  expo(['export', '--platform', 'web'], { CI: '1', WEB_BASE_URL: '/app' });
+  await subsetIcons(ICON_SUBSET);
+  expo(['export', '--platform', 'web'], { CI: '1', WEB_BASE_URL: '/app', ICON_SUBSET });
   const page = `${DIST}/index.html`;
   writeFileSync(page, deferSharedCode(readFileSync(page, 'utf8')));
   await buildServiceWorker();

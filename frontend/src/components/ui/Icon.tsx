@@ -5,6 +5,7 @@ import type { Accent } from '@/theme/palette';
 import { usePalette } from '@/theme/usePalette';
 import type { Tone } from './Txt';
 
+/** Spell a name out whole: the web build keeps only the icons that it finds quoted in the source. */
 export type IconName = ComponentProps<typeof Glyph>['name'];
 
 /** Decoration: the control or text beside it carries the meaning. */
