@@ -15,6 +15,7 @@ import { mediaRoutes } from './media/routes.ts';
 import { playRoutes } from './plays/routes.ts';
 import { practiceRoutes } from './practices/routes.ts';
 import { syncRoutes } from './records/routes.ts';
+import { sweepHourly } from './sweep.ts';
 import { teamRoutes } from './teams/routes.ts';
 import { trainingRoutes } from './training/routes.ts';
 import type { Api } from './http/api.ts';
@@ -42,4 +43,5 @@ export const FEATURES: Feature[] = [
   practiceRoutes,
   coachingRoutes,
   billingRoutes,
+  sweepHourly,
 ];

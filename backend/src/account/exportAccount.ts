@@ -14,6 +14,8 @@ interface Source extends Row {
   /** The columns that point at an account. */
   links: string[];
   columns: string[];
+  /** Its rows are a team's: they outlive the account that they name. */
+  isTeamWork: boolean;
 }
 
 /** Read from the database's own foreign keys, so that a new feature's table is exported without being listed. */
@@ -27,19 +29,26 @@ async function listSources(db: Db): Promise<Source[]> {
       json_agg(attname) filter (where (attrelid, attnum) in (select * from links)) as links,
       json_agg(attname order by attnum) filter (
         where attname !~ ${SECRET_COLUMN} and attgenerated = '' and atttypid <> 'bytea'::regtype
-      ) as columns
+      ) as columns,
+      pg_class.oid in (select conrelid from pg_constraint where confdeltype = 'n')
+        and bool_or(attname = 'team_id') as "isTeamWork"
     from pg_class join pg_attribute on attrelid = pg_class.oid
     where pg_class.oid in (select source from links) and attnum > 0 and not attisdropped
-    group by relname order by relname`);
+    group by pg_class.oid, relname order by relname`);
   return rows;
 }
 
-async function rowsOf(db: Db, { name, links, columns }: Source, userId: string): Promise<Row[]> {
+async function rowsOf(db: Db, { name, links, columns, isTeamWork }: Source, userId: string): Promise<Row[]> {
   const fields = columns.map((column) => sql`${sql.identifier(column)} as ${sql.identifier(camelCase(column))}`);
   const isLinked = links.map((link) => sql`${sql.identifier(link)} = ${userId}`);
+  // Others go on editing a team's plays and practices, which a former coach must not be able to follow.
+  const isVisible = isTeamWork
+    ? sql`team_id in (select team_id from memberships where user_id = ${userId} and role <> 'player')`
+    : sql`true`;
   const { rows } = await db.execute<{ row: Row }>(sql`
     select to_json(own) as row from (
-      select ${sql.join(fields, sql`, `)} from ${sql.identifier(name)} where ${sql.join(isLinked, sql` or `)}
+      select ${sql.join(fields, sql`, `)} from ${sql.identifier(name)}
+      where (${sql.join(isLinked, sql` or `)}) and ${isVisible}
     ) own`);
   return rows.map(({ row }) => row);
 }

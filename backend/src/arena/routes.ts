@@ -6,7 +6,7 @@ import { and, eq, not } from 'drizzle-orm';
 import { z } from 'zod';
 import { throttle, type Rate } from '../auth/throttle.ts';
 import type { Api } from '../http/api.ts';
-import { idParams } from '../http/fields.ts';
+import { choiceField, idParams } from '../http/fields.ts';
 import { notFound } from '../http/refusal.ts';
 import { schedule } from '../http/schedule.ts';
 import type { Services } from '../services.ts';
@@ -21,7 +21,7 @@ export const CLOSE_EVERY_MS = 10 * SECOND_MS;
 export const CHALLENGES_SENT: Rate = { attempts: 50, windowMs: DAY_MS };
 const LISTED = { open: 200, closed: 30 };
 
-const body = z.object({ handle: handleField, category: z.enum(CATEGORIES), days: z.literal(CHALLENGE_DAYS) });
+const body = z.object({ handle: handleField, category: choiceField(CATEGORIES), days: z.literal(CHALLENGE_DAYS) });
 
 export function arenaRoutes(api: Api, services: Services): void {
   const { db, clock } = services;

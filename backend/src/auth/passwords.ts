@@ -16,6 +16,10 @@ export function hashPassword(password: string, { bcryptCost }: Settings): Promis
   return bcrypt.hash(password, bcryptCost);
 }
 
+export function wrongCredentials(): Refusal {
+  return new Refusal(401, 'wrongCredentials', 'The email or the password is wrong.');
+}
+
 /** Guesses are counted by email and address together, so that nobody can lock a player out from elsewhere. */
 export async function userWithPassword(
   services: Services,
@@ -27,9 +31,7 @@ export async function userWithPassword(
   // An unknown email takes as long to refuse as a wrong password.
   const hash = user?.passwordHash ?? `${bcrypt.genSaltSync(services.settings.bcryptCost)}${'.'.repeat(31)}`;
   const matches = await bcrypt.compare(password, hash);
-  if (!user || !matches || passwordProblem(password)) {
-    throw new Refusal(401, 'wrongCredentials', 'The email or the password is wrong.');
-  }
+  if (!user || !matches || passwordProblem(password)) throw wrongCredentials();
   await forgetAttempts(services, guesses);
   return user;
 }

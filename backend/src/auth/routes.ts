@@ -1,4 +1,4 @@
-import { HOUR_MS, MINUTE_MS } from '@hoops/core/dates.ts';
+import { MINUTE_MS } from '@hoops/core/dates.ts';
 import type { SignedIn } from '@hoops/core/player/account.ts';
 import {
   cleanEmail,
@@ -8,22 +8,20 @@ import {
   passwordProblem,
 } from '@hoops/core/player/credentials.ts';
 import { LANGUAGES } from '@hoops/core/player/terms.ts';
-import { eq, lt, or } from 'drizzle-orm';
+import { eq, or } from 'drizzle-orm';
 import { z } from 'zod';
 import type { Db } from '../db/database.ts';
 import type { Api } from '../http/api.ts';
-import { checkedText, nameField } from '../http/fields.ts';
+import { checkedText, choiceField, nameField, omissible } from '../http/fields.ts';
 import { Refusal } from '../http/refusal.ts';
-import { schedule } from '../http/schedule.ts';
-import { accountOf, loadUser } from '../me/accounts.ts';
+import { accountOf, loadUser, lockUser } from '../me/accounts.ts';
 import { timeZoneField } from '../me/schemas.ts';
 import { users, type User } from '../me/tables.ts';
 import type { Services } from '../services.ts';
 import { issueAccessToken } from './accessTokens.ts';
-import { hashPassword, userWithPassword } from './passwords.ts';
+import { hashPassword, userWithPassword, wrongCredentials } from './passwords.ts';
 import { beginSignIn, endSignIn, renewSignIn } from './refreshTokens.ts';
 import { keptSecret } from './secret.ts';
-import { signIns, throttles } from './tables.ts';
 import { throttle } from './throttle.ts';
 
 const signUpBody = z.object({
@@ -32,7 +30,7 @@ const signUpBody = z.object({
   displayName: nameField,
   handle: checkedText(handleProblem).overwrite(cleanHandle),
   under16: z.boolean(),
-  locale: z.enum(LANGUAGES).optional(),
+  locale: omissible(choiceField(LANGUAGES)),
   // The phone reports it, so a zone that this server does not know must not block the sign-up.
   timeZone: timeZoneField.optional().catch(undefined),
 });
@@ -83,7 +81,11 @@ export async function authRoutes(api: Api, services: Services): Promise<void> {
   api.post('/auth/login', { ...open, schema: { summary: 'Sign in', body: loginBody } }, async (request) => {
     await throttleAddress(request.ip);
     const user = await userWithPassword(services, { ...request.body, address: request.ip });
-    return signedIn(user, await beginSignIn(db, user.id, clock.now()));
+    return db.transaction(async (tx) => {
+      // The password may have been changed while it was being checked, and that change ends every earlier sign-in.
+      if ((await lockUser(tx, user.id)).passwordHash !== user.passwordHash) throw wrongCredentials();
+      return signedIn(user, await beginSignIn(tx, user.id, clock.now()));
+    });
   });
 
   api.post('/auth/refresh', { ...open, schema: { summary: 'Get new tokens', body: tokenBody } }, async ({ body }) => {
@@ -94,10 +96,5 @@ export async function authRoutes(api: Api, services: Services): Promise<void> {
   api.post('/auth/logout', { ...open, schema: { summary: 'Sign out', body: tokenBody } }, async ({ body }, reply) => {
     await endSignIn(db, body.refreshToken);
     return reply.status(204).send();
-  });
-
-  schedule(api, HOUR_MS, async () => {
-    await db.delete(signIns).where(lt(signIns.expiresAt, clock.now()));
-    await db.delete(throttles).where(lt(throttles.endsAt, clock.now()));
   });
 }

@@ -1,7 +1,7 @@
 import { BADGES } from '@hoops/core/badges/badges.ts';
 import { addDays } from '@hoops/core/dates.ts';
 import type { DoneSession } from '@hoops/core/plan/session.ts';
-import { and, between, eq, gt, sql } from 'drizzle-orm';
+import { and, between, eq, sql } from 'drizzle-orm';
 import type { Db } from '../db/database.ts';
 import { trainingDays } from './tables.ts';
 
@@ -26,6 +26,11 @@ export async function countSession(tx: Db, userId: string, session: DoneSession,
         lastAt: sql`greatest(${trainingDays.lastAt}, excluded.last_at)`,
       },
     });
+  if (sessions < 0) {
+    await tx
+      .delete(trainingDays)
+      .where(and(eq(trainingDays.userId, userId), eq(trainingDays.day, day), eq(trainingDays.sessions, 0)));
+  }
 }
 
 /** The first and last session of each day near this one's: they give the streak rule the same answer as all would. */
@@ -34,7 +39,7 @@ export async function sessionsAround(tx: Db, userId: string, session: DoneSessio
   const days = await tx
     .select()
     .from(trainingDays)
-    .where(and(eq(trainingDays.userId, userId), between(trainingDays.day, from, to), gt(trainingDays.sessions, 0)));
+    .where(and(eq(trainingDays.userId, userId), between(trainingDays.day, from, to)));
   return days.flatMap(({ day, utcOffsetMin, firstAt, lastAt }) =>
     [firstAt, lastAt].map((at) => ({
       ...session,

@@ -2,12 +2,12 @@ import type { List } from '@hoops/core/api/list.ts';
 import { PRO_PLAN_IDS, type BillingErrorCode, type ProPlan } from '@hoops/core/billing/billing.ts';
 import { z } from 'zod';
 import type { Api } from '../http/api.ts';
-import { idParams, uuidField } from '../http/fields.ts';
+import { choiceField, idParams, omissible, uuidField } from '../http/fields.ts';
 import { Refusal } from '../http/refusal.ts';
 import type { Services } from '../services.ts';
 import { grantPurchase, hasUsedTrial, readEntitlement } from './entitlement.ts';
 
-const body = z.object({ planId: z.enum(PRO_PLAN_IDS), teamId: uuidField.optional() });
+const body = z.object({ planId: choiceField(PRO_PLAN_IDS), teamId: omissible(uuidField) });
 
 export function billingRoutes(api: Api, { db, clock, settings }: Services): void {
   api.get(

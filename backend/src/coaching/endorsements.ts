@@ -5,7 +5,7 @@ import { z } from 'zod';
 import type { Db } from '../db/database.ts';
 import { drillIdField } from '../drills/drillId.ts';
 import type { Api } from '../http/api.ts';
-import { checkedText, idParams, uuidField } from '../http/fields.ts';
+import { checkedText, idParams, omissible, uuidField } from '../http/fields.ts';
 import { notFound } from '../http/refusal.ts';
 import { users } from '../me/tables.ts';
 import type { Services } from '../services.ts';
@@ -16,7 +16,7 @@ import { endorsements } from './tables.ts';
 const body = z.object({
   playerId: uuidField.describe("The player's account"),
   drillId: drillIdField,
-  note: checkedText(noteProblem).trim().default(''),
+  note: omissible(checkedText(noteProblem).trim()),
 });
 
 /** Newest first. */
@@ -40,7 +40,7 @@ export function endorsementRoutes(api: Api, { db, clock, events }: Services): vo
   api.post(
     '/teams/:id/endorsements',
     { schema: { summary: 'Endorse a drill for a player; again, it replaces your note', params: idParams, body } },
-    async ({ params: { id: teamId }, userId: coachId, body: { playerId, drillId, note } }) => {
+    async ({ params: { id: teamId }, userId: coachId, body: { playerId, drillId, note = '' } }) => {
       const endorsement = await db.transaction(async (tx) => {
         await requireCoach(tx, teamId, coachId, { lock: true });
         const onRoster = and(eq(rosterEntries.teamId, teamId), eq(rosterEntries.userId, playerId));

@@ -1,5 +1,5 @@
 import type { FieldProblems } from '@hoops/core/api/errors.ts';
-import { DAY_MS, MINUTE_MS } from '@hoops/core/dates.ts';
+import { DAY_MS } from '@hoops/core/dates.ts';
 import { LEVELS } from '@hoops/core/player/terms.ts';
 import { resultProblems } from '@hoops/core/rating/entry.ts';
 import { OPEN_DAYS, resultIn, type CombineRun, type RatedRun, type RunResult } from '@hoops/core/rating/run.ts';
@@ -7,28 +7,27 @@ import { rateResults } from '@hoops/core/rating/score.ts';
 import { TEST_IDS, TEST_UNITS } from '@hoops/core/rating/tests.ts';
 import clamp from 'lodash/clamp.js';
 import { z } from 'zod';
-import { dateField, instantField } from '../http/fields.ts';
+import { choiceField, dateField, instantField, omissible } from '../http/fields.ts';
 import { refuseProblems } from '../http/refusal.ts';
 import { loadUser } from '../me/accounts.ts';
 import { localDate } from '../quotas/week.ts';
+import { isAheadOf } from '../records/lastEdit.ts';
 import type { RecordContext } from '../records/recordRoutes.ts';
-
-const CLOCK_TOLERANCE_MS = 5 * MINUTE_MS;
 
 // Ratings and `receivedAt` are not listed, so a client's are dropped.
 export const runBody = z.object({
   date: dateField,
   takenAt: instantField,
-  level: z.enum(LEVELS),
-  open: z.boolean().optional(),
+  level: choiceField(LEVELS),
+  open: omissible(z.boolean()),
   results: z
     .array(
       z.object({
-        testId: z.enum(TEST_IDS),
+        testId: choiceField(TEST_IDS),
         value: z.number(),
-        unit: z.enum(TEST_UNITS),
-        attempts: z.number().optional(),
-        takenAt: instantField.optional(),
+        unit: choiceField(TEST_UNITS),
+        attempts: omissible(z.number()),
+        takenAt: omissible(instantField),
       }),
     )
     .max(TEST_IDS.length),
@@ -50,7 +49,7 @@ async function startOf(
   { previous, now, tx, userId }: RecordContext<RatedRun>,
 ): Promise<Pick<CombineRun, 'date' | 'takenAt'>> {
   const { date, takenAt } = previous ?? upload;
-  if (previous || Date.parse(takenAt) <= now.getTime() + CLOCK_TOLERANCE_MS) return { date, takenAt };
+  if (previous || !isAheadOf(now, takenAt)) return { date, takenAt };
   return { date: localDate(now, (await loadUser(tx, userId)).timeZone), takenAt: now.toISOString() };
 }
 

@@ -2,7 +2,7 @@ import type { List } from '@hoops/core/api/list.ts';
 import { favorites, type Favorite } from '@hoops/core/catalog/favorite.ts';
 import { z } from 'zod';
 import type { Api } from '../http/api.ts';
-import { instantField, slugField } from '../http/fields.ts';
+import { instantField, omissible, slugField } from '../http/fields.ts';
 import { readRecords } from '../records/read.ts';
 import { recordRoutes } from '../records/recordRoutes.ts';
 import type { Services } from '../services.ts';
@@ -11,7 +11,7 @@ export function favoriteRoutes(api: Api, services: Services): void {
   recordRoutes(api, services, {
     kind: favorites,
     id: slugField,
-    body: z.object({ createdAt: instantField.optional() }),
+    body: z.object({ createdAt: omissible(instantField) }),
     prepare: ({ id, updatedAt, createdAt = updatedAt }) => ({ id, updatedAt, createdAt }),
   });
 

@@ -33,12 +33,9 @@ export function gameRoutes(api: Api, services: Services): void {
   recordRoutes(api, services, {
     kind: GAMES,
     body: gameBody,
-    teams: {
-      teamOf: async ({ teamId, seasonId }, tx) => teamId ?? (await locateRecord(tx, SEASONS, seasonId))?.owner.teamId,
-      authorize: (tx, teamId, userId) => requireCoach(tx, teamId, userId, { lock: true }),
-    },
+    teamOf: async ({ teamId, seasonId }, tx) => teamId ?? (await locateRecord(tx, SEASONS, seasonId))?.owner.teamId,
     prepare: async ({ teamId: _, opponentPts, ...upload }, { tx, owner }): Promise<Game> => {
-      const game = { ...upload, ...owner, opponentPts: owner.teamId ? (opponentPts ?? undefined) : undefined };
+      const game = { ...upload, ...owner, opponentPts: owner.teamId ? opponentPts : undefined };
       refuseProblems(gameProblems(game));
       // A deleted season and someone else's get the same answer. The phone keeps the game and asks for another season.
       if (!(await readRecord(tx, owner, SEASONS, game.seasonId))) {

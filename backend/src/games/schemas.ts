@@ -2,7 +2,7 @@ import { STATS, TARGETS, type Stat, type Target } from '@hoops/core/games/game.t
 import { STAT_MAX, targetMax } from '@hoops/core/games/rules.ts';
 import { NAME_MAX } from '@hoops/core/player/credentials.ts';
 import { z } from 'zod';
-import { dateField, nameField, uuidField } from '../http/fields.ts';
+import { dateField, nameField, omissible, uuidField } from '../http/fields.ts';
 
 const statField = z.int().min(0).max(STAT_MAX);
 const statFields = Object.fromEntries(STATS.map((stat) => [stat, statField])) as Record<Stat, typeof statField>;
@@ -12,18 +12,18 @@ const targetFields = Object.fromEntries(
 ) as Record<Target, z.ZodOptional<z.ZodNullable<z.ZodNumber>>>;
 
 export const seasonBody = z.object({
-  teamId: uuidField.nullish(),
+  teamId: omissible(uuidField),
   name: nameField,
   startDate: dateField,
-  endDate: dateField.nullish(),
+  endDate: omissible(dateField),
   targets: z.object(targetFields).nullish(),
 });
 
 export const gameBody = z.object({
   seasonId: uuidField,
-  teamId: uuidField.nullish(),
+  teamId: omissible(uuidField),
   date: dateField,
   opponent: z.string().trim().max(NAME_MAX),
-  opponentPts: statField.nullish(),
+  opponentPts: omissible(statField),
   ...statFields,
 });

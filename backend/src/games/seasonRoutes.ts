@@ -10,12 +10,11 @@ import { withdrawFeats } from '../badges/award.ts';
 import type { Api } from '../http/api.ts';
 import { idParams } from '../http/fields.ts';
 import { notFound, refuseProblems } from '../http/refusal.ts';
-import { ownerIdOf } from '../records/owner.ts';
+import { ownerIdOf, requireOwner } from '../records/owner.ts';
 import { locateRecord, readRecords } from '../records/read.ts';
 import { recordRoutes, type RecordContext } from '../records/recordRoutes.ts';
 import { removeRecords, writeRecords } from '../records/write.ts';
 import type { Services } from '../services.ts';
-import { requireCoach } from '../teams/access.ts';
 import { seasonBody } from './schemas.ts';
 
 /** A game saved after the deletion was made, on another phone, is the later edit: it stays, and keeps its season. */
@@ -35,16 +34,12 @@ export function seasonRoutes(api: Api, services: Services): void {
   recordRoutes(api, services, {
     kind: SEASONS,
     body: seasonBody,
-    teams: {
-      teamOf: ({ teamId }) => teamId,
-      authorize: (tx, teamId, userId) => requireCoach(tx, teamId, userId, { lock: true }),
-    },
-    prepare: ({ endDate, targets, ...upload }, { owner }): Season => {
+    teamOf: ({ teamId }) => teamId,
+    prepare: ({ targets, ...upload }, { owner }): Season => {
       const season = {
         ...upload,
         ownerId: ownerIdOf(owner),
         teamId: owner.teamId,
-        endDate: endDate ?? undefined,
         targets: omitBy(targets, (target) => target === null),
       };
       refuseProblems(seasonProblems(season));
@@ -58,8 +53,8 @@ export function seasonRoutes(api: Api, services: Services): void {
     { schema: { summary: "A season's averages; a percentage without attempts is null", params: idParams } },
     async ({ userId, params }): Promise<Averages> => {
       const owner = (await locateRecord(db, SEASONS, params.id))?.owner;
-      if (owner?.teamId) await requireCoach(db, owner.teamId, userId);
-      else if (owner?.userId !== userId) throw notFound();
+      if (!owner) throw notFound();
+      await requireOwner(db, userId, owner);
       return averagesOf(await readRecords(db, owner, GAMES, { parentId: params.id }));
     },
   );

@@ -13,17 +13,20 @@ function problemCode({ keyword, message = '' }: FastifySchemaValidationError): s
   return message.endsWith('received undefined') ? 'required' : 'invalid';
 }
 
-function fieldProblems(issues: FastifySchemaValidationError[], part: string): FieldProblems {
+function schemaRefusal(issues: FastifySchemaValidationError[], part: string): Refusal {
   const fields: FieldProblems = {};
+  const causes: FieldProblems = {};
   for (const issue of issues.slice(0, MAX_FIELDS_NAMED)) {
-    fields[issue.instancePath.slice(1).replaceAll('/', '.') || part] ??= problemCode(issue);
+    const field = issue.instancePath.slice(1).replaceAll('/', '.') || part;
+    fields[field] ??= problemCode(issue);
+    causes[field] ??= issue.message;
   }
-  return fields;
+  return invalid(fields, causes);
 }
 
 function asRefusal(error: FastifyError): Refusal | undefined {
   if (error instanceof Refusal) return error;
-  if (error.validation) return invalid(fieldProblems(error.validation, error.validationContext ?? 'body'));
+  if (error.validation) return schemaRefusal(error.validation, error.validationContext ?? 'body');
 
   const sqlState = databaseFailure(error)?.code;
   if (sqlState?.startsWith('22')) return new Refusal(400, 'invalid', 'A value is out of range.');

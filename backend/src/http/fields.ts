@@ -9,6 +9,22 @@ export function checkedText(problemOf: (typed: string) => string | undefined): z
   });
 }
 
+/** One of a few words, in any letter case. */
+export function choiceField<const Choice extends string>(choices: readonly Choice[]): z.ZodType<Choice> {
+  const byLowerCase = new Map(choices.map((choice) => [choice.toLowerCase(), choice]));
+  const choiceOf = (given: unknown): unknown =>
+    typeof given === 'string' ? (byLowerCase.get(given.trim().toLowerCase()) ?? given) : given;
+  return z.preprocess(choiceOf, z.enum(choices));
+}
+
+/** A field that can be left out. Many clients write null for that. */
+export function omissible<Value>(field: z.ZodType<Value>): z.ZodOptional<z.ZodType<Value | undefined>> {
+  return field
+    .nullable()
+    .transform((value) => value ?? undefined)
+    .optional();
+}
+
 export const nameField = checkedText(nameProblem).trim();
 
 export const uuidField = z.guid().toLowerCase();

@@ -18,9 +18,10 @@ export class Refusal extends Error {
   }
 }
 
-export function invalid(fields: FieldProblems): Refusal {
-  const faulty = Object.keys(fields).filter((field) => fields[field]);
-  return new Refusal(400, 'invalid', `Check these fields: ${faulty.join(', ')}.`, { fields });
+/** `causes` has a sentence for each field whose code says too little. */
+export function invalid(fields: FieldProblems, causes: FieldProblems = {}): Refusal {
+  const faults = Object.entries(fields).flatMap(([field, code]) => (code ? `${field} (${causes[field] ?? code})` : []));
+  return new Refusal(400, 'invalid', `Check these fields: ${faults.join(', ')}.`, { fields });
 }
 
 /** For the rules in core, which return a problem code or undefined for each field. */

@@ -3,20 +3,20 @@ import { GEAR, LANGUAGES, LENGTH_UNITS, LEVELS, POSITIONS, SKILLS } from '@hoops
 import uniq from 'lodash/uniq.js';
 import { IANAZone } from 'luxon';
 import { z } from 'zod';
-import { instantField, nameField } from '../http/fields.ts';
+import { choiceField, instantField, nameField, omissible } from '../http/fields.ts';
 
 export const timeZoneField = z.string().max(64).refine(IANAZone.isValidZone, 'unknownTimeZone');
 
 const settings = z.object({
   displayName: nameField,
-  position: z.enum(POSITIONS).nullable(),
-  level: z.enum(LEVELS).nullable(),
-  focusSkills: z.array(z.enum(SKILLS)).overwrite(uniq).max(MAX_FOCUS_SKILLS),
+  position: choiceField(POSITIONS).nullable(),
+  level: choiceField(LEVELS).nullable(),
+  focusSkills: z.array(choiceField(SKILLS)).overwrite(uniq).max(MAX_FOCUS_SKILLS),
   coachModeOn: z.boolean(),
-  locale: z.enum(LANGUAGES),
-  units: z.enum(LENGTH_UNITS),
+  locale: choiceField(LANGUAGES),
+  units: choiceField(LENGTH_UNITS),
   timeZone: timeZoneField,
-  gear: z.array(z.enum(GEAR)).overwrite(uniq),
+  gear: z.array(choiceField(GEAR)).overwrite(uniq),
   trainingDays: z
     .array(z.int().min(1).max(7))
     .overwrite((days) => uniq(days).sort())
@@ -25,4 +25,4 @@ const settings = z.object({
   avatarUrl: z.string().max(200).nullable(),
 }) satisfies z.ZodType<AccountSettings>;
 
-export const settingsEdit = settings.partial().extend({ updatedAt: instantField.optional() });
+export const settingsEdit = settings.partial().extend({ updatedAt: omissible(instantField) });

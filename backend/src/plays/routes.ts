@@ -4,7 +4,7 @@ import type { DiagramFrame } from '@hoops/core/court/diagram.ts';
 import { and, eq, isNotNull, isNull } from 'drizzle-orm';
 import { z } from 'zod';
 import type { Api } from '../http/api.ts';
-import { idParams, instantField, nameField, uuidField } from '../http/fields.ts';
+import { idParams, instantField, nameField, omissible, uuidField } from '../http/fields.ts';
 import { invalid } from '../http/refusal.ts';
 import type { Services } from '../services.ts';
 import { memberIds, requireCoach } from '../teams/access.ts';
@@ -19,7 +19,7 @@ const editBody = z.object({
   name: nameField,
   frames: z.array(z.unknown()).describe('Diagram frames: t, markers and lines'),
   updatedAt: instantField,
-  baseUpdatedAt: instantField.nullish().transform((instant) => instant ?? undefined),
+  baseUpdatedAt: omissible(instantField),
 });
 
 function checkedFrames(frames: unknown[]): DiagramFrame[] {

@@ -18,7 +18,7 @@ export const plays = pgTable(
     // A play is the team's, so it outlives the account that drew it.
     editorId: uuid().references(() => users.id, { onDelete: 'set null' }),
   },
-  (table) => [index('plays_team').on(table.teamId)],
+  (table) => [index('plays_team').on(table.teamId), index('plays_editor').on(table.editorId)],
 );
 
 export type PlayRow = typeof plays.$inferSelect;

@@ -7,7 +7,7 @@ import { eq } from 'drizzle-orm';
 import { z } from 'zod';
 import { drillIdField } from '../drills/drillId.ts';
 import type { Api } from '../http/api.ts';
-import { dateField, idParams, instantField } from '../http/fields.ts';
+import { choiceField, dateField, idParams, instantField, omissible } from '../http/fields.ts';
 import { loadUser } from '../me/accounts.ts';
 import { readAllowance, spendGeneration } from '../quotas/quotas.ts';
 import type { Services } from '../services.ts';
@@ -17,7 +17,7 @@ import { practices } from './tables.ts';
 
 const wishBody = z.object({
   durationMin: z.int().min(PRACTICE_MINUTES.min).max(PRACTICE_MINUTES.max),
-  focus: z.enum(CATEGORIES),
+  focus: choiceField(CATEGORIES),
 });
 
 const editBody = z.object({
@@ -27,7 +27,7 @@ const editBody = z.object({
     .min(1)
     .max(MAX_PRACTICE_ITEMS)
     .refine((items) => !hasRepeats(items), 'repeatedDrill'),
-  baseUpdatedAt: instantField.nullish(),
+  baseUpdatedAt: omissible(instantField),
 });
 
 export function practiceRoutes(api: Api, services: Services): void {

@@ -65,7 +65,7 @@ export async function makePractice(
 export async function savePractice(
   tx: Db,
   stored: Practice,
-  { baseUpdatedAt, ...edit }: PracticeEdit & { baseUpdatedAt?: string | null },
+  { baseUpdatedAt, ...edit }: PracticeEdit & { baseUpdatedAt?: string },
   now: Date,
 ): Promise<Practice> {
   if (isEqual(edit, { date: stored.date, items: stored.items })) return stored;

@@ -1,6 +1,5 @@
-import { DAY_MS } from '@hoops/core/dates.ts';
 import { limitsFor, type Allowance, type Limits } from '@hoops/core/limits/limits.ts';
-import { and, eq, lt } from 'drizzle-orm';
+import { and, eq } from 'drizzle-orm';
 import type { FastifyRequest } from 'fastify';
 import type { Db } from '../db/database.ts';
 import { invalid, notBefore } from '../http/refusal.ts';
@@ -10,7 +9,6 @@ import type { Services } from '../services.ts';
 import { generationReceipts, quotas, type Quota } from './tables.ts';
 import { allowanceIn, currentQuota, GENERATIONS, localDate, type Generation } from './week.ts';
 
-const RECEIPTS_KEPT_MS = 7 * DAY_MS;
 const MAX_KEY_LENGTH = 200;
 
 export interface GenerationContext {
@@ -75,24 +73,19 @@ export function spendGeneration<Result extends object>(
   generate: (context: GenerationContext) => Promise<Result>,
 ): Promise<Result> {
   const key = receiptKey(request);
-  const ownReceipts = eq(generationReceipts.userId, request.userId);
   return db.transaction(async (tx) => {
     const user = await lockUser(tx, request.userId);
     if (key) {
       const [receipt] = await tx
         .select()
         .from(generationReceipts)
-        .where(and(ownReceipts, eq(generationReceipts.key, key)));
+        .where(and(eq(generationReceipts.userId, user.id), eq(generationReceipts.key, key)));
       if (receipt) return receipt.result as Result;
     }
     const now = clock.now();
     const allowance = await charge(tx, user, kind, limits ?? ownLimits(user, now), now);
     const result = await generate({ tx, user, now, today: localDate(now, user.timeZone), allowance });
-    if (key) {
-      const stale = lt(generationReceipts.createdAt, new Date(now.getTime() - RECEIPTS_KEPT_MS));
-      await tx.delete(generationReceipts).where(and(ownReceipts, stale));
-      await tx.insert(generationReceipts).values({ userId: user.id, key, result, createdAt: now });
-    }
+    if (key) await tx.insert(generationReceipts).values({ userId: user.id, key, result, createdAt: now });
     return result;
   });
 }

@@ -1,7 +1,9 @@
 import { createHash } from 'node:crypto';
+import { MINUTE_MS } from '@hoops/core/dates.ts';
 import type { RecordRow } from './tables.ts';
 
 const CLAMPED_UPLOADS_KEPT = 20;
+const CLOCK_TOLERANCE_MS = 5 * MINUTE_MS;
 
 export interface Upload {
   updatedAt: string;
@@ -36,4 +38,9 @@ export function stampIfLatest(upload: Upload, stored: RecordRow | undefined, now
   const winsTie = !stored?.deleted && (upload.deleted || fingerprint > (stored?.fingerprint ?? ''));
   const wins = claimedAt === storedAt ? winsTie : claimedAt > storedAt;
   return wins ? { updatedAt: upload.updatedAt, fingerprint } : undefined;
+}
+
+/** Whether a phone dated something later than it can have happened, by more than clocks differ. */
+export function isAheadOf(now: Date, instant: string): boolean {
+  return Date.parse(instant) > now.getTime() + CLOCK_TOLERANCE_MS;
 }

@@ -1,6 +1,6 @@
-import { sql } from 'drizzle-orm';
 import type { Db } from '../db/database.ts';
-import { lockUser } from '../me/accounts.ts';
+import { notFound } from '../http/refusal.ts';
+import { requireCoach, type AccessOptions } from '../teams/access.ts';
 import type { RecordRow } from './tables.ts';
 
 export type Owner = { userId: string; teamId?: undefined } | { teamId: string; userId?: undefined };
@@ -13,8 +13,8 @@ export function ownerOfRow(row: Pick<RecordRow, 'ownerId' | 'teamId'>): Owner {
   return row.teamId ? { teamId: row.teamId } : { userId: row.ownerId };
 }
 
-/** Makes the writers of one owner's records take turns. */
-export async function lockOwner(tx: Db, owner: Owner): Promise<void> {
-  if (owner.teamId === undefined) await lockUser(tx, owner.userId);
-  else await tx.execute(sql`select pg_advisory_xact_lock(hashtextextended(${owner.teamId}, 0))`);
+/** Refuses all but the account itself, or the team's coaches. */
+export async function requireOwner(db: Db, userId: string, owner: Owner, options?: AccessOptions): Promise<void> {
+  if (owner.teamId) await requireCoach(db, owner.teamId, userId, options);
+  else if (owner.userId !== userId) throw notFound();
 }

@@ -4,14 +4,18 @@ import { z } from 'zod';
 import type { Db } from '../db/database.ts';
 import type { Api } from '../http/api.ts';
 import { instantField, uuidField } from '../http/fields.ts';
-import { notFound, Refusal } from '../http/refusal.ts';
+import { Refusal } from '../http/refusal.ts';
+import { lockUser } from '../me/accounts.ts';
 import type { Services } from '../services.ts';
 import { stampIfLatest } from './lastEdit.ts';
-import { lockOwner, ownerIdOf, ownerOfRow, type Owner } from './owner.ts';
+import { ownerIdOf, ownerOfRow, requireOwner, type Owner } from './owner.ts';
+import { readRecord } from './read.ts';
 import { records, type RecordRow } from './tables.ts';
 import { storeEntries, uniqueIdOf } from './write.ts';
 
 const MAX_RECORD_BYTES = 64 * 1024;
+/** Of one kind and one owner, tombstones included. */
+export const MAX_RECORDS = 25_000;
 
 /** What a hook gets. The owner is locked, and `tx` is the only way to the database that does not deadlock. */
 export interface RecordContext<Value> {
@@ -35,13 +39,8 @@ export interface RecordOptions<Value extends SyncedRecord, Body> {
   parentOf?: (record: Value) => string | undefined;
   afterSave?: (record: Value, context: RecordContext<Value>) => Promise<unknown>;
   afterDelete?: (tombstone: Tombstone, context: RecordContext<Value>) => Promise<unknown>;
-  /** For kinds that a team can own. */
-  teams?: {
-    /** The team that an upload is for, if any. */
-    teamOf: (body: Body, tx: Db) => string | null | undefined | Promise<string | null | undefined>;
-    /** Throws unless the user may change the team's records. */
-    authorize: (tx: Db, teamId: string, userId: string) => Promise<unknown>;
-  };
+  /** For kinds that a team can own: the team that an upload is for, if any. Its coaches can change the record. */
+  teamOf?: (upload: Body & SyncedRecord, tx: Db) => string | undefined | Promise<string | undefined>;
 }
 
 async function findRow(tx: Db, owner: Owner, kind: string, id: string): Promise<RecordRow | undefined> {
@@ -56,34 +55,37 @@ async function findRow(tx: Db, owner: Owner, kind: string, id: string): Promise<
   return row;
 }
 
+async function requireRoom(tx: Db, owner: Owner, kind: string): Promise<void> {
+  if ((await tx.$count(records, and(eq(records.ownerId, ownerIdOf(owner)), eq(records.kind, kind)))) >= MAX_RECORDS) {
+    throw new Refusal(409, 'recordLimit', `An account or a team holds at most ${MAX_RECORDS} records of one kind.`);
+  }
+}
+
 /** Gives a kind of record its PUT and DELETE. Both answer with whatever was edited last: a record or a tombstone. */
 export function recordRoutes<Value extends SyncedRecord, Body>(
   api: Api,
   { db, clock }: Services,
   options: RecordOptions<Value, Body>,
 ): void {
-  const { kind, teams } = options;
+  const { kind, teamOf } = options;
   const params = z.object({ id: options.id ?? uuidField });
 
-  async function authorize(tx: Db, userId: string, owner: Owner): Promise<void> {
-    if (owner.teamId && teams) await teams.authorize(tx, owner.teamId, userId);
-    else if (owner.userId !== userId) throw notFound();
-  }
-
   async function open(tx: Db, userId: string, owner: Owner, id: string): Promise<[RecordContext<Value>, RecordRow?]> {
-    await authorize(tx, userId, owner);
-    await lockOwner(tx, owner);
+    await requireOwner(tx, userId, owner, { lock: true });
+    const account = owner.teamId ? undefined : await lockUser(tx, userId);
     const stored = await findRow(tx, owner, kind.name, id);
     if (stored && stored.ownerId !== ownerIdOf(owner)) {
-      await authorize(tx, userId, ownerOfRow(stored));
+      await requireOwner(tx, userId, ownerOfRow(stored));
       throw new Refusal(409, 'conflict', 'A record cannot move to another owner.');
     }
+    // Every record took a version, so an account with few versions needs no count.
+    if (!stored && (account?.recordVersion ?? Infinity) >= MAX_RECORDS) await requireRoom(tx, owner, kind.name);
     const previous = stored && !stored.deleted ? (stored.data as Value) : undefined;
     return [{ tx, userId, owner, now: clock.now(), previous }, stored];
   }
 
   async function save(tx: Db, userId: string, upload: Body & SyncedRecord): Promise<SyncedRecord> {
-    const teamId = await teams?.teamOf(upload, tx);
+    const teamId = await teamOf?.(upload, tx);
     const [context, stored] = await open(tx, userId, teamId ? { teamId } : { userId }, upload.id);
     const latest = stampIfLatest(upload, stored, context.now);
     if (!latest) return stored!.data;
@@ -95,7 +97,7 @@ export function recordRoutes<Value extends SyncedRecord, Body>(
   }
 
   async function remove(tx: Db, userId: string, upload: Tombstone): Promise<SyncedRecord> {
-    const found = teams && (await findRow(tx, { userId }, kind.name, upload.id));
+    const found = teamOf && (await findRow(tx, { userId }, kind.name, upload.id));
     const [context, stored] = await open(tx, userId, found ? ownerOfRow(found) : { userId }, upload.id);
     const latest = stampIfLatest(upload, stored, context.now);
     if (!latest) return stored!.data;
@@ -103,7 +105,8 @@ export function recordRoutes<Value extends SyncedRecord, Body>(
     const record = { ...upload, updatedAt };
     await storeEntries(tx, context.owner, kind.name, [{ record, ...marks }]);
     await options.afterDelete?.(record, context);
-    return record;
+    // The hook may have kept it, as a season is kept for a game that was edited later.
+    return (await readRecord(tx, context.owner, kind, upload.id)) ?? record;
   }
 
   const body = options.body.safeExtend({ updatedAt: instantField });

@@ -13,12 +13,12 @@ import { throttle } from '../auth/throttle.ts';
 import type { Db } from '../db/database.ts';
 import type { Api } from '../http/api.ts';
 import { idParams } from '../http/fields.ts';
-import { loadUser } from '../me/accounts.ts';
-import { users } from '../me/tables.ts';
+import { lockUser } from '../me/accounts.ts';
+import { users, type User } from '../me/tables.ts';
 import type { Services } from '../services.ts';
 import { lockTeam, memberIds, requireCoach } from './access.ts';
 import { randomCode, unusedPlayerCode } from './codes.ts';
-import { addEntryFor, roleOf } from './members.ts';
+import { addEntryFor, requireRoomForTeam, roleOf } from './members.ts';
 import { readTeam } from './readTeams.ts';
 import { teamRefusal } from './refusals.ts';
 import { memberships, rosterEntries, staffInvites, teams } from './tables.ts';
@@ -48,8 +48,9 @@ async function findInvite(db: Db, code: string, userId: string, now: Date): Prom
 }
 
 /** Joining never lowers a role: a coach who uses the player code gets a roster entry and stays a coach. */
-async function accept(tx: Db, { teamId, role }: Invite, code: string, userId: string, now: Date): Promise<void> {
-  const user = await loadUser(tx, userId);
+async function accept(tx: Db, { teamId, role }: Invite, code: string, user: User, now: Date): Promise<void> {
+  const userId = user.id;
+  await requireRoomForTeam(tx, userId, teamId);
   const joining = tx.insert(memberships).values({ teamId, userId, role, joinedAt: now });
   if (role === 'player') {
     await joining.onConflictDoNothing();
@@ -90,10 +91,11 @@ export function inviteRoutes(api: Api, services: Services): void {
     const { userId, body } = request;
     return db.transaction(async (tx) => {
       const now = clock.now();
+      const user = await lockUser(tx, userId);
       await lockTeam(tx, (await findInvite(tx, body.code, userId, now)).teamId);
       // Someone else may have used or renewed the code while this waited for the lock.
       const invite = await findInvite(tx, body.code, userId, now);
-      if (!invite.joined) await accept(tx, invite, body.code, userId, now);
+      if (!invite.joined) await accept(tx, invite, body.code, user, now);
       return readTeam(tx, invite.teamId, userId, now);
     });
   });

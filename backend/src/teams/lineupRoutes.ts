@@ -1,4 +1,4 @@
-import { lineupProblem, lineups, type SavedLineup } from '@hoops/core/lineup/lineup.ts';
+import { lineupProblem, lineups } from '@hoops/core/lineup/lineup.ts';
 import { POSITIONS } from '@hoops/core/player/terms.ts';
 import { eq } from 'drizzle-orm';
 import { z } from 'zod';
@@ -6,7 +6,6 @@ import type { Api } from '../http/api.ts';
 import { uuidField } from '../http/fields.ts';
 import { recordRoutes } from '../records/recordRoutes.ts';
 import type { Services } from '../services.ts';
-import { requireCoach } from './access.ts';
 import { teamRefusal } from './refusals.ts';
 import { rosterEntries } from './tables.ts';
 
@@ -14,10 +13,7 @@ export function lineupRoutes(api: Api, services: Services): void {
   recordRoutes(api, services, {
     kind: lineups,
     body: z.object({ lineup: z.array(uuidField.nullable()).length(POSITIONS.length) }),
-    teams: {
-      teamOf: (upload) => (upload as typeof upload & SavedLineup).id,
-      authorize: (tx, teamId, userId) => requireCoach(tx, teamId, userId, { lock: true }),
-    },
+    teamOf: ({ id }) => id,
     prepare: async (upload, { tx }) => {
       const roster = await tx.select().from(rosterEntries).where(eq(rosterEntries.teamId, upload.id));
       const problem = lineupProblem(upload.lineup, roster);

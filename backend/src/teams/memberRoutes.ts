@@ -2,7 +2,7 @@ import { mayRemove } from '@hoops/core/teams/roles.ts';
 import { STAFF_ROLES } from '@hoops/core/teams/team.ts';
 import { z } from 'zod';
 import type { Api } from '../http/api.ts';
-import { idParams, uuidField } from '../http/fields.ts';
+import { choiceField, idParams, uuidField } from '../http/fields.ts';
 import { forbidden, notFound } from '../http/refusal.ts';
 import type { Services } from '../services.ts';
 import { isMembership, requireHeadCoach, requireMember } from './access.ts';
@@ -15,7 +15,7 @@ const params = idParams.extend({ memberId: uuidField });
 export function memberRoutes(api: Api, { db, clock }: Services): void {
   api.patch(
     '/teams/:id/members/:memberId',
-    { schema: { summary: "Change a coach's role", params, body: z.object({ role: z.enum(STAFF_ROLES) }) } },
+    { schema: { summary: "Change a coach's role", params, body: z.object({ role: choiceField(STAFF_ROLES) }) } },
     ({ userId, params: { id, memberId }, body: { role } }) =>
       db.transaction(async (tx) => {
         const { team } = await requireHeadCoach(tx, id, userId, { lock: true });

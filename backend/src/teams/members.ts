@@ -1,5 +1,5 @@
-import { MAX_ROSTER, type TeamRole } from '@hoops/core/teams/team.ts';
-import { and, eq } from 'drizzle-orm';
+import { MAX_MEMBERSHIPS, MAX_ROSTER, type TeamRole } from '@hoops/core/teams/team.ts';
+import { and, eq, ne } from 'drizzle-orm';
 import type { Db } from '../db/database.ts';
 import type { User } from '../me/tables.ts';
 import { isMembership, lockTeam } from './access.ts';
@@ -19,6 +19,12 @@ export async function addEntry(tx: Db, entry: typeof rosterEntries.$inferInsert)
 export function addEntryFor(tx: Db, teamId: string, user: User): Promise<string> {
   const { id: userId, displayName: name, position, level } = user;
   return addEntry(tx, { teamId, userId, name, position: position ?? 'SF', level: level ?? 'beginner' });
+}
+
+/** The account must be locked. A team that it is already on needs no room. */
+export async function requireRoomForTeam(tx: Db, userId: string, teamId: string): Promise<void> {
+  const others = await tx.$count(memberships, and(eq(memberships.userId, userId), ne(memberships.teamId, teamId)));
+  if (others >= MAX_MEMBERSHIPS) throw teamRefusal('tooManyTeams');
 }
 
 export async function roleOf(db: Db, teamId: string, userId: string): Promise<TeamRole | undefined> {

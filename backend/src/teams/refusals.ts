@@ -1,8 +1,9 @@
-import { MAX_ROSTER, MAX_STAFF, type TeamErrorCode } from '@hoops/core/teams/team.ts';
+import { MAX_MEMBERSHIPS, MAX_ROSTER, MAX_STAFF, type TeamErrorCode } from '@hoops/core/teams/team.ts';
 import { Refusal } from '../http/refusal.ts';
 
 const REFUSALS: Record<TeamErrorCode, [status: number, message: string]> = {
   teamLimit: [403, 'You own as many teams as your plan allows.'],
+  tooManyTeams: [409, `An account can be on ${MAX_MEMBERSHIPS} teams at most. Leave one first.`],
   rosterFull: [409, `A roster holds at most ${MAX_ROSTER} players.`],
   staffFull: [409, `A team has at most ${MAX_STAFF} coaches, open invites included.`],
   unknownInvite: [404, 'No team has this code. It may have been renewed or used.'],

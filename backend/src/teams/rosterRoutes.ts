@@ -6,7 +6,7 @@ import { and, eq, type SQL } from 'drizzle-orm';
 import { z } from 'zod';
 import type { Db } from '../db/database.ts';
 import type { Api } from '../http/api.ts';
-import { idParams, nameField, uuidField } from '../http/fields.ts';
+import { choiceField, idParams, nameField, uuidField } from '../http/fields.ts';
 import { notFound } from '../http/refusal.ts';
 import { loadUser } from '../me/accounts.ts';
 import { readRecord } from '../records/read.ts';
@@ -27,8 +27,8 @@ const shirtNumber = z
 const details = z.object({
   name: nameField,
   number: shirtNumber.optional(),
-  position: z.enum(POSITIONS),
-  level: z.enum(LEVELS),
+  position: choiceField(POSITIONS),
+  level: choiceField(LEVELS),
   available: z.boolean().optional(),
 });
 

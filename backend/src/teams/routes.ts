@@ -6,7 +6,7 @@ import type { Team } from '@hoops/core/teams/team.ts';
 import { eq } from 'drizzle-orm';
 import { z } from 'zod';
 import type { Api } from '../http/api.ts';
-import { idParams, nameField } from '../http/fields.ts';
+import { choiceField, idParams, nameField } from '../http/fields.ts';
 import { isProAt, lockUser } from '../me/accounts.ts';
 import { writeRecords } from '../records/write.ts';
 import type { Services } from '../services.ts';
@@ -15,12 +15,13 @@ import { unusedPlayerCode } from './codes.ts';
 import { inviteRoutes } from './inviteRoutes.ts';
 import { lineupRoutes } from './lineupRoutes.ts';
 import { memberRoutes } from './memberRoutes.ts';
+import { requireRoomForTeam } from './members.ts';
 import { readTeam, readTeams } from './readTeams.ts';
 import { teamRefusal } from './refusals.ts';
 import { rosterRoutes } from './rosterRoutes.ts';
 import { memberships, teams } from './tables.ts';
 
-const settings = z.object({ name: nameField, chosenLevel: z.enum(LEVELS).nullable() }).partial();
+const settings = z.object({ name: nameField, chosenLevel: choiceField(LEVELS).nullable() }).partial();
 
 /** Older than any edit, whatever the clock of the phone that makes it. */
 const NEVER_EDITED = new Date(0).toISOString();
@@ -48,6 +49,7 @@ export function teamRoutes(api: Api, services: Services): void {
           .values({ name, ownerId: userId, inviteCode: await unusedPlayerCode(tx), createdAt: now })
           .returning();
         const teamId = team!.id;
+        await requireRoomForTeam(tx, userId, teamId);
         await tx.insert(memberships).values({ teamId, userId, role: 'head', joinedAt: now });
         await writeRecords(tx, { teamId }, lineups, [{ id: teamId, lineup: EMPTY_LINEUP, updatedAt: NEVER_EDITED }]);
         return readTeam(tx, teamId, userId, now);

@@ -7,7 +7,7 @@ import type { Api } from '../http/api.ts';
 import { notFound } from '../http/refusal.ts';
 import { loadUser } from '../me/accounts.ts';
 import { readAllowance, spendGeneration } from '../quotas/quotas.ts';
-import { readRecords } from '../records/read.ts';
+import { readRecord, readRecords } from '../records/read.ts';
 import { recordRoutes } from '../records/recordRoutes.ts';
 import type { Services } from '../services.ts';
 import { makePlan } from './makePlan.ts';
@@ -34,7 +34,14 @@ export function trainingRoutes(api: Api, services: Services): void {
     async ({ userId }): Promise<PlanWithSessions> => {
       const plan = latestPlan(await readRecords(db, { userId }, plans));
       if (!plan) throw notFound('No plan has been generated yet.');
-      return { ...plan, sessions: sessionsOf(plan, await readRecords(db, { userId }, sessions)) };
+      const week = await Promise.all(plan.sessionIds.map((id) => readRecord(db, { userId }, sessions, id)));
+      return {
+        ...plan,
+        sessions: sessionsOf(
+          plan,
+          week.filter((session) => session !== undefined),
+        ),
+      };
     },
   );
 

@@ -4,10 +4,11 @@ import { REASONS, SESSION_STATUSES, plans, type Session, type SessionItem } from
 import { SKILLS } from '@hoops/core/player/terms.ts';
 import type { SyncedRecord } from '@hoops/core/sync/records.ts';
 import { z } from 'zod';
-import { dateField, instantField, slugField, uuidField } from '../http/fields.ts';
+import { choiceField, dateField, instantField, omissible, slugField, uuidField } from '../http/fields.ts';
 import { invalid, refuseProblems } from '../http/refusal.ts';
 import { loadUser } from '../me/accounts.ts';
 import { localDate } from '../quotas/week.ts';
+import { isAheadOf } from '../records/lastEdit.ts';
 import { readRecord } from '../records/read.ts';
 import type { RecordContext } from '../records/recordRoutes.ts';
 
@@ -18,38 +19,39 @@ const count = z.int().min(0).max(MAX_REPS);
 
 const itemBody = z.object({
   drillId: slugField,
-  skill: z.enum(SKILLS),
-  phase: z.enum(PHASES),
-  measure: z.enum(['makes', 'reps', 'seconds']),
+  skill: choiceField(SKILLS),
+  phase: choiceField(PHASES),
+  measure: choiceField(['makes', 'reps', 'seconds']),
   minutes: z.number().positive().max(MAX_DRILL_MINUTES),
   jumps: count,
-  reason: z.enum(REASONS),
+  reason: choiceField(REASONS),
   // A target steps up from the best result that can be entered.
   targetReps: z
     .int()
     .min(1)
     .max(2 * MAX_REPS),
-  madeReps: count.optional(),
-  attempts: count.optional(),
-  targetSeconds: z
-    .number()
-    .positive()
-    .max(2 * MAX_SECONDS)
-    .optional(),
-  seconds: z.number().optional(),
-  step: z.enum(['up', 'down']).optional(),
-  outcome: z.enum(['done', 'skipped']).optional(),
+  madeReps: omissible(count),
+  attempts: omissible(count),
+  targetSeconds: omissible(
+    z
+      .number()
+      .positive()
+      .max(2 * MAX_SECONDS),
+  ),
+  seconds: omissible(z.number()),
+  step: omissible(choiceField(['up', 'down'])),
+  outcome: omissible(choiceField(['done', 'skipped'])),
 });
 
 export const sessionBody = z.object({
   planId: uuidField.nullable(),
   day: z.int().min(1).max(7),
   items: z.array(itemBody).min(1).max(MAX_SESSION_ITEMS),
-  status: z.enum(SESSION_STATUSES),
-  lighter: z.boolean().optional(),
-  completedAt: instantField.optional(),
-  completedOn: dateField.optional(),
-  utcOffsetMin: z.int().min(-MAX_UTC_OFFSET_MIN).max(MAX_UTC_OFFSET_MIN).optional(),
+  status: choiceField(SESSION_STATUSES),
+  lighter: omissible(z.boolean()),
+  completedAt: omissible(instantField),
+  completedOn: omissible(dateField),
+  utcOffsetMin: omissible(z.int().min(-MAX_UTC_OFFSET_MIN).max(MAX_UTC_OFFSET_MIN)),
 });
 
 function itemProblems(item: SessionItem, index: number): [string, string][] {
@@ -61,7 +63,7 @@ function itemProblems(item: SessionItem, index: number): [string, string][] {
 
 export async function checkSession(
   upload: z.infer<typeof sessionBody> & SyncedRecord,
-  { tx, userId, previous }: RecordContext<Session>,
+  { tx, userId, previous, now }: RecordContext<Session>,
 ): Promise<Session> {
   refuseProblems(Object.fromEntries(upload.items.flatMap(itemProblems)));
   const { planId } = upload;
@@ -73,7 +75,9 @@ export async function checkSession(
     (item.madeReps ?? item.seconds) === undefined ? item : { ...item, outcome: 'done' },
   );
   if (upload.status !== 'done') return { ...upload, items };
-  const completedAt = upload.completedAt ?? upload.updatedAt;
-  const completedOn = upload.completedOn ?? localDate(new Date(completedAt), (await loadUser(tx, userId)).timeZone);
+  // A session from a clock that is ahead would stay the last one and hold the streak still, so it is dated on arrival.
+  const claimedAt = upload.completedAt ?? upload.updatedAt;
+  const [completedAt, claimedOn] = isAheadOf(now, claimedAt) ? [now.toISOString()] : [claimedAt, upload.completedOn];
+  const completedOn = claimedOn ?? localDate(new Date(completedAt), (await loadUser(tx, userId)).timeZone);
   return { ...upload, items, completedAt, completedOn };
 }

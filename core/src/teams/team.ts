@@ -9,10 +9,13 @@ export type TeamRole = (typeof TEAM_ROLES)[number];
 
 export const MAX_ROSTER = 100;
 export const MAX_STAFF = 20;
+/** The teams that one account is on, in any role. */
+export const MAX_MEMBERSHIPS = 50;
 export const STAFF_INVITE_DAYS = 7;
 
 export type TeamErrorCode =
   | 'teamLimit'
+  | 'tooManyTeams'
   | 'rosterFull'
   | 'staffFull'
   | 'unknownInvite'

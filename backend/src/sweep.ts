@@ -1,0 +1,26 @@
+import { DAY_MS, HOUR_MS } from '@hoops/core/dates.ts';
+import { lt } from 'drizzle-orm';
+import { signIns, throttles } from './auth/tables.ts';
+import type { Api } from './http/api.ts';
+import { schedule } from './http/schedule.ts';
+import { generationReceipts } from './quotas/tables.ts';
+import type { Services } from './services.ts';
+import { staffInvites } from './teams/tables.ts';
+
+/** A receipt is a copy of a plan or a practice, and must not outlive its deletion for long. */
+const RECEIPTS_KEPT_MS = 7 * DAY_MS;
+
+/** Deletes the rows whose time is up. */
+export async function sweep({ db, clock }: Pick<Services, 'db' | 'clock'>): Promise<void> {
+  const now = clock.now();
+  await db.delete(signIns).where(lt(signIns.expiresAt, now));
+  await db.delete(throttles).where(lt(throttles.endsAt, now));
+  await db.delete(staffInvites).where(lt(staffInvites.expiresAt, now));
+  await db
+    .delete(generationReceipts)
+    .where(lt(generationReceipts.createdAt, new Date(now.getTime() - RECEIPTS_KEPT_MS)));
+}
+
+export function sweepHourly(api: Api, services: Services): void {
+  schedule(api, HOUR_MS, () => sweep(services));
+}
