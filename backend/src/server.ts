@@ -1,3 +1,4 @@
+import { randomInt } from 'node:crypto';
 import type { AddressInfo } from 'node:net';
 import { createApp } from './app.ts';
 import { openDatabase } from './db/database.ts';
@@ -13,7 +14,7 @@ export interface RunningServer {
 export async function startServer(env: Environment): Promise<RunningServer> {
   const settings = readSettings(env);
   const { db, events, close: closeDatabase } = await openDatabase(settings);
-  const services = { db, events, settings, clock: { now: () => new Date() } };
+  const services = { db, events, settings, clock: { now: () => new Date() }, nextSeed: () => randomInt(2 ** 32) };
   try {
     const app = await createApp(services);
     await app.listen({ port: settings.port, host: settings.host });

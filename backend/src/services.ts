@@ -12,4 +12,6 @@ export interface Services {
   clock: Clock;
   events: EventBus;
   settings: Settings;
+  /** For generating a plan or a practice: 32 random bits. */
+  nextSeed: () => number;
 }

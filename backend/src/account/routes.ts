@@ -21,7 +21,7 @@ import type { Services } from '../services.ts';
 import { leaveAllTeams } from '../teams/members.ts';
 import { exportAccount } from './exportAccount.ts';
 
-export const EXPORTS: Rate = { attempts: 10, windowMs: HOUR_MS };
+const EXPORTS: Rate = { attempts: 10, windowMs: HOUR_MS };
 
 const withPassword = z.object({ password: z.string().max(1000) });
 const passwordChange = withPassword.extend({ newPassword: checkedText(passwordProblem) });

@@ -17,8 +17,8 @@ import { handleField } from './players.ts';
 import { describeChallenges, involves, IS_OPEN, newestChallenges } from './readChallenges.ts';
 import { challenges, type ChallengeRow } from './tables.ts';
 
-export const CLOSE_EVERY_MS = 10 * SECOND_MS;
-export const CHALLENGES_SENT: Rate = { attempts: 50, windowMs: DAY_MS };
+const CLOSE_EVERY_MS = 10 * SECOND_MS;
+const CHALLENGES_SENT: Rate = { attempts: 50, windowMs: DAY_MS };
 const LISTED = { open: 200, closed: 30 };
 
 const body = z.object({ handle: handleField, category: choiceField(CATEGORIES), days: z.literal(CHALLENGE_DAYS) });

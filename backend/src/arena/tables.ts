@@ -4,19 +4,13 @@ import type { Category } from '@hoops/core/player/terms.ts';
 import { sql } from 'drizzle-orm';
 import { index, integer, jsonb, pgTable, primaryKey, text, uuid } from 'drizzle-orm/pg-core';
 import { instantColumn } from '../db/columns.ts';
-import { users } from '../me/tables.ts';
-
-const goesWithAccount = [() => users.id, { onDelete: 'cascade' }] as const;
+import { accountColumn } from '../me/tables.ts';
 
 export const follows = pgTable(
   'follows',
   {
-    followerId: uuid()
-      .notNull()
-      .references(...goesWithAccount),
-    followeeId: uuid()
-      .notNull()
-      .references(...goesWithAccount),
+    followerId: accountColumn().notNull(),
+    followeeId: accountColumn().notNull(),
   },
   (table) => [
     primaryKey({ columns: [table.followerId, table.followeeId] }),
@@ -28,12 +22,8 @@ export const challenges = pgTable(
   'challenges',
   {
     id: uuid().primaryKey().defaultRandom(),
-    fromId: uuid()
-      .notNull()
-      .references(...goesWithAccount),
-    toId: uuid()
-      .notNull()
-      .references(...goesWithAccount),
+    fromId: accountColumn().notNull(),
+    toId: accountColumn().notNull(),
     category: text().$type<Category>().notNull(),
     days: integer().$type<ChallengeDays>().notNull(),
     status: text().$type<ChallengeStatus>().notNull(),
@@ -60,9 +50,7 @@ export const challengeSides = pgTable(
     challengeId: uuid()
       .notNull()
       .references(() => challenges.id, { onDelete: 'cascade' }),
-    userId: uuid()
-      .notNull()
-      .references(...goesWithAccount),
+    userId: accountColumn().notNull(),
     baseline: jsonb().$type<Baseline>().notNull(),
     gain: integer(),
   },

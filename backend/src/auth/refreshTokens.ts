@@ -1,24 +1,24 @@
-import { createHash, createHmac, randomBytes } from 'node:crypto';
+import { createHmac, randomBytes } from 'node:crypto';
 import { DAY_MS } from '@hoops/core/dates.ts';
 import { and, eq, gt, or, type SQL } from 'drizzle-orm';
 import type { Db } from '../db/database.ts';
+import { digestOf } from '../digest.ts';
 import { unauthorized } from '../http/refusal.ts';
 import { signIns } from './tables.ts';
 
 /** Counted from the last use, and long enough to outlast an off-season. */
 export const REFRESH_LIFETIME_MS = 180 * DAY_MS;
 
-const hashOf = (token: string): string => createHash('sha256').update(token).digest('base64url');
 const expiryFrom = (now: Date): Date => new Date(now.getTime() + REFRESH_LIFETIME_MS);
 
 function heldBy(token: string): SQL | undefined {
-  return or(eq(signIns.tokenHash, hashOf(token)), eq(signIns.previousHash, hashOf(token)));
+  return or(eq(signIns.tokenHash, digestOf(token)), eq(signIns.previousHash, digestOf(token)));
 }
 
 /** Returns the new sign-in's refresh token. */
 export async function beginSignIn(db: Db, userId: string, now: Date): Promise<string> {
   const token = randomBytes(32).toString('base64url');
-  await db.insert(signIns).values({ userId, tokenHash: hashOf(token), expiresAt: expiryFrom(now) });
+  await db.insert(signIns).values({ userId, tokenHash: digestOf(token), expiresAt: expiryFrom(now) });
   return token;
 }
 
@@ -32,7 +32,7 @@ export async function renewSignIn(
   const refreshToken = createHmac('sha256', secret).update(token).digest('base64url');
   const [signIn] = await db
     .update(signIns)
-    .set({ tokenHash: hashOf(refreshToken), previousHash: hashOf(token), expiresAt: expiryFrom(now) })
+    .set({ tokenHash: digestOf(refreshToken), previousHash: digestOf(token), expiresAt: expiryFrom(now) })
     .where(and(heldBy(token), gt(signIns.expiresAt, now)))
     .returning({ userId: signIns.userId });
   if (!signIn) throw unauthorized();

@@ -1,15 +1,13 @@
 import { index, integer, pgTable, text, uuid } from 'drizzle-orm/pg-core';
 import { instantColumn } from '../db/columns.ts';
-import { users } from '../me/tables.ts';
+import { accountColumn } from '../me/tables.ts';
 
 /** One row for each signed-in device. */
 export const signIns = pgTable(
   'sign_ins',
   {
     id: uuid().primaryKey().defaultRandom(),
-    userId: uuid()
-      .notNull()
-      .references(() => users.id, { onDelete: 'cascade' }),
+    userId: accountColumn().notNull(),
     tokenHash: text().notNull().unique('sign_ins_token'),
     /** The token before, which stays good until its successor is used. */
     previousHash: text().unique('sign_ins_previous_token'),

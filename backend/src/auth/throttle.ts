@@ -1,5 +1,5 @@
-import { createHash } from 'node:crypto';
 import { eq, sql } from 'drizzle-orm';
+import { digestOf } from '../digest.ts';
 import { notBefore } from '../http/refusal.ts';
 import type { Services } from '../services.ts';
 import { throttles } from './tables.ts';
@@ -9,19 +9,17 @@ export interface Rate {
   windowMs: number;
 }
 
-/** Keys hold emails and addresses, which have no business in this table. */
-const hashed = (key: string): string => createHash('sha256').update(key).digest('base64url');
-
 /**
  * Counts an attempt, and refuses it once the window's are used up. The count is in the database, so it holds across
  * API processes. Call it outside any transaction, or a refusal would roll the count back.
+ * Keys hold emails and addresses, so only their digests are stored.
  */
 export async function throttle({ db, clock }: Services, key: string, rate: Rate): Promise<void> {
   const now = clock.now();
   const isOver = sql`${throttles.endsAt} <= ${now.toISOString()}`;
   const [window] = await db
     .insert(throttles)
-    .values({ key: hashed(key), attempts: 1, endsAt: new Date(now.getTime() + rate.windowMs) })
+    .values({ key: digestOf(key), attempts: 1, endsAt: new Date(now.getTime() + rate.windowMs) })
     .onConflictDoUpdate({
       target: throttles.key,
       set: {
@@ -36,5 +34,5 @@ export async function throttle({ db, clock }: Services, key: string, rate: Rate)
 }
 
 export async function forgetAttempts({ db }: Services, key: string): Promise<void> {
-  await db.delete(throttles).where(eq(throttles.key, hashed(key)));
+  await db.delete(throttles).where(eq(throttles.key, digestOf(key)));
 }

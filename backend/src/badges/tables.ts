@@ -1,14 +1,12 @@
 import type { Feats } from '@hoops/core/badges/feats.ts';
-import { date, integer, jsonb, pgTable, primaryKey, uuid } from 'drizzle-orm/pg-core';
+import { date, integer, jsonb, pgTable, primaryKey } from 'drizzle-orm/pg-core';
 import { instantColumn } from '../db/columns.ts';
-import { users } from '../me/tables.ts';
+import { accountColumn } from '../me/tables.ts';
 
 // Both follow each save and deletion, so that awarding a badge never reads an account's history.
 
 export const featTallies = pgTable('feat_tallies', {
-  userId: uuid()
-    .primaryKey()
-    .references(() => users.id, { onDelete: 'cascade' }),
+  userId: accountColumn().primaryKey(),
   feats: jsonb().$type<Feats>().notNull(),
 });
 
@@ -16,9 +14,7 @@ export const featTallies = pgTable('feat_tallies', {
 export const trainingDays = pgTable(
   'training_days',
   {
-    userId: uuid()
-      .notNull()
-      .references(() => users.id, { onDelete: 'cascade' }),
+    userId: accountColumn().notNull(),
     day: date().notNull(),
     /** `UNKNOWN_OFFSET` for sessions that came without one. */
     utcOffsetMin: integer().notNull(),

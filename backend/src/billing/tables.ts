@@ -1,14 +1,12 @@
 import type { ProPlanId } from '@hoops/core/billing/billing.ts';
 import { pgTable, primaryKey, text, uuid } from 'drizzle-orm/pg-core';
 import { instantColumn } from '../db/columns.ts';
-import { users } from '../me/tables.ts';
+import { accountColumn } from '../me/tables.ts';
 
 export const purchases = pgTable(
   'purchases',
   {
-    userId: uuid()
-      .notNull()
-      .references(() => users.id, { onDelete: 'cascade' }),
+    userId: accountColumn().notNull(),
     /** Made by the phone, so that a retry is known. */
     id: uuid().notNull(),
     planId: text().$type<ProPlanId>().notNull(),

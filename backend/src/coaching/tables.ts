@@ -1,6 +1,6 @@
 import { foreignKey, index, pgTable, text, uniqueIndex, uuid } from 'drizzle-orm/pg-core';
 import { instantColumn } from '../db/columns.ts';
-import { users } from '../me/tables.ts';
+import { accountColumn } from '../me/tables.ts';
 import { memberships } from '../teams/tables.ts';
 
 export const endorsements = pgTable(
@@ -8,12 +8,8 @@ export const endorsements = pgTable(
   {
     id: uuid().primaryKey().defaultRandom(),
     teamId: uuid().notNull(),
-    coachId: uuid()
-      .notNull()
-      .references(() => users.id, { onDelete: 'cascade' }),
-    playerId: uuid()
-      .notNull()
-      .references(() => users.id, { onDelete: 'cascade' }),
+    coachId: accountColumn().notNull(),
+    playerId: accountColumn().notNull(),
     drillId: text().notNull(),
     note: text().notNull(),
     createdAt: instantColumn().notNull(),

@@ -1,7 +1,7 @@
-import { createHash } from 'node:crypto';
 import { gzipSync } from 'node:zlib';
 import { DRILLS } from '@hoops/core/catalog/catalog.ts';
 import type { Drill, DrillList, DrillSummary } from '@hoops/core/catalog/drill.ts';
+import { digestOf } from '../digest.ts';
 import type { Api } from '../http/api.ts';
 
 interface Prepared {
@@ -10,13 +10,12 @@ interface Prepared {
   etag: string;
 }
 
-const hashOf = (content: string | Buffer): string => createHash('sha256').update(content).digest('base64url');
-const VERSION = hashOf(JSON.stringify(DRILLS));
+const VERSION = digestOf(JSON.stringify(DRILLS));
 
 /** The catalogue changes only with a release, so each answer is serialised and compressed once. */
 function prepare(items: readonly DrillSummary[]): Prepared {
   const json = Buffer.from(JSON.stringify({ items: [...items], version: VERSION } satisfies DrillList<DrillSummary>));
-  return { json, gzipped: gzipSync(json), etag: `W/"${hashOf(json)}"` };
+  return { json, gzipped: gzipSync(json), etag: `W/"${digestOf(json)}"` };
 }
 
 function summaryOf({ name, description, text, diagram, ...summary }: Drill): DrillSummary {

@@ -5,7 +5,7 @@ import { IANAZone } from 'luxon';
 import { z } from 'zod';
 import { choiceField, instantField, nameField, omissible } from '../http/fields.ts';
 
-export const timeZoneField = z.string().max(64).refine(IANAZone.isValidZone, 'unknownTimeZone');
+export const timeZoneField = z.string().trim().max(64).refine(IANAZone.isValidZone, 'unknownTimeZone');
 
 const settings = z.object({
   displayName: nameField,

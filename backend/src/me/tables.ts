@@ -1,6 +1,6 @@
 import type { AccountSettings } from '@hoops/core/player/account.ts';
 import type { Gear, Language, LengthUnit, Level, Position, Skill } from '@hoops/core/player/terms.ts';
-import { bigint, boolean, index, jsonb, pgTable, text, uuid } from 'drizzle-orm/pg-core';
+import { bigint, boolean, index, jsonb, pgTable, text, uuid, type PgUUIDBuilderInitial } from 'drizzle-orm/pg-core';
 import { nameWordsColumn } from '../arena/nameWords.ts';
 import { instantColumn } from '../db/columns.ts';
 
@@ -38,3 +38,8 @@ export const users = pgTable(
 );
 
 export type User = typeof users.$inferSelect;
+
+/** The account that a row belongs to, and is deleted and exported with. */
+export function accountColumn(): PgUUIDBuilderInitial<''> {
+  return uuid().references(() => users.id, { onDelete: 'cascade' });
+}

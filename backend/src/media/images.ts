@@ -1,6 +1,7 @@
-import { createHash, randomBytes } from 'node:crypto';
+import { randomBytes } from 'node:crypto';
 import { and, eq, sql } from 'drizzle-orm';
 import type { Db } from '../db/database.ts';
+import { digestOf } from '../digest.ts';
 import { invalid, Refusal } from '../http/refusal.ts';
 import { lockUser } from '../me/accounts.ts';
 import type { User } from '../me/tables.ts';
@@ -11,7 +12,7 @@ export const MAX_STORED_MB = 100;
 /** Returns the image's URL. The same picture again gets the same one, so a retry stores nothing twice. */
 export async function storeImage(tx: Db, userId: string, content: Buffer, now: Date): Promise<string> {
   await lockUser(tx, userId);
-  const contentHash = createHash('sha256').update(content).digest('base64url');
+  const contentHash = digestOf(content);
   const stored = await tx
     .select({ url: images.url, contentHash: images.contentHash, bytes: sql<number>`octet_length(${images.content})` })
     .from(images)

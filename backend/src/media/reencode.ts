@@ -1,6 +1,6 @@
 import { Refusal } from '../http/refusal.ts';
 
-export const MAX_EDGE = 1600;
+const MAX_EDGE = 1600;
 const MAX_MEGAPIXELS = 50;
 const FORMATS = ['jpeg', 'png', 'webp', 'gif'];
 

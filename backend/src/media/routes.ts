@@ -2,7 +2,7 @@ import multipart from '@fastify/multipart';
 import { MAX_UPLOAD_BYTES, type UploadedImage } from '@hoops/core/api/media.ts';
 import { DAY_MS } from '@hoops/core/dates.ts';
 import { eq } from 'drizzle-orm';
-import type { FastifyError, FastifyRequest } from 'fastify';
+import type { FastifyRequest } from 'fastify';
 import { z } from 'zod';
 import { throttle, type Rate } from '../auth/throttle.ts';
 import type { Api } from '../http/api.ts';
@@ -15,15 +15,14 @@ import { images } from './tables.ts';
 export const UPLOADS: Rate = { attempts: 100, windowMs: DAY_MS };
 
 async function readUpload(request: FastifyRequest): Promise<Buffer> {
-  try {
-    const file = await request.file();
-    if (file) return await file.toBuffer();
-  } catch (error) {
-    if ((error as FastifyError).code === 'FST_REQ_FILE_TOO_LARGE') {
-      throw new Refusal(413, 'tooLarge', `An image can be ${MAX_UPLOAD_BYTES / 1024 / 1024} MB at most.`);
-    }
+  const part = await request.file().catch(() => undefined);
+  const content = await part?.toBuffer().catch(() => undefined);
+  // The plugin's own error is missed when the limit falls between two chunks, and the cut file would pass as whole.
+  if (part?.file.truncated) {
+    throw new Refusal(413, 'tooLarge', `An image can be ${MAX_UPLOAD_BYTES / 1024 / 1024} MB at most.`);
   }
-  throw notAnImage();
+  if (!content) throw notAnImage();
+  return content;
 }
 
 export async function mediaRoutes(api: Api, services: Services): Promise<void> {

@@ -1,6 +1,6 @@
-import { customType, pgTable, text, unique, uuid } from 'drizzle-orm/pg-core';
+import { customType, pgTable, text, unique } from 'drizzle-orm/pg-core';
 import { instantColumn } from '../db/columns.ts';
-import { users } from '../me/tables.ts';
+import { accountColumn } from '../me/tables.ts';
 
 const bytea = customType<{ data: Uint8Array }>({ dataType: () => 'bytea' });
 
@@ -9,9 +9,7 @@ export const images = pgTable(
   'images',
   {
     url: text().primaryKey(),
-    userId: uuid()
-      .notNull()
-      .references(() => users.id, { onDelete: 'cascade' }),
+    userId: accountColumn().notNull(),
     contentHash: text().notNull(),
     content: bytea().notNull(),
     createdAt: instantColumn().notNull(),

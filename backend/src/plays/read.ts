@@ -10,7 +10,7 @@ import { plays } from './tables.ts';
 
 const NEWS = { days: 14, items: 20 };
 
-export async function selectPlays(db: Db, where: SQL | undefined): Promise<Play[]> {
+async function selectPlays(db: Db, where: SQL | undefined): Promise<Play[]> {
   const rows = await db
     .select({ play: plays, editedBy: users.displayName })
     .from(plays)

@@ -2,15 +2,13 @@ import type { DiagramFrame } from '@hoops/core/court/diagram.ts';
 import { index, jsonb, pgTable, text, uuid } from 'drizzle-orm/pg-core';
 import { instantColumn } from '../db/columns.ts';
 import { users } from '../me/tables.ts';
-import { teams } from '../teams/tables.ts';
+import { teamColumn } from '../teams/tables.ts';
 
 export const plays = pgTable(
   'plays',
   {
     id: uuid().primaryKey(),
-    teamId: uuid()
-      .notNull()
-      .references(() => teams.id, { onDelete: 'cascade' }),
+    teamId: teamColumn().notNull(),
     name: text().notNull(),
     frames: jsonb().$type<DiagramFrame[]>().notNull(),
     sharedAt: instantColumn(),

@@ -1,4 +1,3 @@
-import { randomInt } from 'node:crypto';
 import { DRILLS } from '@hoops/core/catalog/catalog.ts';
 import { generatePractice } from '@hoops/core/practice/generate.ts';
 import {
@@ -46,14 +45,14 @@ export async function coachedPractice(db: Db, id: string, userId: string): Promi
 }
 
 export async function makePractice(
-  { tx, user, now, today, allowance }: GenerationContext,
+  { tx, user, now, today, allowance, seed }: GenerationContext,
   wish: Pick<Practice, 'teamId' | 'durationMin' | 'focus'>,
 ): Promise<GeneratedPractice> {
   const { roster, level } = await readCoachedTeam(tx, wish.teamId, user.id, now);
   const problem = rosterProblem(roster);
   if (problem) throw new Refusal(409, problem, ROSTER_MESSAGES[problem]);
   const players = availablePlayers(roster);
-  const outline = generatePractice({ ...wish, level, players, seed: randomInt(2 ** 32) }, DRILLS);
+  const outline = generatePractice({ ...wish, level, players, seed }, DRILLS);
   const [row] = await tx
     .insert(practices)
     .values({ ...wish, ...outline, level, players: players.length, date: today, createdBy: user.id, updatedAt: now })

@@ -3,15 +3,13 @@ import type { PracticeItem } from '@hoops/core/practice/practice.ts';
 import { index, integer, jsonb, pgTable, text, uuid } from 'drizzle-orm/pg-core';
 import { instantColumn } from '../db/columns.ts';
 import { users } from '../me/tables.ts';
-import { teams } from '../teams/tables.ts';
+import { teamColumn } from '../teams/tables.ts';
 
 export const practices = pgTable(
   'practices',
   {
     id: uuid().primaryKey().defaultRandom(),
-    teamId: uuid()
-      .notNull()
-      .references(() => teams.id, { onDelete: 'cascade' }),
+    teamId: teamColumn().notNull(),
     // A practice is the team's, so it outlives the account that generated it.
     createdBy: uuid().references(() => users.id, { onDelete: 'set null' }),
     /** `YYYY-MM-DD`. */

@@ -19,6 +19,7 @@ export interface GenerationContext {
   today: string;
   /** What is left once this generation is charged. */
   allowance: Allowance;
+  seed: number;
 }
 
 async function loadQuota(db: Db, user: User, now: Date): Promise<Quota> {
@@ -67,7 +68,7 @@ async function charge(tx: Db, user: User, kind: Generation, limits: Limits, now:
  * that repeats an Idempotency-Key gets the first result again, which must therefore be plain JSON.
  */
 export function spendGeneration<Result extends object>(
-  { db, clock }: Services,
+  { db, clock, nextSeed }: Services,
   request: FastifyRequest,
   { kind, limits }: { kind: Generation; limits?: Limits },
   generate: (context: GenerationContext) => Promise<Result>,
@@ -84,7 +85,7 @@ export function spendGeneration<Result extends object>(
     }
     const now = clock.now();
     const allowance = await charge(tx, user, kind, limits ?? ownLimits(user, now), now);
-    const result = await generate({ tx, user, now, today: localDate(now, user.timeZone), allowance });
+    const result = await generate({ tx, user, now, today: localDate(now, user.timeZone), allowance, seed: nextSeed() });
     if (key) await tx.insert(generationReceipts).values({ userId: user.id, key, result, createdAt: now });
     return result;
   });

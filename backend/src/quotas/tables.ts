@@ -1,12 +1,10 @@
-import { date, integer, jsonb, pgTable, primaryKey, text, uuid } from 'drizzle-orm/pg-core';
+import { date, integer, jsonb, pgTable, primaryKey, text } from 'drizzle-orm/pg-core';
 import { instantColumn } from '../db/columns.ts';
-import { users } from '../me/tables.ts';
+import { accountColumn } from '../me/tables.ts';
 
 /** The week in which the account last generated something. */
 export const quotas = pgTable('quotas', {
-  userId: uuid()
-    .primaryKey()
-    .references(() => users.id, { onDelete: 'cascade' }),
+  userId: accountColumn().primaryKey(),
   weekStart: date().notNull(),
   resetsAt: instantColumn().notNull(),
   planGens: integer().notNull(),
@@ -21,9 +19,7 @@ export type Quota = typeof quotas.$inferSelect;
 export const generationReceipts = pgTable(
   'generation_receipts',
   {
-    userId: uuid()
-      .notNull()
-      .references(() => users.id, { onDelete: 'cascade' }),
+    userId: accountColumn().notNull(),
     key: text().notNull(),
     result: jsonb().notNull(),
     createdAt: instantColumn().notNull(),

@@ -1,5 +1,5 @@
-import { createHash } from 'node:crypto';
 import { MINUTE_MS } from '@hoops/core/dates.ts';
+import { digestOf } from '../digest.ts';
 import type { RecordRow } from './tables.ts';
 
 const CLAMPED_UPLOADS_KEPT = 20;
@@ -19,7 +19,7 @@ export interface Stamp {
 
 /** Undefined if what is stored stays: the upload is older, or a repeat. */
 export function stampIfLatest(upload: Upload, stored: RecordRow | undefined, now: Date): Stamp | undefined {
-  const fingerprint = createHash('sha256').update(JSON.stringify(upload)).digest('base64url').slice(0, 16);
+  const fingerprint = digestOf(JSON.stringify(upload)).slice(0, 16);
   const clampedBefore = stored?.clampedUploads ?? [];
   if (clampedBefore.includes(fingerprint)) return undefined;
 

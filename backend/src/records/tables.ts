@@ -2,16 +2,16 @@ import type { SyncedRecord } from '@hoops/core/sync/records.ts';
 import { sql } from 'drizzle-orm';
 import { bigint, boolean, index, jsonb, pgTable, primaryKey, text, uniqueIndex, uuid } from 'drizzle-orm/pg-core';
 import { instantColumn } from '../db/columns.ts';
-import { users } from '../me/tables.ts';
-import { teams } from '../teams/tables.ts';
+import { accountColumn } from '../me/tables.ts';
+import { teamColumn } from '../teams/tables.ts';
 
 export const records = pgTable(
   'records',
   {
     /** The same as `userId` or `teamId`, whichever is set. */
     ownerId: uuid().notNull(),
-    userId: uuid().references(() => users.id, { onDelete: 'cascade' }),
-    teamId: uuid().references(() => teams.id, { onDelete: 'cascade' }),
+    userId: accountColumn(),
+    teamId: teamColumn(),
     kind: text().notNull(),
     id: text().notNull(),
     /** The id again where it is a UUID, which only one owner can hold. Other ids, a drill's say, repeat by owner. */

@@ -7,9 +7,11 @@ import { memberships, rosterEntries, staffInvites, teams } from './tables.ts';
 
 const isOneOfTeams = (teamId: Column): SQL => sql`${teamId} = any(${sql.placeholder('teamIds')})`;
 
+const ACCESS = { team: teams, role: memberships.role, ownerProUntil: users.proUntil };
+
 export const teamsOfUser = prepared((db) =>
   db
-    .select({ team: teams, role: memberships.role, ownerProUntil: users.proUntil, saved: records.data })
+    .select({ ...ACCESS, saved: records.data })
     .from(memberships)
     .innerJoin(teams, eq(teams.id, memberships.teamId))
     .innerJoin(users, eq(users.id, teams.ownerId))
@@ -49,7 +51,7 @@ export const invitesOfTeams = prepared((db) =>
 
 export const accessToTeam = prepared((db) =>
   db
-    .select({ team: teams, role: memberships.role, ownerProUntil: users.proUntil })
+    .select(ACCESS)
     .from(memberships)
     .innerJoin(teams, eq(teams.id, memberships.teamId))
     .innerJoin(users, eq(users.id, teams.ownerId))

@@ -1,8 +1,17 @@
 import type { Level, Position } from '@hoops/core/player/terms.ts';
 import type { TeamRole } from '@hoops/core/teams/team.ts';
-import { boolean, index, pgTable, primaryKey, text, uniqueIndex, uuid } from 'drizzle-orm/pg-core';
+import {
+  boolean,
+  index,
+  pgTable,
+  primaryKey,
+  text,
+  uniqueIndex,
+  uuid,
+  type PgUUIDBuilderInitial,
+} from 'drizzle-orm/pg-core';
 import { instantColumn } from '../db/columns.ts';
-import { users } from '../me/tables.ts';
+import { accountColumn, users } from '../me/tables.ts';
 
 export const teams = pgTable(
   'teams',
@@ -21,15 +30,16 @@ export const teams = pgTable(
   (table) => [index('teams_owner').on(table.ownerId)],
 );
 
+/** The team that a row belongs to, and is deleted with. */
+export function teamColumn(): PgUUIDBuilderInitial<''> {
+  return uuid().references(() => teams.id, { onDelete: 'cascade' });
+}
+
 export const memberships = pgTable(
   'memberships',
   {
-    teamId: uuid()
-      .notNull()
-      .references(() => teams.id, { onDelete: 'cascade' }),
-    userId: uuid()
-      .notNull()
-      .references(() => users.id, { onDelete: 'cascade' }),
+    teamId: teamColumn().notNull(),
+    userId: accountColumn().notNull(),
     role: text().$type<TeamRole>().notNull(),
     joinedAt: instantColumn().notNull(),
   },
@@ -40,11 +50,9 @@ export const rosterEntries = pgTable(
   'roster_entries',
   {
     id: uuid().primaryKey().defaultRandom(),
-    teamId: uuid()
-      .notNull()
-      .references(() => teams.id, { onDelete: 'cascade' }),
+    teamId: teamColumn().notNull(),
     /** Set only while that account is a member. It is what lets the coaches see the account's results. */
-    userId: uuid().references(() => users.id, { onDelete: 'cascade' }),
+    userId: accountColumn(),
     name: text().notNull(),
     /** Text, because 00 is not 0. */
     number: text(),
@@ -62,9 +70,7 @@ export const staffInvites = pgTable(
   'staff_invites',
   {
     code: text().primaryKey(),
-    teamId: uuid()
-      .notNull()
-      .references(() => teams.id, { onDelete: 'cascade' }),
+    teamId: teamColumn().notNull(),
     expiresAt: instantColumn().notNull(),
   },
   (table) => [index('staff_invites_team').on(table.teamId)],

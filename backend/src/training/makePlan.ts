@@ -1,4 +1,4 @@
-import { randomInt, randomUUID } from 'node:crypto';
+import { randomUUID } from 'node:crypto';
 import { DRILLS } from '@hoops/core/catalog/catalog.ts';
 import { favorites } from '@hoops/core/catalog/favorite.ts';
 import { mondayOf, weekdayOf } from '@hoops/core/dates.ts';
@@ -28,7 +28,7 @@ function cannotPlan(code: PlanErrorCode, message: string): Refusal {
 }
 
 /** A replaced session stays stored and is only unlisted, since a phone may have finished it offline. */
-export async function makePlan({ tx, user, now, today, allowance }: GenerationContext): Promise<GeneratedPlan> {
+export async function makePlan({ tx, user, now, today, allowance, seed }: GenerationContext): Promise<GeneratedPlan> {
   const { id: userId, position, level, focusSkills, gear, trainingDays } = user;
   if (!position || !level) throw cannotPlan('profileIncomplete', 'Set a position and a level first.');
 
@@ -47,7 +47,6 @@ export async function makePlan({ tx, user, now, today, allowance }: GenerationCo
     throw cannotPlan('nothingToReplace', "This week's sessions are all started or done.");
 
   const { ratings } = buildCard(log.runs, level);
-  const seed = randomInt(2 ** 32);
   const { days, ...outline } = generateWeek(
     {
       position,

@@ -1,5 +1,6 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 import { DAY_MS } from '@hoops/core/dates.ts';
+import { seededRandom } from '@hoops/core/random.ts';
 import { eq, sql } from 'drizzle-orm';
 import { createApp } from '../../src/app.ts';
 import type { OpenDatabase } from '../../src/db/database.ts';
@@ -61,10 +62,12 @@ function hits({ method, path = '/', times = 1 }: Target, request: { method: stri
 export async function startStandIn({ database, settings, extraFeatures = [] }: Options = {}) {
   const { db, events, close } = database ?? (await openInMemory());
   const clock = settableClock();
+  let random = seededRandom(1);
   const services = {
     db,
     events,
     clock,
+    nextSeed: () => Math.floor(random() * 2 ** 32),
     settings: {
       ...readSettings({ LOG_LEVEL: 'error' }),
       bcryptCost: 4,
@@ -133,9 +136,10 @@ export async function startStandIn({ database, settings, extraFeatures = [] }: O
     async makePro(userId: string, until = new Date(clock.now().getTime() + 365 * DAY_MS)) {
       await db.update(users).set({ proUntil: until }).where(eq(users.id, userId));
     },
-    /** No data, no faults and the real time. */
+    /** No data, no faults, the real time, and the same plans again. */
     async reset() {
       faults = [];
+      random = seededRandom(1);
       clock.set(Date.now());
       const { rows } = await db.execute(
         sql`select string_agg(quote_ident(tablename), ', ') as tables from pg_tables

@@ -4,7 +4,7 @@ function descending(a: string, b: string): number {
   return Number(a < b) - Number(a > b);
 }
 
-export function newestGamesFirst(games: readonly Game[]): Game[] {
+function newestGamesFirst(games: readonly Game[]): Game[] {
   return [...games].sort((a, b) => descending(a.date, b.date) || descending(a.updatedAt, b.updatedAt));
 }
 

@@ -1,4 +1,5 @@
 import { CATEGORIES, type Category, type Ratings } from '../player/terms.ts';
+import { roundedMean } from '../rating/score.ts';
 import type { RosterEntry } from '../teams/team.ts';
 import { startersOf, type Lineup } from './lineup.ts';
 
@@ -10,11 +11,6 @@ export interface FiveProfile {
   weakness: Category | null;
   starters: number;
   ratedStarters: number;
-}
-
-function roundedMean(values: (number | null)[]): number | null {
-  const known = values.filter((value) => value !== null);
-  return known.length ? Math.round(known.reduce((sum, value) => sum + value, 0) / known.length) : null;
 }
 
 export function profileOf(lineup: Lineup, roster: readonly RosterEntry[]): FiveProfile {

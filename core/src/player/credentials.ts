@@ -2,11 +2,11 @@ import type { FieldProblems } from '../api/errors.ts';
 import type { SignUpRequest } from './account.ts';
 
 export const NAME_MAX = 60;
-export const EMAIL_MAX = 254;
-export const HANDLE_LENGTH = { min: 3, max: 30 };
-export const PASSWORD_MIN = 8;
+const EMAIL_MAX = 254;
+const HANDLE_LENGTH = { min: 3, max: 30 };
+const PASSWORD_MIN = 8;
 /** bcrypt reads no further, so a longer password would match on its first 72 bytes alone. */
-export const PASSWORD_MAX_BYTES = 72;
+const PASSWORD_MAX_BYTES = 72;
 
 export function cleanEmail(typed: string): string {
   return typed.trim().toLowerCase();

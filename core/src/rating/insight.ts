@@ -8,7 +8,7 @@ import { roundScore, scoreOf, TOP_SCORE } from './score.ts';
 import { gainBetween, TEST_IDS, testsOfCategory, type TestId, type TestResult, type TestUnit } from './tests.ts';
 import { SHUTTLE_METRES } from './yoYo.ts';
 
-export const GOAL_POINTS = 5;
+const GOAL_POINTS = 5;
 /** Fewer results than this say too little about a player's level. */
 const RESULTS_TO_JUDGE_LEVEL = 3;
 

@@ -1,6 +1,6 @@
 import type { TestId } from './tests.ts';
 
-export const KIT = ['ball', 'hoop', 'wall', 'cones', 'tape', 'chalk'] as const;
+const KIT = ['ball', 'hoop', 'wall', 'cones', 'tape', 'chalk'] as const;
 export type Kit = (typeof KIT)[number];
 
 export interface Protocol {

@@ -15,8 +15,10 @@ export function roundScore(score: number): number {
   return Math.round(score + 1e-9);
 }
 
-function roundedMean(scores: number[]): number | null {
-  return scores.length > 0 ? roundScore(scores.reduce((sum, score) => sum + score, 0) / scores.length) : null;
+/** Blanks are left out, never counted as zero. */
+export function roundedMean(scores: readonly (number | null)[]): number | null {
+  const known = scores.filter((score) => score !== null);
+  return known.length > 0 ? roundScore(known.reduce((sum, score) => sum + score, 0) / known.length) : null;
 }
 
 /** 0-99, unrounded. */
@@ -33,5 +35,5 @@ export function rateResults(results: readonly TestResult[], level: Level): Ratin
       return [category, roundedMean(entered.map((result) => scoreOf(result, level)))];
     }),
   ) as Ratings;
-  return { ratings, overall: roundedMean(Object.values(ratings).filter((rating) => rating !== null)) };
+  return { ratings, overall: roundedMean(Object.values(ratings)) };
 }

@@ -65,10 +65,6 @@ export function testsOfCategory(category: Category): TestId[] {
   return TEST_IDS.filter((testId) => TESTS[testId].category === category);
 }
 
-export function testsOfSkill(skill: Skill): TestId[] {
-  return TEST_IDS.filter((testId) => TESTS[testId].skill === skill);
-}
-
 /** The figure that is scored and compared: the percentage for a shooting test, otherwise the value. */
 export function measureOf({ value, attempts }: TestResult): number {
   return attempts ? (100 * value) / attempts : value;

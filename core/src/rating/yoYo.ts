@@ -3,7 +3,7 @@ import { SECOND_MS } from '../dates.ts';
 // Yo-Yo Intermittent Recovery test, level 1.
 
 export const SHUTTLE_METRES = 40;
-export const REST_MS = 10 * SECOND_MS;
+const REST_MS = 10 * SECOND_MS;
 
 const SHUTTLES_BY_LEVEL: [level: number, shuttles: number][] = [
   [5, 1],
