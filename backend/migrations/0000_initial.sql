@@ -250,6 +250,7 @@ CREATE UNIQUE INDEX "endorsements_once" ON "endorsements" USING btree ("player_i
 CREATE INDEX "endorsements_coach" ON "endorsements" USING btree ("coach_id");--> statement-breakpoint
 CREATE INDEX "users_name_words" ON "users" USING gin ("name_words");--> statement-breakpoint
 CREATE INDEX "plays_team" ON "plays" USING btree ("team_id");--> statement-breakpoint
+CREATE INDEX "plays_editor" ON "plays" USING btree ("editor_id");--> statement-breakpoint
 CREATE INDEX "practices_team" ON "practices" USING btree ("team_id");--> statement-breakpoint
 CREATE INDEX "practices_creator" ON "practices" USING btree ("created_by");--> statement-breakpoint
 CREATE UNIQUE INDEX "records_unique_id" ON "records" USING btree ("unique_id","kind");--> statement-breakpoint
