@@ -1,5 +1,5 @@
 import { readSeconds, readWholeNumber, roundTo, type NumberProblem } from '../input/number.ts';
-import type { SessionItem } from './session.ts';
+import { targetOf, type SessionItem } from './session.ts';
 
 export const MAX_REPS = 5000;
 export const MAX_SECONDS = 3600;
@@ -21,6 +21,20 @@ export function resultProblems({ madeReps, attempts, seconds }: DrillResult): Re
   if (madeReps === undefined) return {};
   if (attempts !== undefined && madeReps > attempts) return { madeReps: 'makesAboveAttempts' };
   return madeReps > MAX_REPS ? { madeReps: 'tooManyReps' } : {};
+}
+
+/** How many times its target, or what fraction of it, a result must be to look like a slip of the thumb. */
+const SLIP_FACTOR = { seconds: 2, count: 4 };
+
+/** A valid result that is more likely a lost comma or a stray digit. `maxReps` is the drill's number of tries. */
+export function looksMistyped(item: SessionItem, result: DrillResult, maxReps = MAX_REPS): boolean {
+  const farFrom = (value: number, expected: number, factor: number): boolean =>
+    value > expected * factor || value < expected / factor;
+  if (result.seconds !== undefined) return farFrom(result.seconds, targetOf(item), SLIP_FACTOR.seconds);
+  // Any share of makes can happen, but not any number of shots.
+  if (result.attempts !== undefined) return farFrom(result.attempts, item.attempts ?? 0, SLIP_FACTOR.count);
+  if (result.madeReps === undefined) return false;
+  return result.madeReps > maxReps || farFrom(result.madeReps, targetOf(item), SLIP_FACTOR.count);
 }
 
 /** `result` is only complete where `problems` is empty. */

@@ -19,7 +19,13 @@ export const VALUE_RANGE: Record<TestUnit, readonly [min: number, max: number]> 
 };
 
 export type EntryProblem =
-  NumberProblem | 'outOfRange' | 'makesAboveAttempts' | 'attemptsRange' | 'notAShuttle' | 'touchBelowReach';
+  | NumberProblem
+  | 'outOfRange'
+  | 'makesAboveAttempts'
+  | 'attemptsRange'
+  | 'notAShuttle'
+  | 'touchBelowReach'
+  | 'reachTooLow';
 
 export type EntryProblems = Partial<Record<'value' | 'attempts' | 'unit', EntryProblem>>;
 
@@ -97,14 +103,31 @@ export interface JumpReading {
   touches: (EntryProblem | undefined)[];
 }
 
+const HIGHEST_TOUCH_METRES = 4.5;
+/** Below this, a reach was typed in another unit. */
+const LOWEST_REACH_CM = 120;
+
+/** A hand's height above the floor, in cm. People say it in metres, and a number pad has no "m". */
+export function readHeight(typed: string, lengthUnit: LengthUnit): Reading<EntryProblem> {
+  const length = readLength(typed, lengthUnit);
+  if (length.problem) return length;
+  const inMetres = lengthUnit === 'cm' && length.value < HIGHEST_TOUCH_METRES;
+  return { value: inMetres ? roundTo(100 * length.value, 6) : length.value };
+}
+
+function readReach(typed: string, lengthUnit: LengthUnit): Reading<EntryProblem> {
+  const reach = readHeight(typed, lengthUnit);
+  return !reach.problem && reach.value < LOWEST_REACH_CM ? { problem: 'reachTooLow' } : reach;
+}
+
 /** Works out a vertical from the standing reach and each try's touch height. Tries may be left empty. */
 export function readJump(typedReach: string, typedTouches: readonly string[], lengthUnit: LengthUnit): JumpReading {
-  const reach = readLength(typedReach, lengthUnit);
+  const reach = readReach(typedReach, lengthUnit);
   const [min, max] = VALUE_RANGE.cm;
   const anyTyped = typedTouches.some((typed) => typed.trim());
   const jumps = typedTouches.map((typed, index): Reading<EntryProblem> | undefined => {
     if (!typed.trim() && (anyTyped || index > 0)) return undefined;
-    const touch = readLength(typed, lengthUnit);
+    const touch = readHeight(typed, lengthUnit);
     if (touch.problem) return touch;
     if (reach.problem) return undefined;
     const jump = roundTo(touch.value - reach.value, 6);

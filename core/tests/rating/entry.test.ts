@@ -47,5 +47,8 @@ it('works out a vertical from the reach and the best touch', () => {
   expect(readJump('230', ['54', '284', '2840'], 'cm')).toEqual({
     touches: ['touchBelowReach', undefined, 'outOfRange'],
   });
+  expect(readJump('2,20', ['2,6', '265'], 'cm').jump).toBe(45);
+  expect(readJump('90', ['112'], 'cm')).toEqual({ reach: 'reachTooLow', touches: [undefined] });
+  expect(readJump('7.5', ['11.5'], 'in')).toEqual({ reach: 'reachTooLow', touches: [undefined] });
   expect(readJump('', ['', ''], 'cm')).toEqual({ reach: 'required', touches: ['required', undefined] });
 });

@@ -37,7 +37,7 @@ test('a session runs to its summary without the catalogue, and keeps the screen 
   await act(async () => fireEvent.changeText(screen.getByLabelText('Shots made'), '51'));
   await press('Save result');
   expect(screen.getByText("You can't make more shots than you take.")).toBeOnTheScreen();
-  for (const name of ['One less', 'Save result', 'Skip']) await press(name);
+  for (const name of ['One less', 'Save result', 'Skip drill']) await press(name);
 
   expect(screen.getByText('Session complete')).toBeOnTheScreen();
   expect(stored()).toMatchObject({
@@ -45,6 +45,20 @@ test('a session runs to its summary without the catalogue, and keeps the screen 
     completedOn: TODAY,
     items: [{ outcome: 'done' }, { madeReps: 50 }, { outcome: 'skipped' }],
   });
+});
+
+test('a result that looks mistyped is saved only after a question', async () => {
+  const stored = await openSession({});
+  for (const name of ['Start session', 'Start now', 'Finish drill', 'Start now', 'Finish drill']) await press(name);
+  await act(async () => fireEvent.changeText(screen.getByLabelText('Shots made'), '20'));
+  await act(async () => fireEvent.changeText(screen.getByLabelText('Shots taken'), '500'));
+  await press('Save result');
+  expect(screen.getByText('Is 20 of 500 right?')).toBeOnTheScreen();
+  await press('Change it');
+  expect(stored().items[1].outcome).toBeUndefined();
+
+  for (const name of ['Save result', 'Save it']) await press(name);
+  expect(stored().items[1]).toMatchObject({ madeReps: 20, attempts: 500 });
 });
 
 test('the timer has moved on after 45 s in the background', async () => {

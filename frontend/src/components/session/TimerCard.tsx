@@ -68,7 +68,7 @@ export function TimerCard({ clock, item, apply, onSkip }: TimerCardProps): React
           compact
           look="destructive"
           icon="play-skip-forward"
-          label={t('skip')}
+          label={t('skipDrill')}
           onPress={onSkip}
           style={styles.skip}
         />

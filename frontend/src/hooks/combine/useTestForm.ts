@@ -9,6 +9,8 @@ import { testFormStrings } from '@/i18n/testForm';
 import { haptic } from '@/platform/haptics';
 import { useResultText } from './useResultText';
 
+const TIME_DOUBTS = { low: 'fast', high: 'slow' } as const;
+
 export interface EntryField {
   value: string;
   problem: string | undefined;
@@ -48,7 +50,8 @@ export function useTestForm(testId: TestId, stored: TestResult | undefined): Tes
     const { result } = read(typed);
     const doubt = result && result !== stored && doubtAbout(result);
     if (!doubt) return result;
-    const question = { title: t('doubtTitle', { result: text.full(result) }), message: t(`doubt.${doubt}`) };
+    const reason = result.unit === 's' && doubt !== 'fewAttempts' ? TIME_DOUBTS[doubt] : doubt;
+    const question = { title: t('doubtTitle', { result: text.full(result) }), message: t(`doubt.${reason}`) };
     return (await ask({ ...question, confirmLabel: t('saveAnyway'), cancelLabel: t('check') })) ? result : undefined;
   }
 

@@ -28,7 +28,9 @@ export function useItemText(): ItemText {
     target: (item) => amount(item, targetOf(item)),
     result: (item) => {
       const result = resultOf(item);
-      return result === undefined ? t(item.outcome === 'done' ? 'notCounted' : 'skipped') : amount(item, result);
+      if (result !== undefined) return amount(item, result);
+      if (item.outcome !== 'done') return t('skipped');
+      return t(item.phase === 'warmUp' ? 'warmedUp' : 'notCounted');
     },
     why: ({ reason, skill }) => t(`why.${reason}`, { skill: topic(skill), category: topic(SKILL_CATEGORY[skill]) }),
   };

@@ -1,5 +1,4 @@
-import { readLength } from '@hoops/core/input/length.ts';
-import { readJump, type EntryProblem } from '@hoops/core/rating/entry.ts';
+import { readHeight, readJump, type EntryProblem } from '@hoops/core/rating/entry.ts';
 import { PROTOCOLS } from '@hoops/core/rating/protocols.ts';
 import { useState, type ReactElement } from 'react';
 import { useEntryErrorText } from '@/hooks/combine/useEntryErrorText';
@@ -35,7 +34,7 @@ export function JumpTool({ onResult, ...sheet }: ToolProps): ReactElement {
     const { jump } = readJump(nextReach, nextTouches, units);
     // A height typed straight into the form stays until there is a jump to replace it.
     if (jump || reading.jump) onResult(jump ? { testId, unit: 'cm', value: jump } : undefined);
-    if (jump) keepReach(readLength(nextReach, units).value);
+    if (jump) keepReach(readHeight(nextReach, units).value);
   }
 
   const footer = reading.jump ? (
