@@ -21,10 +21,20 @@ export function isOpen({ status }: Session): boolean {
   return status === 'planned' || status === 'in_progress';
 }
 
-/** Days are only suggestions: a started session comes first, then today's, then the earliest that is left. */
+/**
+ * Days are only suggestions: a started session comes first, then today's, then the earliest that is left.
+ * A catch-up leaves its jumps for later if tomorrow has jumps of its own.
+ */
 export function nextSession(week: readonly Session[], weekday: number): Session | undefined {
   const open = week.filter(isOpen);
-  return open.find(({ status }) => status === 'in_progress') ?? open.find(({ day }) => day === weekday) ?? open[0];
+  const hasJumps = ({ items }: Session): boolean => items.some(({ jumps }) => jumps > 0);
+  const jumpsTomorrow = open.some((session) => session.day === weekday + 1 && hasJumps(session));
+  return (
+    open.find(({ status }) => status === 'in_progress') ??
+    open.find(({ day }) => day === weekday) ??
+    open.find((session) => jumpsTomorrow && session.day < weekday && !hasJumps(session)) ??
+    open[0]
+  );
 }
 
 export interface CalendarDay {

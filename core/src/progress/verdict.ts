@@ -27,6 +27,8 @@ const UNMISTAKABLE = 2.33;
 const MIN_TRIES = 6;
 /** Below this share of planned sessions, the plan has not had its chance. */
 const FAIR_ATTENDANCE = 0.75;
+/** One session says nothing about a habit. */
+const MIN_PLANNED = 2;
 
 export type Verdict = 'improving' | 'noClearChange' | 'slipping' | 'tooEarly';
 
@@ -118,7 +120,7 @@ function verdictOf(strength: number, tries: number): Verdict {
 
 function nextStepOf(verdict: Verdict, { done, planned }: Attendance): NextStep {
   if (verdict === 'improving') return 'stepUp';
-  if (done < FAIR_ATTENDANCE * planned) return 'doItFirst';
+  if (planned >= MIN_PLANNED && done < FAIR_ATTENDANCE * planned) return 'doItFirst';
   if (verdict === 'tooEarly') return 'keepGoing';
   return verdict === 'slipping' ? 'easeOff' : 'addVolume';
 }

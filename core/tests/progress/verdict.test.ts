@@ -148,6 +148,16 @@ describe('a verdict', () => {
     });
   });
 
+  it('does not call one skipped drill poor attendance', () => {
+    const first = doneOn(day(0), [item()]);
+    first.items = first.items.map((drill) => ({ ...drill, outcome: 'skipped' }));
+    const plans = [{ id: first.planId, weekStart: MONDAY, sessionIds: [first.id] } as Plan];
+    expect(judge([first], { plans, today: 0 })).toMatchObject({
+      attendance: { done: 0, planned: 1 },
+      nextStep: 'keepGoing',
+    });
+  });
+
   it('forgets what is older than eight weeks', () => {
     expect(judge(shots(10, 10, 10, 10, 30, 30, 30, 30), { today: 90 })).toMatchObject({
       verdict: 'tooEarly',
