@@ -100,7 +100,7 @@ export const arenaStrings = defineStrings('arena', {
     length: 'Dauer',
     days: '{{count}} Tage',
     rules:
-      'Wer sein Rating mehr steigert, gewinnt. So kann jedes Niveau gegen jedes antreten. Dein Gegner hat 72 Stunden zum Annehmen, dann läuft die Zeit. Ihr seht gegenseitig euer Rating in dieser Kategorie.',
+      'Wer seine Wertung mehr steigert, gewinnt. So kann jedes Niveau gegen jedes antreten. Dein Gegner hat 72 Stunden zum Annehmen, dann läuft die Zeit. Ihr seht gegenseitig eure Wertung in dieser Kategorie.',
     send: 'Herausforderung senden',
     sent: 'Herausforderung gesendet',
     nothingShared: 'Noch keine gemeinsame Kategorie',
@@ -110,7 +110,7 @@ export const arenaStrings = defineStrings('arena', {
     accept: 'Annehmen',
     decline: 'Ablehnen',
     onAccepting:
-      'Wer sein heutiges Rating mehr steigert, gewinnt. Ihr seht gegenseitig euer Rating in dieser Kategorie.',
+      'Wer seine heutige Wertung mehr steigert, gewinnt. Ihr seht gegenseitig eure Wertung in dieser Kategorie.',
     daysLeft: 'noch {{count}} Tage',
     hoursLeft: 'noch {{count}} Std.',
     minutesLeft: 'noch {{count}} Min.',

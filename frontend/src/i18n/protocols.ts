@@ -8,7 +8,7 @@ export const protocolStrings = defineStrings('protocols', {
     maxVertical:
       'Stand side-on to a wall and mark how high you reach with flat feet.\nRun up at most 4.57 m (15 ft), jump off one foot or both, and mark your highest touch.\nYour result is touch minus reach, best of 3.',
     sprint:
-      'Measure 22.86 m (75 ft). Baseline to far foul line is shorter: 22.2 m on a FIBA court, 19.8 m in US high schools.\nSprint from a standing start, all the way through the line.\nRest fully between tries. Best of 2.',
+      'Measure 22.86 m (75 ft). Baseline to far free-throw line is shorter: 22.2 m on a FIBA court, 19.8 m in US high schools.\nSprint from a standing start, all the way through the line.\nRest fully between tries. Best of 2.',
     laneAgility:
       'Put four cones on a box 4.88 m wide and 5.79 m long (16 × 19 ft).\nGo round the outside, always facing the same way: sprint, shuffle, backpedal, shuffle.\nTouch the floor, then retrace your way to the start. Best of 2.',
     tTest:
@@ -17,14 +17,14 @@ export const protocolStrings = defineStrings('protocols', {
       'Shoot from behind the three-point line, with your feet set.\nTake 5 shots from each of 5 spots: both corners, both wings and the top.\nCount your makes out of 25.',
     onMove:
       'Shoot from behind the three-point line.\nMove to a new spot before every shot, and go straight up.\nCount your makes out of 25.',
-    freeThrows: 'Shoot from the foul line, with the routine you use in games.\nCount your makes out of 25.',
+    freeThrows: 'Shoot from the free-throw line, with the routine you use in games.\nCount your makes out of 25.',
     weakHand:
-      'Start at the elbow on your weak side.\nDribble in and finish the layup with your weak hand only.\nCount your makes out of 20.',
+      'Start at the elbow on your weak side.\nDribble in and finish the lay-up with your weak hand only.\nCount your makes out of 20.',
     wallPasses:
       'Stand behind a line 2 m (6 ft 7 in) from a solid wall.\nThrow and catch as many chest passes as you can in 30 seconds.\nCount each pass that hits the wall. Best of 2.',
     lineDribbling:
-      'From the baseline, dribble to the near foul line and back.\nDo the same to half court, the far foul line and the far baseline: 140 m in all.\nChange hands at every turn. Time the whole run.',
-    yoYo: 'Put two cones 20 m (65 ft 7 in) apart, and turn your volume up.\nRun out on the beep, turn on the second and be back by the third. Then rest for 10 seconds.\nThe beeps get faster. The second time you are late, you are out. Each full shuttle is 40 m.',
+      'From the baseline, dribble to the near free-throw line and back.\nDo the same to half court, the far free-throw line and the far baseline: 140 m in all.\nChange hands at every turn. Time the whole run.',
+    yoYo: 'Put two cones 20 m (65 ft 7 in) apart, and turn your volume up.\nRun out on the beep, turn on the second and be back by the third. Then rest for 10 seconds.\nThe beeps get faster. The second time you are late, you are out. Each full shuttle is 40\u00a0m.',
     seventeens:
       'Start on a sideline.\nRun across the court 17 times, touching the line with your foot at each turn.\nYou get one run, so pace it.',
   },
@@ -50,7 +50,7 @@ export const protocolStrings = defineStrings('protocols', {
       'Stell dich hinter eine Linie, 2 m vor einer festen Wand.\nSpiel und fang in 30 Sekunden so viele Brustpässe wie möglich.\nJeder Pass an die Wand zählt. Der bessere von 2 Versuchen gilt.',
     lineDribbling:
       'Dribble von der Grundlinie zur vorderen Freiwurflinie und zurück.\nDann ebenso zur Mittellinie, zur hinteren Freiwurflinie und zur anderen Grundlinie: zusammen 140 m.\nWechsle bei jeder Wende die Hand. Stopp die Gesamtzeit.',
-    yoYo: 'Stell zwei Hütchen 20 m auseinander und dreh den Ton auf.\nLauf beim Signal los, wende beim zweiten und sei beim dritten zurück. Dann hast du 10 Sekunden Pause.\nDie Signale werden schneller. Kommst du zum zweiten Mal zu spät, ist Schluss. Jeder volle Lauf zählt 40 m.',
+    yoYo: 'Stell zwei Hütchen 20 m auseinander und dreh den Ton auf.\nLauf beim Signal los, wende beim zweiten und sei beim dritten zurück. Dann hast du 10 Sekunden Pause.\nDie Signale werden schneller. Kommst du zum zweiten Mal zu spät, ist Schluss. Jeder volle Lauf zählt 40\u00a0m.',
     seventeens:
       'Starte an einer Seitenlinie.\nLauf 17-mal quer übers Feld und berühr bei jeder Wende die Linie mit dem Fuß.\nDu hast nur einen Lauf, also teil ihn dir ein.',
   },

@@ -4,6 +4,7 @@ export const settingsStrings = defineStrings('settings', {
   en: {
     title: 'Settings',
     savesItself: 'Changes save automatically',
+    open: 'Open settings',
     settingsHint: 'Language, units, level and training days',
     name: 'Name',
     yourGame: 'Your game',
@@ -28,12 +29,13 @@ export const settingsStrings = defineStrings('settings', {
   de: {
     title: 'Einstellungen',
     savesItself: 'Wird automatisch gespeichert',
-    settingsHint: 'Sprache, Einheiten, Niveau und Trainingstage',
+    open: 'Einstellungen öffnen',
+    settingsHint: 'Sprache, Maßeinheit, Niveau und Trainingstage',
     name: 'Name',
     yourGame: 'Dein Spiel',
     app: 'App',
     language: 'Sprache',
-    units: 'Einheiten',
+    units: 'Maßeinheit',
     'units.cm': 'Zentimeter',
     'units.in': 'Zoll',
     appearance: 'Design',

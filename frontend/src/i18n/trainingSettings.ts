@@ -41,6 +41,6 @@ export const trainingSettingsStrings = defineStrings('trainingSettings', {
     'notice.training': 'Trainingstag',
     'notice.trainingBody': 'Schnapp dir den Ball. Deine nächste Einheit wartet.',
     'notice.retest': 'Zeit für einen neuen Test',
-    'notice.retestBody': 'Mach das Combine noch einmal und sieh, was sich getan hat.',
+    'notice.retestBody': 'Mach den Combine noch einmal und sieh, was sich getan hat.',
   },
 });

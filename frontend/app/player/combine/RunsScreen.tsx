@@ -1,10 +1,12 @@
 import { COMBINE_RUNS, oldestFirst } from '@hoops/core/rating/run.ts';
+import { rateResults } from '@hoops/core/rating/score.ts';
 import type { ReactElement } from 'react';
 import { FlatList, StyleSheet } from 'react-native';
 import { FirstCombine } from '@/components/combine/CombineStatus';
 import { ListRow } from '@/components/ui/ListRow';
 import { Page } from '@/components/ui/Page';
 import { PendingMark } from '@/components/ui/PendingMark';
+import { Txt } from '@/components/ui/Txt';
 import { useCombine } from '@/hooks/combine/useCombine';
 import { combineStrings } from '@/i18n/combine';
 import { useFormat } from '@/i18n/format';
@@ -30,7 +32,12 @@ export function RunsScreen({ navigation }: ScreenProps<'CombineRuns'>): ReactEle
             accent={run === openRun ? 'green' : 'amber'}
             title={format.date(run.date, 'dated')}
             caption={`${t('tests', { count: run.results.length })} · ${run === openRun ? t('inProgress') : term(`level.${run.level}`)}`}
-            trailing={<PendingMark kind={COMBINE_RUNS} id={run.id} />}
+            trailing={
+              <>
+                <PendingMark kind={COMBINE_RUNS} id={run.id} />
+                <Txt kind="figure">{format.number(rateResults(run.results, run.level).overall)}</Txt>
+              </>
+            }
             onPress={() => navigation.navigate('CombineRun', { runId: run.id })}
           />
         )}

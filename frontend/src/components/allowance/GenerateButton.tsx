@@ -56,7 +56,9 @@ export function GenerateButton({
       : clockFace(Math.floor(waitMs / SECOND_MS));
   // A stored allowance may be from last week.
   const left = allowance && (Date.parse(allowance.resetsAt) <= now ? allowance.limit : allowance.remaining);
-  const status = [left !== undefined && t('left', { count: left }), offline && common('offline')].filter(Boolean);
+  const status = [left !== undefined && t('left', { count: left }), offline && !failure && common('offline')].filter(
+    Boolean,
+  );
   const onBlue = look === 'onBlue';
 
   return (

@@ -144,14 +144,18 @@ export function CardFront({ card, name, position }: CardFrontProps): ReactElemen
         </CardText>
       </View>
       <Wheel card={card} />
-      {card.strengths.length > 0 && (
-        <Row grow style={[inset, { backgroundColor: colors.blueWell, marginTop: 4 * scale }]}>
+      <Row grow style={[inset, { backgroundColor: colors.blueWell, marginTop: 4 * scale }]}>
+        {card.strengths.length > 0 ? (
           <Row grow style={styles.start}>
             <Standouts title={t('strengths')} categories={card.strengths} />
             <Standouts title={t('weaknesses')} categories={card.weaknesses} />
           </Row>
-        </Row>
-      )}
+        ) : (
+          <CardText size={13} tone="onBlueMuted" numberOfLines={2} style={styles.hint}>
+            {t('noStandouts')}
+          </CardText>
+        )}
+      </Row>
     </CardFace>
   );
 }
@@ -159,6 +163,7 @@ export function CardFront({ card, name, position }: CardFrontProps): ReactElemen
 const styles = StyleSheet.create({
   centred: { alignItems: 'center', justifyContent: 'center' },
   start: { alignItems: 'flex-start' },
+  hint: { flex: 1, textAlign: 'center' },
   figure: { position: 'absolute' },
   name: { textTransform: 'uppercase' },
   change: { paddingHorizontal: 5, paddingVertical: 2, borderRadius: 7 },

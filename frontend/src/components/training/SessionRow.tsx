@@ -48,13 +48,19 @@ export function SessionRow({ session, number, dayPassed, isNext }: SessionRowPro
   const { id, status, completedOn } = session;
   const suggested = dayPassed && status === 'planned' ? t('anyDay') : format.weekday(session.day);
   const day = completedOn ? format.date(completedOn) : suggested;
-  const caption = status === 'planned' ? `${day} · ${text.size(session)}` : `${day} · ${t(`status.${status}`)}`;
+  // Once a session is started, its suggested day no longer says anything.
+  const captions: Record<SessionStatus, string[]> = {
+    planned: [day, text.size(session)],
+    in_progress: [t('status.in_progress'), text.size(session)],
+    done: [day, t('status.done')],
+    skipped: [day, t('status.skipped')],
+  };
   return (
     <View testID="session" style={styles.card}>
       <ListRow
         {...LOOKS[status]}
         title={text.title(session)}
-        caption={caption}
+        caption={captions[status].join(' · ')}
         onPress={() => navigation.navigate('Session', { sessionId: id })}
         action={
           <IconButton
