@@ -1,6 +1,6 @@
 import { addDays } from '@hoops/core/dates.ts';
 import { button, expect, goOffline, goOnline, shownText, tab, test } from './support/fixtures.ts';
-import { plannedSessions, sessionRows, trainThrough } from './support/training.ts';
+import { plannedSessions, pressEnter, sessionRows, trainThrough } from './support/training.ts';
 
 // Europe's clocks go forward on the last Sunday of these weeks.
 const FIRST_MONDAY = '2027-03-01';
@@ -63,7 +63,7 @@ test('five weeks, from the first combine to a verdict and a plan that acts on it
       await button(page, 'Start session').tap();
       await expect(shownText(page, 'Bring')).toBeVisible();
       await button(page, 'Start session').tap();
-      await trainThrough(page, session, share);
+      await trainThrough(page, session, share, pressEnter);
       await button(page, 'Back to Train').tap();
     }
     await expect(shownText(page, 'All four done')).toBeVisible();

@@ -3,6 +3,7 @@ import type { Session } from '@hoops/core/plan/session.ts';
 import type { Page } from '@playwright/test';
 import { button, expect, goOffline, goOnline, shownText, test as base } from './support/fixtures.ts';
 import { signIn, type Person } from './support/people.ts';
+import { doubleTap } from './support/touch.ts';
 import { finishDrill, resultField, storedResults, trainThrough } from './support/training.ts';
 
 /** A player looking at the briefing of a planned session. */
@@ -34,6 +35,22 @@ test('a session done offline shows as pending and then syncs', async ({ training
   await goOnline(page);
   await expect(shownText(page, 'Pending')).toBeHidden();
   expect(await storedResults(person, session.id)).toEqual({ status: 'done', results });
+});
+
+test('a double tap takes one step, not two', async ({ training: { page, session } }) => {
+  const position = (at: number) => shownText(page, `Drill ${at} of ${session.items.length}`);
+  // With the clock stopped, a slow machine cannot stretch the two taps into separate ones.
+  await page.clock.pauseAt(Date.now() + MINUTE_MS);
+  const steps = [
+    ['Start session', button(page, 'Start now')],
+    ['Start now', button(page, 'Finish drill')],
+    ['Skip drill', position(2)],
+  ] as const;
+  for (const [name, expected] of steps) {
+    await doubleTap(page, button(page, name));
+    await page.clock.runFor(500);
+    await expect(expected).toBeVisible();
+  }
 });
 
 test('the timer is right after 45 s in the background', async ({ training: { page, session } }) => {

@@ -10,6 +10,13 @@ export async function centreOf(target: Locator): Promise<Point> {
   return { x: box.x + box.width / 2, y: box.y + box.height / 2 };
 }
 
+/** Two taps on one spot, whatever is there by the second. */
+export async function doubleTap(page: Page, target: Locator) {
+  const { x, y } = await centreOf(target);
+  await page.touchscreen.tap(x, y);
+  await page.touchscreen.tap(x, y);
+}
+
 /** Real touch events, for gestures that a test looks at midway. */
 export async function finger(page: Page) {
   const session = await page.context().newCDPSession(page);

@@ -1,10 +1,22 @@
 import { useState, type ReactElement } from 'react';
+import { absorbDoubleTap } from '@/context/tapShield';
 import type { TabName } from '@/context/spaces';
 import { CombineIntroScreen } from './CombineIntroScreen';
 import { YourGameScreen } from './YourGameScreen';
 
 export function Onboarding({ onDone }: { onDone: (firstTab: TabName) => void }): ReactElement {
   const [answered, setAnswered] = useState(false);
-  if (!answered) return <YourGameScreen onSaved={() => setAnswered(true)} />;
-  return <CombineIntroScreen onStart={() => onDone('Combine')} onSkip={() => onDone('Train')} />;
+
+  function showIntro(): void {
+    absorbDoubleTap();
+    setAnswered(true);
+  }
+
+  function leaveFor(tab: TabName): void {
+    absorbDoubleTap();
+    onDone(tab);
+  }
+
+  if (!answered) return <YourGameScreen onSaved={showIntro} />;
+  return <CombineIntroScreen onStart={() => leaveFor('Combine')} onSkip={() => leaveFor('Train')} />;
 }

@@ -3,6 +3,7 @@ import {
   DarkTheme,
   DefaultTheme,
   NavigationContainer,
+  useNavigationContainerRef,
   type LinkingOptions,
   type Theme,
 } from '@react-navigation/native';
@@ -77,8 +78,17 @@ function useNavigationTheme(): Theme {
 
 export function AppNavigator({ firstTab }: { firstTab: TabName }): ReactElement {
   const t = useStrings(commonStrings);
+  const container = useNavigationContainerRef<AppRoutes>();
+
+  /** Only "Start combine" in onboarding opens on that tab. A waiting link, such as an invite, goes first. */
+  function startFirstCombine(): void {
+    if (firstTab === 'Combine' && container.getCurrentRoute()?.name === 'Combine') container.navigate('CombineGuide');
+  }
+
   return (
     <NavigationContainer
+      ref={container}
+      onReady={startFirstCombine}
       linking={LINKING}
       theme={useNavigationTheme()}
       documentTitle={{ formatter: () => t('appName') }}

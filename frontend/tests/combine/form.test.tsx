@@ -50,6 +50,12 @@ test('an unlikely result is saved after one question', async () => {
   expect(runs()).toMatchObject([{ results: [{ value: 34 }] }]);
 });
 
+test.each(['tTest', 'seventeens'])('a combine can be finished at %s without a result for it', async (testId) => {
+  const runs = await renderTest({ testId }, { records: [storedRun(0, [timed('sprint', 3.8)], { open: true })] });
+  await press('Finish combine');
+  expect(runs()).toMatchObject([{ open: false, results: [{ testId: 'sprint' }] }]);
+});
+
 test('skipping asks before it drops what was typed', async () => {
   await renderTest({ testId: 'sprint' });
   await type('Time', '3.8');

@@ -9,6 +9,7 @@ import { Page } from '@/components/ui/Page';
 import { Pill } from '@/components/ui/Pill';
 import { Row } from '@/components/ui/Stack';
 import { Txt } from '@/components/ui/Txt';
+import { absorbDoubleTap } from '@/context/tapShield';
 import { combineStrings } from '@/i18n/combine';
 import { useStrings } from '@/i18n/strings';
 import { testStrings } from '@/i18n/tests';
@@ -18,13 +19,13 @@ export function GuideScreen({ navigation }: ScreenProps<'CombineGuide'>): ReactE
   const t = useStrings(combineStrings);
   const test = useStrings(testStrings);
   const [testId] = TEST_IDS;
-  const footer = (
-    <Button
-      icon="play"
-      label={t('startWith', { test: test(`name.${testId}`) })}
-      onPress={() => navigation.replace('CombineTest', { testId })}
-    />
-  );
+
+  function start(): void {
+    absorbDoubleTap();
+    navigation.replace('CombineTest', { testId });
+  }
+
+  const footer = <Button icon="play" label={t('startWith', { test: test(`name.${testId}`) })} onPress={start} />;
   return (
     <Page title={t('guide')} footer={footer}>
       <Card look="hero">

@@ -8,6 +8,7 @@ import { Button } from '@/components/ui/Button';
 import { Loaded } from '@/components/ui/Loaded';
 import { EmptyState } from '@/components/ui/Notice';
 import { Page } from '@/components/ui/Page';
+import { absorbDoubleTap } from '@/context/tapShield';
 import { useSessionRecord } from '@/hooks/training/useSessionRecord';
 import { sessionStrings } from '@/i18n/session';
 import { useStrings } from '@/i18n/strings';
@@ -16,7 +17,11 @@ import type { ScreenProps } from '../../navigation/screenTable';
 export function SessionScreen({ route, navigation }: ScreenProps<'Session'>): ReactElement {
   const t = useStrings(sessionStrings);
   const { session, catalogue } = useSessionRecord(route.params ?? {});
-  const toTrain = (): void => navigation.popTo('Tabs', { screen: 'Train' });
+
+  function toTrain(): void {
+    absorbDoubleTap();
+    navigation.popTo('Tabs', { screen: 'Train' });
+  }
 
   if (!session) {
     return (

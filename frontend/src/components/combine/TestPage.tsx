@@ -23,7 +23,7 @@ interface TestPageProps {
   level: Level;
   /** The test's results before this one, oldest first. */
   earlier: DatedResult[];
-  actions: ReactNode;
+  actions?: ReactNode;
   footer: ReactNode;
   notice?: ReactNode;
 }

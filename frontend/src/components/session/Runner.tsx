@@ -2,6 +2,7 @@ import { endWork, restart, startWork } from '@hoops/core/plan/clock.ts';
 import type { Session, SessionItem } from '@hoops/core/plan/session.ts';
 import type { ReactElement } from 'react';
 import { ask } from '@/context/overlays';
+import { absorbDoubleTap } from '@/context/tapShield';
 import { useDrillTimer } from '@/hooks/training/useDrillTimer';
 import { useItemText } from '@/hooks/training/useItemText';
 import { useResultForm } from '@/hooks/training/useResultForm';
@@ -38,10 +39,16 @@ export function Runner({ session, item }: { session: Session; item: SessionItem 
     if (await ask(question)) edits.end();
   }
 
+  function advance(rule: typeof startWork): void {
+    absorbDoubleTap();
+    apply(rule);
+  }
+
   const stage = clock?.stage ?? 'ready';
-  const startNow = <Button icon="play" label={t('startNow')} onPress={() => apply(startWork)} />;
+  const startNow = <Button icon="play" label={t('startNow')} onPress={() => advance(startWork)} />;
   // Nobody needs to count a warm-up.
-  const finishDrill = (): void => (item.phase === 'warmUp' && session.planId ? edits.enter(index, {}) : apply(endWork));
+  const finishDrill = (): void =>
+    item.phase === 'warmUp' && session.planId ? edits.enter(index, {}) : advance(endWork);
   const mainButton = {
     rest: startNow,
     ready: startNow,
@@ -67,7 +74,7 @@ export function Runner({ session, item }: { session: Session; item: SessionItem 
               item={item}
               form={form}
               onUncounted={() => edits.enter(index, {})}
-              onRestart={() => apply(restart)}
+              onRestart={() => advance(restart)}
             />
           ) : (
             clock && <TimerCard clock={clock} item={item} apply={apply} onSkip={edits.skipDrill} />

@@ -1,12 +1,15 @@
 import { weekdayOf } from '@hoops/core/dates.ts';
 import { isDone, type Session } from '@hoops/core/plan/session.ts';
 import { nextSession, sessionUnderWay } from '@hoops/core/plan/week.ts';
+import { COMBINE_RUNS } from '@hoops/core/rating/run.ts';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement, ReactNode } from 'react';
+import { absorbDoubleTap } from '@/context/tapShield';
 import { useTrainingText } from '@/hooks/training/useTrainingText';
 import type { Week } from '@/hooks/training/useWeek';
 import { useAccount } from '@/hooks/useAccount';
 import type { Generation } from '@/hooks/useGeneration';
+import { useRecords } from '@/hooks/useRecords';
 import { useFormat } from '@/i18n/format';
 import { useStrings } from '@/i18n/strings';
 import { trainStrings } from '@/i18n/train';
@@ -53,6 +56,12 @@ function SessionHero({ session, weekday }: { session: Session; weekday: number }
   const started = session.status === 'in_progress';
   // A day that has passed is not named, since no session is ever overdue.
   const day = session.day > weekday ? format.weekday(session.day) : t('today');
+
+  function open(): void {
+    absorbDoubleTap();
+    navigation.navigate('Session', { sessionId: session.id });
+  }
+
   return (
     <Hero
       eyebrow={t(started ? 'underWay' : 'nextUp')}
@@ -60,12 +69,7 @@ function SessionHero({ session, weekday }: { session: Session; weekday: number }
       title={text.title(session)}
       caption={text.size(session)}
     >
-      <Button
-        look="onBlue"
-        icon="play"
-        label={t(started ? 'resume' : 'start')}
-        onPress={() => navigation.navigate('Session', { sessionId: session.id })}
-      />
+      <Button look="onBlue" icon="play" label={t(started ? 'resume' : 'start')} onPress={open} />
     </Hero>
   );
 }
@@ -76,6 +80,7 @@ export function WeekHero({ week, generation }: { week: Week; generation: Generat
   const text = useTrainingText();
   const navigation = useNavigation();
   const { focusSkills } = useAccount();
+  const tested = useRecords(COMBINE_RUNS).length > 0;
   const weekday = weekdayOf(week.today);
   const session =
     sessionUnderWay(week.all, week.today) ?? (week.isCurrent ? nextSession(week.planned, weekday) : undefined);
@@ -88,7 +93,11 @@ export function WeekHero({ week, generation }: { week: Week; generation: Generat
         <Hero
           eyebrow={t(week.plan ? 'newWeek' : 'firstWeek')}
           title={t('pitch')}
-          caption={focusSkills.length > 0 ? t('aimedAt', { topics: focusSkills.map(text.topic).join(', ') }) : ''}
+          caption={
+            focusSkills.length > 0
+              ? t(tested ? 'aimedAtAndWeak' : 'aimedAt', { topics: focusSkills.map(text.topic).join(', ') })
+              : ''
+          }
         >
           <GenerateButton look="onBlue" label={t('generate')} generation={generation} strings={trainStrings} />
         </Hero>

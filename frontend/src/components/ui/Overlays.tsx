@@ -1,7 +1,8 @@
 import { useEffect, useId, type ReactElement } from 'react';
-import { AccessibilityInfo, ScrollView, View } from 'react-native';
+import { AccessibilityInfo, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { openQuestion, openToast } from '@/context/overlays';
+import { tapShield } from '@/context/tapShield';
 import { useObserved } from '@/hooks/useObserved';
 import { commonStrings } from '@/i18n/common';
 import { useStrings } from '@/i18n/strings';
@@ -72,6 +73,10 @@ function ToastLine(): ReactElement | null {
   );
 }
 
+function TapShield(): ReactElement | null {
+  return useObserved(tapShield) ? <View collapsable={false} style={StyleSheet.absoluteFill} /> : null;
+}
+
 /** Shows `ask` and `toast`. The app and each open sheet hold one, and the topmost acts, since a sheet covers the rest. */
 export function Overlays(): ReactElement | null {
   const id = useId();
@@ -82,6 +87,7 @@ export function Overlays(): ReactElement | null {
   if (useObserved(hosts).at(-1) !== id) return null;
   return (
     <>
+      <TapShield />
       <ToastLine />
       <Dialog />
     </>

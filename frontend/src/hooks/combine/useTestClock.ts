@@ -1,5 +1,6 @@
 import type { Cue } from '@hoops/core/rating/cues.ts';
 import { useEffect, useState } from 'react';
+import { absorbDoubleTap } from '@/context/tapShield';
 import { haptic } from '@/platform/haptics';
 import { playSound, prepareSounds } from '@/platform/sound';
 
@@ -46,9 +47,11 @@ export function useTestClock(cues: readonly Cue[]): TestClock {
     zero,
     start: () => {
       prepareSounds();
+      absorbDoubleTap();
       setZero(Date.now() + LEAD_IN_MS);
     },
     stop: (at = Date.now()) => {
+      absorbDoubleTap();
       setZero(null);
       return zero === null ? 0 : at - zero;
     },

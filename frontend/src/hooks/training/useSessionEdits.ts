@@ -9,6 +9,7 @@ import {
 } from '@hoops/core/plan/perform.ts';
 import type { DrillResult } from '@hoops/core/plan/result.ts';
 import { sessions, type Session } from '@hoops/core/plan/session.ts';
+import { absorbDoubleTap } from '@/context/tapShield';
 import { localDate } from '@/i18n/format';
 import { haptic } from '@/platform/haptics';
 import { prepareSounds } from '@/platform/sound';
@@ -38,6 +39,7 @@ export function useSessionEdits(session: Session): SessionEdits {
   function keep(edited: Session): void {
     const next = finishIfThrough(edited, momentNow());
     haptic(next.status === 'done' ? 'success' : 'drop');
+    absorbDoubleTap();
     void save(next);
     if (next.status !== 'in_progress') keepState(undefined);
   }
