@@ -1,4 +1,4 @@
-import type { PlayEdit } from '@hoops/core/board/play.ts';
+import type { PlayEdit, PlayErrorCode } from '@hoops/core/board/play.ts';
 import { limitsFor } from '@hoops/core/limits/limits.ts';
 import { count, eq } from 'drizzle-orm';
 import isEqual from 'lodash/isEqual.js';
@@ -11,7 +11,11 @@ async function requireRoom(tx: Db, access: TeamAccess, now: Date): Promise<void>
   const { playsPerTeam } = limitsFor(hasProLimits(access, now));
   const [saved] = await tx.select({ total: count() }).from(plays).where(eq(plays.teamId, access.team.id));
   if (saved!.total >= playsPerTeam) {
-    throw new Refusal(403, 'playLimit', `This team's plan holds ${playsPerTeam} plays. Delete one, or upgrade.`);
+    throw new Refusal(
+      403,
+      'playLimit' satisfies PlayErrorCode,
+      `This team's plan holds ${playsPerTeam} plays. Delete one, or upgrade.`,
+    );
   }
 }
 
