@@ -6,7 +6,7 @@ export interface History<Entry> {
 }
 
 /** Entries share what they have in common, so this bounds memory only in a session of hours. */
-export const UNDO_DEPTH = 500;
+const UNDO_DEPTH = 500;
 
 export function startHistory<Entry>(present: Entry): History<Entry> {
   return { past: [], present, future: [] };

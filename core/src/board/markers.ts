@@ -9,7 +9,7 @@ import { onFloor } from './spacing.ts';
 /** A ball dropped within this many metres of a player is theirs. */
 const CATCH_REACH = 1.6;
 
-export function changeMarker(frame: DiagramFrame, id: string, change: (marker: Marker) => Marker): DiagramFrame {
+function changeMarker(frame: DiagramFrame, id: string, change: (marker: Marker) => Marker): DiagramFrame {
   return { ...frame, markers: frame.markers.map((marker) => (marker.id === id ? change(marker) : marker)) };
 }
 
