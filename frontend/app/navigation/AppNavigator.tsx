@@ -12,6 +12,7 @@ import { useMemo, type ReactElement } from 'react';
 import { BadgeNews } from '@/components/badges/BadgeNews';
 import { CrashGuard } from '@/components/shell/CrashGuard';
 import { TabBar } from '@/components/shell/TabBar';
+import { TabScene } from '@/components/shell/TabScene';
 import { Reminders } from '@/components/training/Reminders';
 import { SPACE_TABS, type TabName } from '@/context/spaces';
 import { useAccount } from '@/hooks/useAccount';
@@ -58,7 +59,7 @@ function TabNavigator({ firstTab }: { firstTab: TabName }): ReactElement {
       initialRouteName={tabs.find(({ name }) => name === firstTab)?.name}
       backBehavior="history"
       screenOptions={{ headerShown: false }}
-      screenLayout={({ children }) => <CrashGuard>{children}</CrashGuard>}
+      screenLayout={({ children }) => <TabScene>{children}</TabScene>}
       tabBar={(props) => <TabBar {...props} />}
     >
       {tabs.map((tab) => (

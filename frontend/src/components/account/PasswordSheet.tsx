@@ -1,6 +1,8 @@
 import type { FieldProblems } from '@hoops/core/api/errors.ts';
 import { FormikProvider } from 'formik';
 import type { ComponentProps, ReactElement, ReactNode } from 'react';
+import { StyleSheet, TextInput } from 'react-native';
+import { useAccount } from '@/hooks/useAccount';
 import { askToDiscard } from '@/hooks/useLeaveGuard';
 import { useProblemForm } from '@/hooks/useProblemForm';
 import { accountStrings } from '@/i18n/account';
@@ -9,6 +11,7 @@ import { PasswordField } from '../auth/PasswordField';
 import { Button } from '../ui/Button';
 import { FormFailure } from '../ui/FormFailure';
 import { Sheet } from '../ui/Sheet';
+import { Column } from '../ui/Stack';
 import { Txt } from '../ui/Txt';
 
 interface PasswordSheetProps<Values> {
@@ -28,11 +31,13 @@ interface PasswordSheetProps<Values> {
 export function PasswordSheet<Values extends { password: string }>(props: PasswordSheetProps<Values>): ReactElement {
   const { visible, title, explanation, button, initialValues, problemsOf, submit, onClose, children } = props;
   const t = useStrings(accountStrings);
+  const { email } = useAccount();
   const form = useProblemForm({
     initialValues,
     problemsOf: (values) => ({ password: values.password ? undefined : 'required', ...problemsOf?.(values) }),
     submit: (values) => submit(values).then(onClose),
   });
+  const send = (): void => void form.submitForm();
 
   async function close(): Promise<void> {
     if (!form.dirty || (await askToDiscard())) onClose();
@@ -45,18 +50,25 @@ export function PasswordSheet<Values extends { password: string }>(props: Passwo
         title={title}
         onClose={() => void close()}
         onHidden={() => form.resetForm()}
-        footer={<Button {...button} busy={form.isSubmitting} onPress={() => void form.submitForm()} />}
+        footer={<Button {...button} busy={form.isSubmitting} onPress={send} />}
       >
         <Txt>{explanation}</Txt>
-        <PasswordField
-          name="password"
-          label={t('currentPassword')}
-          strings={accountStrings}
-          autoComplete="current-password"
-        />
-        {children}
+        <Column gap={14} role="form">
+          {/* Tells a password manager whose password this is. */}
+          <TextInput readOnly autoComplete="username" value={email} style={styles.unseen} />
+          <PasswordField
+            name="password"
+            label={t('currentPassword')}
+            strings={accountStrings}
+            autoComplete="current-password"
+            onSubmitEditing={children ? undefined : send}
+          />
+          {children}
+        </Column>
         <FormFailure strings={accountStrings} />
       </Sheet>
     </FormikProvider>
   );
 }
+
+const styles = StyleSheet.create({ unseen: { display: 'none' } });

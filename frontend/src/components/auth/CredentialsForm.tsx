@@ -40,7 +40,7 @@ export function CredentialsForm(): ReactElement {
 
   return (
     <FormikProvider value={form}>
-      <Column gap={16}>
+      <Column gap={16} role="form">
         {joining && (
           <>
             <FormField name="displayName" label={t('displayName')} autoComplete="name" autoCapitalize="words" />

@@ -10,6 +10,7 @@ import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { boardStrings } from '@/i18n/board';
 import { useStrings } from '@/i18n/strings';
+import { useIsCramped } from '@/theme/layout';
 import { themedStyles } from '@/theme/usePalette';
 import { Section } from '../ui/Card';
 import { Sheet } from '../ui/Sheet';
@@ -33,6 +34,7 @@ interface FormationSheetProps {
 export function FormationSheet({ visible, onPick, onClose }: FormationSheetProps): ReactElement {
   const t = useStrings(boardStrings);
   const styles = useStyles();
+  const cramped = useIsCramped();
   return (
     <Sheet visible={visible} title={t('formations')} onClose={onClose}>
       {(['offence', 'defence'] as const).map((side) => (
@@ -43,7 +45,7 @@ export function FormationSheet({ visible, onPick, onClose }: FormationSheetProps
                 key={formation}
                 label={t(`set.${formation}`)}
                 onPress={() => onPick(formation)}
-                style={styles.choice}
+                style={[styles.choice, cramped && styles.third]}
               >
                 <View style={styles.sketch}>
                   <Sketch formation={formation} withDefence={side === 'defence'} />
@@ -63,5 +65,6 @@ export function FormationSheet({ visible, onPick, onClose }: FormationSheetProps
 const useStyles = themedStyles((colors) => ({
   grid: { flexDirection: 'row', flexWrap: 'wrap', rowGap: 10, marginHorizontal: -4 },
   choice: { width: '25%', gap: 4, paddingHorizontal: 4 },
+  third: { width: '33.3%' },
   sketch: { aspectRatio: 1.25, borderRadius: 12, borderWidth: 1, borderColor: colors.border, overflow: 'hidden' },
 }));

@@ -10,6 +10,7 @@ import { Txt } from '@/components/ui/Txt';
 import { drillCardStrings } from '@/i18n/drillCard';
 import { useLanguage, useStrings } from '@/i18n/strings';
 import { termStrings } from '@/i18n/terms';
+import { useIsCramped } from '@/theme/layout';
 import { themedStyles } from '@/theme/usePalette';
 import { ThumbnailPlace } from './ThumbnailPlace';
 
@@ -35,6 +36,7 @@ export function DrillCard({ drill, caption, onPress, action, children }: DrillCa
   const term = useStrings(termStrings);
   const styles = useStyles();
   const navigation = useNavigation();
+  const cramped = useIsCramped();
   const name = drill.names[useLanguage()];
   const facts = [
     term(`skill.${drill.skill}`),
@@ -49,7 +51,7 @@ export function DrillCard({ drill, caption, onPress, action, children }: DrillCa
         onPress={onPress ?? (() => navigation.navigate('DrillDetail', { drillId: drill.id }))}
         style={[styles.target, !!action && styles.beforeAction]}
       >
-        <Thumbnail drillId={drill.id} />
+        {!cramped && <Thumbnail drillId={drill.id} />}
         <Column grow gap={2}>
           <Txt kind="rowTitle">{name}</Txt>
           <Txt kind="caption">{shown}</Txt>

@@ -78,7 +78,7 @@ export function NewPlayCard({ onPress }: { onPress: () => void }): ReactElement 
           {t('drawEyebrow')}
         </Txt>
         <Txt kind="sheetTitle" tone="onBlue">
-          {t('drawTitle')}
+          {t('newPlay')}
         </Txt>
         <Txt tone="onBlueMuted">{t('drawHint')}</Txt>
       </Column>

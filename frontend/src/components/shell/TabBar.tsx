@@ -55,7 +55,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
                 style={styles.tab}
               >
                 <Icon name={ICONS[tab]} size={24} tone={tone} />
-                <Txt kind="tab" tone={tone} numberOfLines={1}>
+                <Txt kind="tab" tone={tone} numberOfLines={1} adjustsFontSizeToFit>
                   {t(`tab.${tab}`)}
                 </Txt>
               </Tap>

@@ -7,6 +7,7 @@ import { useStrings } from '@/i18n/strings';
 import { teamStrings } from '@/i18n/teams';
 import { linkTo } from '@/platform/links';
 import { shareText } from '@/platform/shareText';
+import { useIsCramped } from '@/theme/layout';
 import { IconButton } from '../ui/Button';
 import { Card } from '../ui/Card';
 import { Column, Row } from '../ui/Stack';
@@ -23,6 +24,7 @@ interface InviteCardProps {
 
 export function InviteCard({ teamName, code, role, caption, action }: InviteCardProps): ReactElement {
   const t = useStrings(teamStrings);
+  const cramped = useIsCramped();
   const { attempt } = useAttempt();
 
   async function share(): Promise<void> {
@@ -32,8 +34,8 @@ export function InviteCard({ teamName, code, role, caption, action }: InviteCard
 
   return (
     <Card look="outlined">
-      <Row gap={8}>
-        <Column grow gap={2}>
+      <Row gap={8} wrap>
+        <Column gap={2} style={[styles.words, cramped && styles.ownLine]}>
           <Txt kind="label">{t(role === 'player' ? 'inviteCode' : 'staffCode')}</Txt>
           <Txt
             kind={role === 'player' ? 'figure' : 'button'}
@@ -52,4 +54,4 @@ export function InviteCard({ teamName, code, role, caption, action }: InviteCard
   );
 }
 
-const styles = StyleSheet.create({ spaced: { letterSpacing: 2 } });
+const styles = StyleSheet.create({ words: { flex: 1 }, ownLine: { minWidth: '100%' }, spaced: { letterSpacing: 2 } });

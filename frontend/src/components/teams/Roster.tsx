@@ -3,6 +3,7 @@ import type { CoachedTeam, RosterEntry } from '@hoops/core/teams/team.ts';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
+import { useRoomForIcons } from '@/hooks/combine/useRoomForIcons';
 import { lineupStrings } from '@/i18n/lineup';
 import { useStrings } from '@/i18n/strings';
 import { teamStrings } from '@/i18n/teams';
@@ -24,7 +25,7 @@ function RosterRow({ entry, onPress }: { entry: RosterEntry; onPress: () => void
   const spoken = [name, caption, overall === null ? say('unrated') : say('say.rating', { rating: overall })];
   return (
     <ListRow
-      leading={<Avatar tile name={name} url={entry.avatarUrl} />}
+      leading={useRoomForIcons() && <Avatar tile name={name} url={entry.avatarUrl} />}
       title={name}
       caption={caption}
       label={[...spoken, ...(available ? [] : [say('say.unavailable')])].join(', ')}

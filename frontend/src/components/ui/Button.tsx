@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { ActivityIndicator, StyleSheet } from 'react-native';
-import { TOUCH } from '@/theme/layout';
+import { TOUCH, useIsCramped } from '@/theme/layout';
 import { usePalette } from '@/theme/usePalette';
 import { Icon, type IconName } from './Icon';
 import { Tap, type TapProps } from './Tap';
@@ -34,18 +34,25 @@ export function Button({
   ...rest
 }: ButtonProps & { compact?: boolean }): ReactElement {
   const colors = usePalette();
+  const cramped = useIsCramped();
   const { ground, ink } = LOOKS[look];
   return (
     <Tap
       {...rest}
       aria-busy={busy}
       disabled={disabled || busy}
-      style={[styles.button, compact && styles.compact, ground && { backgroundColor: colors[ground] }, style]}
+      style={[
+        styles.button,
+        compact && styles.compact,
+        cramped && styles.cramped,
+        ground && { backgroundColor: colors[ground] },
+        style,
+      ]}
     >
       {busy ? (
         <ActivityIndicator aria-hidden color={colors[ink]} />
       ) : (
-        icon && <Icon name={icon} size={compact ? 18 : 20} tone={ink} />
+        icon && !cramped && <Icon name={icon} size={compact ? 18 : 20} tone={ink} />
       )}
       <Txt kind={compact ? 'strong' : 'button'} tone={ink} centered style={styles.label}>
         {rest.label}
@@ -102,6 +109,7 @@ const styles = StyleSheet.create({
     borderRadius: 16,
   },
   compact: { paddingVertical: 10, paddingHorizontal: 14, borderRadius: 12, gap: 6 },
+  cramped: { paddingHorizontal: 10 },
   label: { flexShrink: 1 },
   iconButton: { alignItems: 'center', justifyContent: 'center' },
 });

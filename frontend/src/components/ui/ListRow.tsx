@@ -1,5 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
+import { useIsCramped } from '@/theme/layout';
 import type { Accent } from '@/theme/palette';
 import { themedStyles } from '@/theme/usePalette';
 import { Icon, IconTile, type IconName } from './Icon';
@@ -15,7 +16,7 @@ interface RowText {
 }
 
 interface ListRowProps extends RowText {
-  /** Takes the icon's place: an avatar, a thumbnail. */
+  /** Takes the icon's place: an avatar, a thumbnail. Large text pushes it out. */
   leading?: ReactNode;
   /** Inside the row's own target: a pill or a figure, never a control. */
   trailing?: ReactNode;
@@ -51,13 +52,15 @@ export function ListRow({
   ...text
 }: ListRowProps): ReactElement {
   const styles = useStyles();
+  const cramped = useIsCramped();
   const chevron = expanded ? 'chevron-up' : 'chevron-down';
   const content = (
     <>
-      {leading ?? (text.icon && <IconTile name={text.icon} accent={text.accent} />)}
+      {(cramped ? null : leading) ??
+        (text.icon && <IconTile name={text.icon} accent={text.accent} size={cramped ? 30 : undefined} />)}
       <Words {...text} />
       {trailing}
-      {onPress && !action && (
+      {onPress && !action && !(cramped && trailing) && (
         <Icon name={expanded === undefined ? 'chevron-forward' : chevron} size={18} tone="muted" />
       )}
     </>

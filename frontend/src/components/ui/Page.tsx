@@ -4,6 +4,7 @@ import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { commonStrings } from '@/i18n/common';
 import { useStrings } from '@/i18n/strings';
+import { KEYS_SCROLL } from '@/platform/keyboard';
 import { CONTENT_WIDTH, GUTTER, TOUCH } from '@/theme/layout';
 import { themedStyles } from '@/theme/usePalette';
 import { IconButton } from './Button';
@@ -43,7 +44,11 @@ export function Frame({
       <KeyboardAvoidingView behavior="padding" style={styles.fill}>
         {header && <View style={column}>{header}</View>}
         {scroll ? (
-          <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={[column, styles.content]}>
+          <ScrollView
+            {...KEYS_SCROLL}
+            keyboardShouldPersistTaps="handled"
+            contentContainerStyle={[column, styles.content]}
+          >
             {children}
           </ScrollView>
         ) : (
@@ -79,11 +84,11 @@ export function Page({ title, subtitle, actions, closes, onBack, ...frame }: Pag
         onPress={onBack ?? (() => navigation.goBack())}
       />
       <View style={styles.fill}>
-        <Txt kind="heading" role="heading" centered numberOfLines={2}>
+        <Txt kind="heading" role="heading" centered numberOfLines={3}>
           {title}
         </Txt>
         {!!subtitle && (
-          <Txt kind="caption" centered numberOfLines={1}>
+          <Txt kind="caption" centered numberOfLines={2}>
             {subtitle}
           </Txt>
         )}

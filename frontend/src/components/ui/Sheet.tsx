@@ -5,6 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useReducedMotion } from '@/hooks/useReducedMotion';
 import { commonStrings } from '@/i18n/common';
 import { useStrings } from '@/i18n/strings';
+import { KEYS_SCROLL } from '@/platform/keyboard';
 import { CONTENT_WIDTH } from '@/theme/layout';
 import { themedStyles, usePalette } from '@/theme/usePalette';
 import { IconButton } from './Button';
@@ -54,7 +55,7 @@ export function Sheet({ visible, title, onClose, onHidden, children, footer }: S
             </Txt>
             <IconButton round icon="close" label={t('close')} onPress={onClose} />
           </Row>
-          <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+          <ScrollView {...KEYS_SCROLL} keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
             {children}
           </ScrollView>
           {footer ? <View style={styles.content}>{footer}</View> : null}

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { Pressable, StyleSheet, type PressableProps, type StyleProp, type ViewStyle } from 'react-native';
+import { SPACE_PRESSES } from '@/platform/keyboard';
 import { TOUCH } from '@/theme/layout';
 
 export interface TapProps extends Omit<PressableProps, 'style'> {
@@ -11,6 +12,7 @@ export interface TapProps extends Omit<PressableProps, 'style'> {
 export function Tap({ label, role = 'button', disabled, style, ...rest }: TapProps): ReactElement {
   return (
     <Pressable
+      {...SPACE_PRESSES}
       {...rest}
       role={role}
       aria-label={label}

@@ -1,3 +1,4 @@
+import { hyphenate } from '@hoops/core/hyphenate.ts';
 import type { ReactElement } from 'react';
 import { StyleSheet, Text, type TextProps } from 'react-native';
 import type { Palette } from '@/theme/palette';
@@ -23,14 +24,19 @@ interface TxtProps extends TextProps {
   centered?: boolean;
 }
 
-export function Txt({ kind = 'body', tone, centered, style, ...rest }: TxtProps): ReactElement {
+export function Txt({ kind = 'body', tone, centered, style, children, ...rest }: TxtProps): ReactElement {
   const color = usePalette()[tone ?? (MUTED_KINDS.includes(kind) ? 'muted' : 'text')];
+  const isName = (kind === 'rowTitle' || kind === 'heading') && typeof children === 'string';
   return (
     <Text
+      // Android ignores soft hyphens without this.
+      android_hyphenationFrequency={isName ? 'normal' : 'none'}
       maxFontSizeMultiplier={MAX_SCALE[kind] ?? 2}
       {...rest}
       style={[TYPE[kind], { color }, centered && styles.centered, style]}
-    />
+    >
+      {isName ? hyphenate(children) : children}
+    </Text>
   );
 }
 
