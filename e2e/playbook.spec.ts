@@ -72,17 +72,54 @@ test('a draft outlives going back, a kill and being offline, and sharing says so
   await goOffline(page);
   await stroke(page, 'O3', 'midLane');
   await saveAs(page, 'Swing');
-  await expect(shownText(page, /You're offline.*Your draft stays/)).toBeVisible();
+  await expect(shownText(page, /You're offline.*uploads by itself/)).toBeVisible();
   await button(page, 'Back').tap();
   await tab(page, 'Plays').tap();
   await choose(page, 'Swing', /^Share with the team/);
   await expect(page.getByRole('dialog')).toHaveCount(0);
   await expect(shownText(page, /You're offline\. Try/)).toBeVisible();
 
+  await expect(button(page, /^Swing,.*Pending$/)).toBeVisible();
   await goOnline(page);
   await choose(page, 'Swing', /^Share with the team/);
   await expect(button(page, /^Swing,.*Sample Coach, Shared$/)).toBeVisible();
   expect((await saved()).map(({ frames }) => actionsOf(frames))).toEqual([[['O1 pass O2', 'O3 cut']]]);
+});
+
+test('a play saved offline uploads by itself as it was saved, or says that it could not', async ({
+  server,
+  phoneOf,
+}) => {
+  const { coach, put, saved } = await playbookOf(server.url);
+  const { id } = await put('Set');
+  const page = await phoneOf(coach, 'coach/plays');
+  await button(page, /^Set,/).tap();
+  await expect(button(page, 'Show the full court')).toBeVisible();
+  await goOffline(page);
+  await stroke(page, 'O3', 'leftWing');
+  await button(page, 'Save').tap();
+  await expect(shownText(page, 'Saved on this phone')).toBeVisible();
+  await button(page, 'Back').tap();
+  await put('Set', { id, frames: setNote(HORNS, 0, 'From the other coach') });
+
+  await button(page, 'New play').tap();
+  await expect(button(page, 'Show half the court')).toBeVisible();
+  await stroke(page, 'O1', 'O2');
+  await saveAs(page, 'Swing');
+  await expect(shownText(page, 'Saved on this phone')).toBeVisible();
+  await stroke(page, 'O3', 'midLane');
+  await expect(shownText(page, 'Draft on this phone')).toBeVisible();
+  await button(page, 'Back').tap();
+  await tab(page, 'Team').tap();
+
+  await goOnline(page);
+  await expect(shownText(page, /“Set” could not be uploaded/)).toBeVisible();
+  await expect.poll(saved).toHaveLength(2);
+  const frames = Object.fromEntries((await saved()).map((play) => [play.name, play.frames]));
+  expect(actionsOf(frames.Swing)).toEqual([['O1 pass O2']]);
+  expect(frames.Set[0].caption).toBe('From the other coach');
+  await tab(page, 'Plays').tap();
+  await expect(button(page, /^(Set|Swing),.*Draft$/)).toHaveCount(2);
 });
 
 test('the sixth play on Free explains the limit and keeps the drawing', async ({ server, phoneOf }) => {
@@ -121,7 +158,7 @@ test('the second of two editors is offered a copy, and a lost reply is no confli
   await stroke(page, 'O3', 'leftWing');
   server.drop('reply', { method: 'PUT' });
   await button(page, 'Save').tap();
-  await expect(shownText(page, /Your draft stays/)).toBeVisible();
+  await expect(shownText(page, /uploads by itself/)).toBeVisible();
   server.restore();
   await stroke(page, 'O2', 'rightWing');
   await button(page, 'Save').tap();

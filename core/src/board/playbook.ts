@@ -1,4 +1,5 @@
 import deburr from 'lodash/deburr.js';
+import isEqual from 'lodash/isEqual.js';
 import orderBy from 'lodash/orderBy.js';
 import type { Frames } from './frames.ts';
 import type { Play } from './play.ts';
@@ -17,6 +18,8 @@ export interface Draft extends PlayContent {
   baseUpdatedAt?: string;
   /** What the last save sent, until it is known whether that arrived. */
   sent?: PlayContent;
+  /** What the coach saved while the server was out of reach. It uploads by itself; later edits do not. */
+  waiting?: PlayContent;
 }
 
 /** A play as its coach sees it: the draft if there is one, and otherwise what was saved. */
@@ -28,6 +31,9 @@ export interface PlaybookEntry extends PlayContent {
 }
 
 export const needsSaving = ({ saved, draft }: PlaybookEntry): boolean => !saved || !!draft;
+
+/** Whether all of a draft will upload by itself. */
+export const isWaiting = ({ name, frames, waiting }: Draft): boolean => isEqual(waiting, { name, frames });
 
 /** The last edited first. */
 export function playbookOf(plays: readonly Play[], drafts: readonly Draft[]): PlaybookEntry[] {

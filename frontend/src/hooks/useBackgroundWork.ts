@@ -3,6 +3,7 @@ import { prefer, preferences } from '@/context/preferences';
 import { keepInSync } from '@/offline/keepInSync';
 import { keepLineupsMended } from '@/offline/lineupMending';
 import { phoneTimeZone } from '@/platform/locale';
+import { useWaitingPlays } from './plays/useWaitingPlays';
 import { useAccount, useChangeSettings } from './useAccount';
 import { useDeviceValue } from './useDeviceValue';
 import { useWorkspace } from './useWorkspace';
@@ -16,6 +17,7 @@ export function useBackgroundWork(): void {
 
   useEffect(() => keepInSync(workspace), [workspace]);
   useEffect(() => keepLineupsMended(workspace), [workspace]);
+  useWaitingPlays();
 
   useEffect(() => {
     if (preferences.get().language !== locale) void prefer({ language: locale });

@@ -3,6 +3,8 @@ import type { DeviceValues } from './deviceValues';
 
 /** Each draft has a key of its own, so a stroke writes one play and not the whole playbook. */
 export const draftKey = (id: string): string => `plays.draft.${id}`;
+/** The ids of the drafts that have had something `waiting`, of all teams. */
+export const WAITING_KEY = 'plays.waiting';
 const indexKey = (teamId: string): string => `plays.drafts.${teamId}`;
 
 const idsOf = (values: DeviceValues, teamId: string): string[] => values.get<string[]>(indexKey(teamId)) ?? [];

@@ -1,4 +1,5 @@
 import { pageOf } from '@hoops/core/board/board.ts';
+import { isWaiting } from '@hoops/core/board/playbook.ts';
 import { useCallback, useEffect, useState, type ReactElement } from 'react';
 import { BoardHeader, type HeaderButton, type PlayState } from '@/components/board/BoardHeader';
 import { TacticBoard } from '@/components/board/TacticBoard';
@@ -8,15 +9,17 @@ import { Button } from '@/components/ui/Button';
 import { Loaded } from '@/components/ui/Loaded';
 import { Frame, Page } from '@/components/ui/Page';
 import { useBoard } from '@/hooks/plays/useBoard';
+import { useExtent } from '@/hooks/plays/useExtent';
 import { usePlayActions } from '@/hooks/plays/usePlayActions';
 import { useOpenPlay, type OpenPlay } from '@/hooks/plays/usePlaybook';
 import { boardStrings } from '@/i18n/board';
 import { playStrings } from '@/i18n/plays';
 import { useStrings } from '@/i18n/strings';
+import { useBackButton } from '@/platform/useBackButton';
 import type { ScreenProps } from '../../navigation/screenTable';
 
 function stateOf({ saved, draft }: OpenPlay): PlayState {
-  if (draft) return 'draft';
+  if (draft) return isWaiting(draft) ? 'waiting' : 'draft';
   if (!saved) return 'new';
   return saved.sharedAt ? 'shared' : 'saved';
 }
@@ -25,10 +28,12 @@ function Editor({ play, route, navigation }: ScreenProps<'Board'> & { play: Open
   const t = useStrings(playStrings);
   const backToBoard = useStrings(boardStrings)('backToBoard');
   const [board, change] = useBoard(play);
+  const [extent, onExtent] = useExtent(pageOf(board).frames);
   const [menu, setMenu] = useState<MenuPage>();
   const [previewing, setPreviewing] = useState(false);
   const preview = useCallback(() => setPreviewing(true), []);
   const endPreview = (): void => setPreviewing(false);
+  useBackButton(previewing ? endPreview : undefined);
   const actions = usePlayActions(play.teamId, {
     onMoved: (playId) => navigation.setParams({ playId }),
     onRemoved: () => navigation.goBack(),
@@ -61,7 +66,7 @@ function Editor({ play, route, navigation }: ScreenProps<'Board'> & { play: Open
       {previewing ? (
         <PlayPlayer frames={pageOf(board).frames} label={title} />
       ) : (
-        <TacticBoard board={board} change={change} onPreview={preview} />
+        <TacticBoard {...{ board, change, extent, onExtent }} onPreview={preview} />
       )}
       {menu && (
         <PlayMenu

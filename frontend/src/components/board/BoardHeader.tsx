@@ -7,7 +7,7 @@ import { Button, IconButton } from '../ui/Button';
 import { Column, Row } from '../ui/Stack';
 import { Txt } from '../ui/Txt';
 
-export type PlayState = 'new' | 'draft' | 'saved' | 'shared';
+export type PlayState = 'new' | 'draft' | 'waiting' | 'saved' | 'shared';
 export type HeaderButton = 'back' | 'save' | 'share' | 'options';
 
 interface BoardHeaderProps {
@@ -21,7 +21,7 @@ interface BoardHeaderProps {
 export function BoardHeader({ title, state, busy, onPress }: BoardHeaderProps): ReactElement {
   const t = useStrings(playStrings);
   const common = useStrings(commonStrings);
-  const next = state === 'saved' ? 'share' : 'save';
+  const next = state === 'saved' || state === 'waiting' ? 'share' : 'save';
   return (
     <Row gap={4} style={styles.header}>
       <IconButton look="bare" icon="arrow-back" label={common('back')} onPress={() => onPress('back')} />

@@ -1,11 +1,10 @@
 import { pageOf, type Board } from '@hoops/core/board/board.ts';
 import { frameCount } from '@hoops/core/board/frames.ts';
-import { BOARD_VIEWS, extentOf, type Extent } from '@hoops/core/board/picture.ts';
+import { BOARD_VIEWS, type Extent } from '@hoops/core/board/picture.ts';
 import { useCallback, useState, type ReactElement } from 'react';
 import { ScrollView, StyleSheet, View, type LayoutRectangle } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import type { ChangeBoard } from '@/hooks/plays/useBoard';
-import { useDeviceValue } from '@/hooks/useDeviceValue';
 import { boardStrings } from '@/i18n/board';
 import { useStrings } from '@/i18n/strings';
 import { TOUCH, useIsWide } from '@/theme/layout';
@@ -34,28 +33,15 @@ function fitCourt(room: Size, aspect: number, buttons: number): { width: number;
 interface TacticBoardProps {
   board: Board;
   change: ChangeBoard;
+  extent: Extent;
+  onExtent: (extent: Extent) => void;
   onPreview: () => void;
 }
 
-/** The coach's last choice, except that a play which reaches into the back court is shown whole. */
-function useExtent(needed: Extent): [Extent, (extent: Extent) => void] {
-  const [preferred = 'full', prefer] = useDeviceValue<Extent>('plays.extent');
-  const [chosenFor, setChosenFor] = useState<Extent>();
-  const choose = useCallback(
-    (extent: Extent) => {
-      setChosenFor(needed);
-      prefer(extent);
-    },
-    [needed, prefer],
-  );
-  return [needed === 'full' && chosenFor !== 'full' ? 'full' : preferred, choose];
-}
-
-export function TacticBoard({ board, change, onPreview }: TacticBoardProps): ReactElement {
+export function TacticBoard({ board, change, extent, onExtent, onPreview }: TacticBoardProps): ReactElement {
   const t = useStrings(boardStrings);
   const isWide = useIsWide();
   const { frames, at } = pageOf(board);
-  const [extent, setExtent] = useExtent(extentOf(frames));
   const [room, setRoom] = useState<Size>({ width: 0, height: 0 });
   const [detailed, setDetailed] = useState(false);
   const openFrame = useCallback(() => setDetailed(true), []);
@@ -69,8 +55,7 @@ export function TacticBoard({ board, change, onPreview }: TacticBoardProps): Rea
   const title = t('frameOf', { frame: at + 1, count: frameCount(frames) });
   const buttons = (
     <BoardButtons
-      {...{ change, extent }}
-      onExtent={setExtent}
+      {...{ change, extent, onExtent }}
       canUndo={past.length > 0}
       canRedo={future.length > 0}
       upright={beside}

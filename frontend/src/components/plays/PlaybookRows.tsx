@@ -1,5 +1,5 @@
 import { frameCount, type Frames } from '@hoops/core/board/frames.ts';
-import type { PlaybookEntry } from '@hoops/core/board/playbook.ts';
+import { isWaiting, type PlaybookEntry } from '@hoops/core/board/playbook.ts';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { localDate, useFormat } from '@/i18n/format';
@@ -34,7 +34,8 @@ export function PlayRow({ entry: { name, frames, saved, draft }, onOpen, onOptio
     editedAt ? format.date(localDate(editedAt)) : t('template'),
     !draft && saved?.editedBy,
   ];
-  const states = [draft && t('pill.draft'), saved?.sharedAt && t('pill.shared')];
+  const unsent = draft && t(isWaiting(draft) ? 'pill.waiting' : 'pill.draft');
+  const states = [unsent, saved?.sharedAt && t('pill.shared')];
   return (
     <View style={styles.card}>
       <Tap label={[title, ...facts, ...states].filter(Boolean).join(', ')} onPress={onOpen} style={styles.row}>
@@ -48,7 +49,7 @@ export function PlayRow({ entry: { name, frames, saved, draft }, onOpen, onOptio
           </Txt>
           {states.some(Boolean) && (
             <Row wrap gap={6}>
-              {draft && <Pill accent="amber" label={t('pill.draft')} />}
+              {unsent && <Pill accent="amber" label={unsent} />}
               {saved?.sharedAt && <Pill accent="green" icon="people" label={t('pill.shared')} />}
             </Row>
           )}

@@ -4,8 +4,11 @@ import { playDamage, type Play } from '@hoops/core/board/play.ts';
 import type { Draft, PlaybookEntry, PlayContent } from '@hoops/core/board/playbook.ts';
 import isEqual from 'lodash/isEqual.js';
 import { ApiFailure, isRefusal } from '@/api/failure';
-import { requireConnection, server } from '@/api/server';
-import { draftKey, dropDraft, keepDraft } from '@/offline/playDrafts';
+import { client, requireConnection, server } from '@/api/server';
+import { toast } from '@/context/overlays';
+import { playStrings } from '@/i18n/plays';
+import { translate } from '@/i18n/strings';
+import { draftKey, dropDraft, keepDraft, WAITING_KEY } from '@/offline/playDrafts';
 import type { Workspace } from '@/offline/workspace';
 import { serverNow } from '../useNow';
 import { reportingFailure } from '../useWorkspace';
@@ -49,30 +52,78 @@ function unlessGone(error: unknown): undefined {
 }
 
 /** If the reply to the last save was lost, the server may hold that save. It is then this edit's base, not a rival. */
-async function baseOf({ id, sent, baseUpdatedAt }: Draft): Promise<string | undefined> {
-  const current = sent && (await server.get<Play>(`/plays/${id}`).catch(unlessGone));
+async function baseOf({ accountId }: Workspace, { id, sent, baseUpdatedAt }: Draft): Promise<string | undefined> {
+  const current = sent && (await client.request<Play>({ url: `/plays/${id}` }, accountId).catch(unlessGone));
   if (!current) return baseUpdatedAt;
   // A play that was new has no base, so any older time says that the server's version is someone else's.
   return isEqual(contentOf(current), sent) ? current.updatedAt : (baseUpdatedAt ?? new Date(0).toISOString());
 }
 
 /** The draft goes only once the server has all of it. */
-export async function uploadPlay(workspace: Workspace, entry: PlaybookEntry): Promise<Play> {
-  const draft = writeDraft(workspace, entry);
+async function send(workspace: Workspace, draft: Draft, content: PlayContent): Promise<void> {
   const { id, teamId, editedAt: updatedAt } = draft;
-  const sent = contentOf(draft);
-  const damage = playDamage(sent.frames);
-  if (damage) throw new ApiFailure('refused', 400, { code: damage.code, message: damage.code });
-  await requireConnection();
-  const baseUpdatedAt = await baseOf(draft);
+  const sent = contentOf(content);
+  const baseUpdatedAt = await baseOf(workspace, draft);
   amendDraft(workspace, id, { baseUpdatedAt, sent });
 
-  const play = await server.put<Play>(`/plays/${id}`, { teamId, ...sent, updatedAt, baseUpdatedAt });
+  const data = { teamId, ...sent, updatedAt, baseUpdatedAt };
+  const play = await client.request<Play>({ method: 'PUT', url: `/plays/${id}`, data }, workspace.accountId);
   await showInList(workspace, play, play);
   const latest = draftOf(workspace, id);
   if (latest && isEqual(contentOf(latest), sent)) discardDraft(workspace, play);
-  else amendDraft(workspace, id, { baseUpdatedAt: play.updatedAt, sent: undefined });
-  return play;
+  else amendDraft(workspace, id, { baseUpdatedAt: play.updatedAt, sent: undefined, waiting: undefined });
+}
+
+let lastUpload: Promise<unknown> = Promise.resolve();
+
+/** Two uploads of one play at once would take each other for a rival coach. */
+function inTurn(upload: () => Promise<void>): Promise<void> {
+  const result = lastUpload.then(upload);
+  lastUpload = result.catch(() => undefined);
+  return result;
+}
+
+const waitingIds = ({ values }: Workspace): string[] => values.get<string[]>(WAITING_KEY) ?? [];
+
+function setWaiting(workspace: Workspace, id: string, waiting: PlayContent | undefined): void {
+  amendDraft(workspace, id, { waiting });
+  const others = waitingIds(workspace).filter((other) => other !== id);
+  void reportingFailure(workspace.values.set(WAITING_KEY, waiting ? [...others, id] : others));
+}
+
+/** After any failure but a refusal, the play waits on the phone and uploads by itself. */
+export async function uploadPlay(workspace: Workspace, entry: PlaybookEntry): Promise<void> {
+  const { id, name, frames } = writeDraft(workspace, entry);
+  const content = { name, frames };
+  try {
+    const damage = playDamage(contentOf(content).frames);
+    if (damage) throw new ApiFailure('refused', 400, { code: damage.code, message: damage.code });
+    await requireConnection();
+    await inTurn(async () => {
+      const draft = draftOf(workspace, id);
+      if (draft) await send(workspace, draft, content);
+    });
+  } catch (error) {
+    setWaiting(workspace, id, isRefusal(error) ? undefined : content);
+    throw error;
+  }
+}
+
+/** A play that the server refuses is a plain draft again, and saving it by hand explains why. */
+export async function uploadWaiting(workspace: Workspace, ids: readonly string[]): Promise<void> {
+  for (const id of ids) {
+    await inTurn(async () => {
+      const draft = draftOf(workspace, id);
+      if (draft?.waiting) {
+        const { name } = draft.waiting;
+        await send(workspace, draft, draft.waiting).catch((error: unknown) => {
+          if (!isRefusal(error) || error.status === 429) throw error;
+          toast(translate(playStrings, 'stillDraft', { name }), 'problem');
+        });
+      }
+      if (waitingIds(workspace).includes(id)) setWaiting(workspace, id, undefined);
+    });
+  }
 }
 
 export async function setPlayShared(workspace: Workspace, play: PlayKey, shared: boolean): Promise<void> {

@@ -28,7 +28,7 @@ export function useBoard({ id, teamId, frames, saved, original }: OpenPlay): [Bo
       if (after === before) return;
       const draft = draftOf(workspace, id);
       const content = { name: draft?.name ?? original?.name ?? '', frames: after };
-      if (!draft?.sent && isEqual(content, original)) discardDraft(workspace, { id, teamId });
+      if (!draft?.sent && !draft?.waiting && isEqual(content, original)) discardDraft(workspace, { id, teamId });
       else writeDraft(workspace, { id, teamId, saved, ...content });
     },
     [store, workspace, id, teamId, saved, original],

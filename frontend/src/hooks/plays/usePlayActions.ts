@@ -3,7 +3,8 @@ import { LIMITS } from '@hoops/core/limits/limits.ts';
 import { NAME_MAX } from '@hoops/core/player/credentials.ts';
 import { useNavigation } from '@react-navigation/native';
 import { useMutation } from '@tanstack/react-query';
-import { isRefusal } from '@/api/failure';
+import { ApiFailure, isRefusal } from '@/api/failure';
+import { requireConnection } from '@/api/server';
 import { ask, toast } from '@/context/overlays';
 import { playStrings } from '@/i18n/plays';
 import { useStrings } from '@/i18n/strings';
@@ -78,7 +79,9 @@ export function usePlayActions(teamId: string, { onMoved, onRemoved }: Listeners
       return entry;
     } catch (error) {
       if (isRefusal(error, 409)) return offerCopy(entry);
-      if (isRefusal(error) && error.code === 'playLimit') await explainLimit();
+      if (!isRefusal(error))
+        toast(t(error instanceof ApiFailure && error.kind === 'offline' ? 'waitsOffline' : 'waitsForServer'));
+      else if (error.code === 'playLimit') await explainLimit();
       else toast(`${errorText(error)} ${t('draftIsKept')}`, 'problem');
       return undefined;
     }
@@ -101,6 +104,8 @@ export function usePlayActions(teamId: string, { onMoved, onRemoved }: Listeners
       if (copy) toast(t('duplicated', { name: copy.name }), 'success');
     }),
     share: action(async (entry) => {
+      // Saving alone would wait for a connection, and the coach would take the play for shared.
+      await requireConnection();
       const saved = needsSaving(entry) ? await store(entry) : entry;
       if (!saved) return;
       await setPlayShared(workspace, saved, true);
