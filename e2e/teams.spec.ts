@@ -42,6 +42,29 @@ test('a coach founds a team, builds its roster and meets the Free limit', async 
   await expect(button(page, 'See Pro')).toBeVisible();
 });
 
+test('a player who joins shows on the open roster, to be linked, and an edit keeps what another coach changed', async ({
+  server,
+  newPerson,
+  phoneOf,
+}) => {
+  const { coach, inviteCode, path, ids } = await createTeam(server.url, { players: 2 });
+  const page = await phoneOf(coach, 'coach/team');
+  await expect(button(page, /^Mia Vogel.*No account/)).toBeVisible();
+  const member = await newPerson({ displayName: 'mia  vogel' });
+  await member.call('POST', '/teams/join', { code: inviteCode });
+  await button(page, /is listed twice/).tap({ timeout: 30_000 });
+  await button(page, 'Link').tap();
+  await expect(shownText(page, 'Roster · 2')).toBeVisible();
+
+  await button(page, /^Mia Vogel.*Unrated/).tap();
+  await page.getByLabel('Shirt number').fill('11');
+  await expect(shownText(page, 'Jonas Weber has this number too.')).toBeVisible();
+  await page.getByLabel('Shirt number').fill('12');
+  await coach.call('PATCH', `${path}/players/${ids.Mia}`, { available: false });
+  await button(page, 'Save').tap();
+  await expect(button(page, /^Mia Vogel, #12.*unavailable/)).toBeVisible();
+});
+
 test('an invite link carries a newcomer through sign-up to the team, read-only', async ({ server, newPhone }) => {
   const { inviteCode, setFive, coach, path } = await createTeam(server.url, { rated: 1 });
   await setFive('Mia');

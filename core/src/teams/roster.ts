@@ -1,5 +1,7 @@
+import deburr from 'lodash/deburr.js';
+import groupBy from 'lodash/groupBy.js';
 import { LEVELS, POSITIONS, type Level } from '../player/terms.ts';
-import type { ShirtNumber, Teammate } from './team.ts';
+import type { RosterEntry, ShirtNumber, Teammate } from './team.ts';
 
 /** Of two middle levels it takes the lower, so that at least half the roster has reached it. */
 export function medianLevel(roster: readonly { level: Level }[]): Level {
@@ -34,6 +36,24 @@ export function inRosterOrder<Entry extends Teammate>(roster: readonly Entry[]):
       a.name.localeCompare(b.name) ||
       a.id.localeCompare(b.id),
   );
+}
+
+/** Who else wears the number that is being typed. Two may, but it is usually a slip. */
+export function wearerOf<Entry extends Teammate>(typed: string, others: readonly Entry[]): Entry | undefined {
+  const number = shirtNumberProblem(typed) ? null : readShirtNumber(typed);
+  return number === null ? undefined : others.find((entry) => entry.number === number);
+}
+
+type Named = Pick<RosterEntry, 'name' | 'userId'>;
+
+const plainName = (name: string): string => deburr(name).toLowerCase().trim().replace(/\s+/g, ' ');
+
+/** Each entry without an account whose only namesake has one: most likely the same player, twice. */
+export function likelyLinks<Entry extends Named>(roster: readonly Entry[]): { typed: Entry; joined: Entry }[] {
+  return Object.values(groupBy(roster, ({ name }) => plainName(name))).flatMap((namesakes) => {
+    const [typed, joined] = [namesakes.find(({ userId }) => !userId), namesakes.find(({ userId }) => userId)];
+    return namesakes.length === 2 && typed && joined ? [{ typed, joined }] : [];
+  });
 }
 
 /** A name for a small token, by entry id: the first name, with as much of the last as tells namesakes apart. */

@@ -1,6 +1,13 @@
 import { describe, expect, it } from 'vitest';
 import { cleanInviteCode, inviteCodeProblem } from '../../src/teams/invite.ts';
-import { medianLevel, readShirtNumber, shirtNumberProblem, shortNames } from '../../src/teams/roster.ts';
+import {
+  likelyLinks,
+  medianLevel,
+  readShirtNumber,
+  shirtNumberProblem,
+  shortNames,
+  wearerOf,
+} from '../../src/teams/roster.ts';
 
 describe("a team's level", () => {
   it.each([
@@ -46,4 +53,29 @@ describe('invite codes', () => {
   it('names what is wrong with one', () => {
     expect([' ', 'K7M2Q', 'K7M2Q0'].map(inviteCodeProblem)).toEqual(['required', 'codeLength', 'codeLetters']);
   });
+});
+
+describe('a player who is listed twice', () => {
+  const typed = { name: 'Zoë  Martin', userId: null };
+  const joined = { name: 'zoe martin', userId: 'a' };
+
+  it('is found whatever the case, accents and spaces', () => {
+    expect(likelyLinks([typed, { name: 'Zoe', userId: 'b' }, joined])).toEqual([{ typed, joined }]);
+  });
+
+  it('is not guessed among namesakes', () => {
+    expect(likelyLinks([typed, joined, { ...joined, userId: 'b' }])).toEqual([]);
+    expect(likelyLinks([typed, typed])).toEqual([]);
+    expect(likelyLinks([joined, { ...joined, userId: 'b' }])).toEqual([]);
+  });
+});
+
+it.each([
+  ['#7', 7],
+  ['00', '00'],
+  ['0', undefined],
+  ['', undefined],
+  ['7a', undefined],
+])('the shirt typed as "%s" is already worn as %s', (typed, number) => {
+  expect(wearerOf(typed, [{ number: null }, { number: 7 }, { number: '00' }])?.number).toBe(number);
 });

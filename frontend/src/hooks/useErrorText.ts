@@ -7,6 +7,10 @@ function codeOf(problem: unknown): string {
   return String((problem as { code?: unknown } | null | undefined)?.code);
 }
 
+/** Whether trying again is pointless, since the thing is deleted or closed to this account. */
+export const isGone = (problem: unknown): boolean =>
+  ['notFound', 'forbidden', 'unknownInvite'].includes(codeOf(problem));
+
 /** Words for a problem code or a failed request: `error.<code>` from the feature's strings, or the common one. */
 export function useErrorText(
   strings: Strings = commonStrings,

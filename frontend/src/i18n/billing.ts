@@ -57,7 +57,7 @@ export const billingStrings = defineStrings('billing', {
     'about.me': 'Dein Pro gilt auch für alle Teams, die dir gehören.',
     'about.team': 'Pro für {{team}} gilt für dieses Team und alle seine Coaches.',
     activeUntil: 'Pro bis {{date}}',
-    throughOwner: '{{team}} hat die Pro-Limits schon, weil der Head Coach Pro hat.',
+    throughOwner: '{{team}} hat die Pro-Limits schon, weil der Headcoach Pro hat.',
     holder: 'Pro für',
     me: 'Mich',
     compare: 'Gratis und Pro im Vergleich',

@@ -77,7 +77,7 @@ export const lineupStrings = defineStrings('lineup', {
     shareNote: 'Das Bild zeigt keine Wertungen, denn die sehen nur Coaches.',
     saved: 'Gespeichert',
     saving: 'Speichert',
-    waiting: 'Auf dem Gerät gespeichert',
+    waiting: 'Auf dem Handy gespeichert',
     refused: 'Nicht gespeichert',
     unrated: 'Kein Wert',
     unavailable: 'Fehlt',

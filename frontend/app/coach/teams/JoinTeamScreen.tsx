@@ -14,7 +14,7 @@ import { useCurrentTeam } from '@/hooks/teams/useCurrentTeam';
 import { useInvite } from '@/hooks/teams/useInvite';
 import { useAttempt, useTeamActions } from '@/hooks/teams/useTeamActions';
 import { useChangeSettings } from '@/hooks/useAccount';
-import { useErrorText } from '@/hooks/useErrorText';
+import { isGone, useErrorText } from '@/hooks/useErrorText';
 import { useProblemForm } from '@/hooks/useProblemForm';
 import { commonStrings } from '@/i18n/common';
 import { useStrings } from '@/i18n/strings';
@@ -46,7 +46,7 @@ function Invitation({ code, navigation }: { code: string; navigation: Navigation
     return (
       <>
         <Notice accent="red" message={errorText(error)} />
-        <Button look="secondary" label={common('retry')} onPress={() => refetch()} />
+        {!isGone(error) && <Button look="secondary" label={common('retry')} onPress={() => refetch()} />}
       </>
     );
   }

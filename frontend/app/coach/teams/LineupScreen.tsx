@@ -1,7 +1,6 @@
 import type { Size } from '@hoops/core/lineup/layout.ts';
 import { EMPTY_LINEUP } from '@hoops/core/lineup/lineup.ts';
 import type { CoachedTeam } from '@hoops/core/teams/team.ts';
-import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
@@ -16,13 +15,11 @@ import { Row } from '@/components/ui/Stack';
 import { useLineupEditor } from '@/hooks/lineup/useLineupEditor';
 import { useSaveState } from '@/hooks/lineup/useSaveState';
 import { useCoachedTeam } from '@/hooks/teams/useTeams';
+import { useRefetching } from '@/hooks/useRefetching';
 import { commonStrings } from '@/i18n/common';
 import { lineupStrings } from '@/i18n/lineup';
 import { useStrings } from '@/i18n/strings';
 import type { ScreenProps } from '../../navigation/screenTable';
-
-/** How soon another coach's change shows on an open court. */
-const REFRESH_MS = 10_000;
 
 function LineupPage({ team }: { team: CoachedTeam }): ReactElement {
   const t = useStrings(lineupStrings);
@@ -95,13 +92,8 @@ function LineupPage({ team }: { team: CoachedTeam }): ReactElement {
 export function LineupScreen({ route }: ScreenProps<'Lineup'>): ReactElement {
   const t = useStrings(lineupStrings);
   const read = useCoachedTeam(route.params.teamId);
-  const { data: team, refetch } = read;
-  useFocusEffect(
-    useCallback(() => {
-      const timer = setInterval(refetch, REFRESH_MS);
-      return () => clearInterval(timer);
-    }, [refetch]),
-  );
+  const team = read.data;
+  useRefetching(read.refetch);
 
   if (team?.roster.length) return <LineupPage team={team} />;
   return (

@@ -1,6 +1,6 @@
 import type { CoachedTeam, RosterEntry } from '@hoops/core/teams/team.ts';
 import { useState, type ReactElement } from 'react';
-import { useAttempt, useTeamActions } from '@/hooks/teams/useTeamActions';
+import { useLinking } from '@/hooks/teams/useLinking';
 import { useStrings } from '@/i18n/strings';
 import { teamStrings } from '@/i18n/teams';
 import { Button } from '../ui/Button';
@@ -11,32 +11,22 @@ import { Txt } from '../ui/Txt';
 /** Links an entry that a coach typed in to the account of a member who joined later. */
 export function EntryAccount({ team, entry }: { team: CoachedTeam; entry: RosterEntry }): ReactElement {
   const t = useStrings(teamStrings);
-  const { linkEntry } = useTeamActions().of(team.id);
-  const { attempt, busy } = useAttempt();
-
+  const { link, unlink, busy } = useLinking(team.id);
   const [choosing, setChoosing] = useState(false);
 
   if (entry.handle) {
     const { handle } = entry;
-    const question = { title: t('unlinkTitle', { handle }), message: t('unlinkBody'), confirmLabel: t('unlink') };
-    const unlink = (): Promise<void> => attempt(() => linkEntry(entry.id, null), question);
     return (
       <Section title={t('account')}>
         <ListRow
           title={t('linkedTo', { handle })}
-          action={<Button compact look="secondary" label={t('unlink')} busy={busy} onPress={unlink} />}
+          action={<Button compact look="secondary" label={t('unlink')} busy={busy} onPress={() => unlink(entry)} />}
         />
       </Section>
     );
   }
 
   const members = team.roster.filter(({ userId }) => userId);
-  const link = ({ userId, handle, name }: RosterEntry): Promise<void> =>
-    attempt(() => linkEntry(entry.id, userId), {
-      title: t('linkTitle', { handle: handle ?? '', name: entry.name }),
-      message: t('linkBody', { other: name }),
-      confirmLabel: t('link'),
-    });
   return (
     <Section title={t('account')}>
       {members.length === 0 ? (
@@ -56,7 +46,7 @@ export function EntryAccount({ team, entry }: { team: CoachedTeam; entry: Roster
               look="secondary"
               label={`${member.name} · @${member.handle}`}
               disabled={busy}
-              onPress={() => link(member)}
+              onPress={() => link(entry, member)}
             />
           ))}
         </ListRow>

@@ -1,10 +1,11 @@
 import { nameProblem } from '@hoops/core/player/credentials.ts';
 import { LEVELS, POSITIONS } from '@hoops/core/player/terms.ts';
-import { readShirtNumber, shirtNumberProblem } from '@hoops/core/teams/roster.ts';
-import type { CoachedTeam, RosterEntry } from '@hoops/core/teams/team.ts';
+import { readShirtNumber, shirtNumberProblem, wearerOf } from '@hoops/core/teams/roster.ts';
+import type { CoachedTeam, EntryDetails, RosterEntry } from '@hoops/core/teams/team.ts';
 import { useNavigation } from '@react-navigation/native';
 import { FormikProvider } from 'formik';
-import { useRef, type ReactElement } from 'react';
+import pickBy from 'lodash/pickBy.js';
+import { useRef, useState, type ReactElement } from 'react';
 import type { TextInput } from 'react-native';
 import { toast } from '@/context/overlays';
 import { useAttempt, useTeamActions } from '@/hooks/teams/useTeamActions';
@@ -24,6 +25,8 @@ import { ListRow, SwitchRow } from '../ui/ListRow';
 import { Page } from '../ui/Page';
 import { EntryAccount } from './EntryAccount';
 
+type Field = keyof EntryDetails;
+
 /** Adds a player, or with `entry` edits one. */
 export function EntryForm({ team, entry }: { team: CoachedTeam; entry?: RosterEntry }): ReactElement {
   const t = useStrings(teamStrings);
@@ -35,6 +38,7 @@ export function EntryForm({ team, entry }: { team: CoachedTeam; entry?: RosterEn
   const { attempt, busy } = useAttempt();
   const nameInput = useRef<TextInput>(null);
   const addingMore = useRef(false);
+  const [hasAdded, setHasAdded] = useState(false);
 
   const form = useProblemForm({
     initialValues: {
@@ -47,15 +51,24 @@ export function EntryForm({ team, entry }: { team: CoachedTeam; entry?: RosterEn
     problemsOf: ({ name, number }) => ({ name: nameProblem(name), number: shirtNumberProblem(number) }),
     submit: async (typed) => {
       const details = { ...typed, number: readShirtNumber(typed.number) };
-      await (entry ? changeEntry(entry.id, details) : addEntry(details));
+      // Only what was edited here, so that another coach's change to the rest stays.
+      const edited = pickBy(details, (_, key) => typed[key as Field] !== form.initialValues[key as Field]);
+      if (!entry) await addEntry(details);
+      else if (form.dirty) await changeEntry(entry.id, edited);
       if (!addingMore.current) return leave();
       toast(t('added', { name: typed.name.trim() }), 'success');
+      setHasAdded(true);
       form.resetForm({ values: { ...typed, name: '', number: '' } });
       nameInput.current?.focus();
     },
   });
   const { values, setFieldValue, isSubmitting } = form;
-  const allowLeaving = useLeaveGuard(form.dirty);
+  const isDone = hasAdded && !values.name && !values.number;
+  const allowLeaving = useLeaveGuard(form.dirty && !isDone);
+  const wearer = wearerOf(
+    values.number,
+    team.roster.filter(({ id }) => id !== entry?.id),
+  );
 
   function leave(): void {
     allowLeaving();
@@ -83,7 +96,11 @@ export function EntryForm({ team, entry }: { team: CoachedTeam; entry?: RosterEn
         footer={
           <>
             <FormFailure strings={teamStrings} />
-            <Button label={common('save')} busy={isSubmitting} onPress={() => save(false)} />
+            <Button
+              label={common(isDone ? 'done' : 'save')}
+              busy={isSubmitting}
+              onPress={isDone ? leave : () => save(false)}
+            />
           </>
         }
       >
@@ -103,7 +120,13 @@ export function EntryForm({ team, entry }: { team: CoachedTeam; entry?: RosterEn
           autoCapitalize="words"
           autoCorrect={false}
         />
-        <FormField name="number" label={t('number')} hint={t('numberHint')} strings={teamStrings} inputMode="numeric" />
+        <FormField
+          name="number"
+          label={t('number')}
+          hint={wearer && !isSubmitting ? t('numberTaken', { name: wearer.name }) : t('numberHint')}
+          strings={teamStrings}
+          inputMode="numeric"
+        />
         <Labelled label={term('position')} hint={term(`position.${values.position}`)}>
           <Segmented
             label={term('position')}
@@ -114,6 +137,7 @@ export function EntryForm({ team, entry }: { team: CoachedTeam; entry?: RosterEn
         </Labelled>
         <Labelled label={term('level')}>
           <ChipChoice
+            paired
             label={term('level')}
             value={values.level}
             onChange={(level) => setFieldValue('level', level)}
@@ -132,7 +156,7 @@ export function EntryForm({ team, entry }: { team: CoachedTeam; entry?: RosterEn
             <Button look="destructive" label={t('removePlayer')} busy={busy} onPress={() => remove(entry)} />
           </>
         ) : (
-          <Button look="tinted" label={t('addAnother')} disabled={isSubmitting} onPress={() => save(true)} />
+          <Button look="tinted" label={t('addAnother')} disabled={isSubmitting || isDone} onPress={() => save(true)} />
         )}
       </Page>
     </FormikProvider>

@@ -4,6 +4,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { useRoomForIcons } from '@/hooks/combine/useRoomForIcons';
+import { coachingStrings } from '@/i18n/coaching';
 import { lineupStrings } from '@/i18n/lineup';
 import { useStrings } from '@/i18n/strings';
 import { teamStrings } from '@/i18n/teams';
@@ -17,12 +18,16 @@ import { Pill } from '../ui/Pill';
 import { Column } from '../ui/Stack';
 import { Txt } from '../ui/Txt';
 import { InviteCard } from './InviteCard';
+import { LinkOffers } from './LinkOffers';
 
 function RosterRow({ entry, onPress }: { entry: RosterEntry; onPress: () => void }): ReactElement {
   const say = useStrings(lineupStrings);
   const { name, overall, available } = entry;
   const caption = `${shirtAndPosition(entry.number, entry.position)} · ${useStrings(termStrings)(`level.${entry.level}`)}`;
-  const spoken = [name, caption, overall === null ? say('unrated') : say('say.rating', { rating: overall })];
+  const noAccount = useStrings(coachingStrings)('noAccount');
+  // Without an account no combine can ever rate them, which is the more useful thing to know.
+  const unrated = entry.userId ? say('unrated') : noAccount;
+  const spoken = [name, caption, overall === null ? unrated : say('say.rating', { rating: overall })];
   return (
     <ListRow
       leading={useRoomForIcons() && <Avatar tile name={name} url={entry.avatarUrl} />}
@@ -32,7 +37,7 @@ function RosterRow({ entry, onPress }: { entry: RosterEntry; onPress: () => void
       trailing={
         <Column gap={2} style={styles.status}>
           {overall !== null && <Txt kind="sheetTitle">{overall}</Txt>}
-          {overall === null && available && <Pill outlined accent="neutral" label={say('unrated')} />}
+          {overall === null && available && <Pill outlined accent="neutral" label={unrated} />}
           {!available && <Pill outlined accent="red" label={say('unavailable')} />}
         </Column>
       }
@@ -62,6 +67,7 @@ export function Roster({ team }: { team: CoachedTeam }): ReactElement {
       title={`${t('roster')} · ${team.roster.length}`}
       action={<Button compact look="tinted" icon="add" label={t('addPlayer')} onPress={() => open()} />}
     >
+      <LinkOffers team={team} />
       {team.roster.map((entry) => (
         <RosterRow key={entry.id} entry={entry} onPress={() => open(entry.id)} />
       ))}

@@ -1,5 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
-import { useErrorText } from '@/hooks/useErrorText';
+import { isGone, useErrorText } from '@/hooks/useErrorText';
 import { commonStrings } from '@/i18n/common';
 import { useStrings, type Strings } from '@/i18n/strings';
 import { Button } from './Button';
@@ -15,8 +15,10 @@ export function LoadFailure({
   onRetry: () => void;
 }): ReactElement {
   const t = useStrings(commonStrings);
+  const message = useErrorText(strings)(error);
+  if (isGone(error)) return <EmptyState icon="lock-closed-outline" message={message} />;
   return (
-    <EmptyState icon="cloud-offline-outline" message={useErrorText(strings)(error)}>
+    <EmptyState icon="cloud-offline-outline" message={message}>
       <Button look="secondary" label={t('retry')} onPress={onRetry} />
     </EmptyState>
   );
