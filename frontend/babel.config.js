@@ -1,3 +1,4 @@
 module.exports = {
   presets: ['babel-preset-expo'],
+  env: { test: { plugins: [require.resolve('./tests/support/importAsRequire')] } },
 };

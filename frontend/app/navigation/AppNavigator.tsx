@@ -95,7 +95,8 @@ export function AppNavigator({ firstTab }: { firstTab: TabName }): ReactElement 
       documentTitle={{ formatter: () => t('appName') }}
     >
       <Stack.Navigator
-        screenOptions={{ headerShown: false }}
+        // Since iOS 26 any drag to the right would leave the screen, on a diagram's progress bar too.
+        screenOptions={{ headerShown: false, fullScreenGestureEnabled: false }}
         screenLayout={({ children, navigation }) => (
           <CrashGuard onBack={() => navigation.popTo('Tabs')}>{children}</CrashGuard>
         )}

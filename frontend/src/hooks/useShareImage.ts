@@ -12,7 +12,7 @@ export function useShareImage(view: RefObject<View | null>, name: string): { sha
   const { mutate, isPending } = useMutation({
     mutationFn: async () => {
       await requireConnection();
-      if (view.current) await shareImage(await captureImage(view.current, name), name);
+      if (view.current) await shareImage(await captureImage(view.current), name);
     },
     onError: (error) => toast(errorText(error), 'problem'),
   });

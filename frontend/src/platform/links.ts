@@ -1,17 +1,17 @@
-import { addEventListener, createURL, getLinkingURL } from 'expo-linking';
+import { clearInitialURL, createURL, getLinkingURL } from 'expo-linking';
 
 export const LINK_PREFIXES = [createURL('/')];
 
-let waiting = getLinkingURL();
-// A link may arrive during sign-in or onboarding, before there is a navigator to hear of it.
-addEventListener('url', ({ url }) => (waiting = url));
-
+/**
+ * The latest link, which may have come during sign-in, before there was a navigator. Read each time: Android can
+ * reopen a closed app with a new link and the old JavaScript.
+ */
 export function waitingLink(): string | null {
-  return waiting;
+  return getLinkingURL();
 }
 
 export function forgetLink(): void {
-  waiting = null;
+  clearInitialURL();
 }
 
 /** A link to one of the app's screens, such as `join/ABC123`. */

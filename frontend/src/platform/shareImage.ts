@@ -4,11 +4,9 @@ import { captureRef } from 'react-native-view-shot';
 import { writePicture } from './files';
 
 /** A PNG of the view. Not as a file of view-shot's: iOS ignores its name, and Android refuses one under three letters. */
-export function captureImage(view: View, _name?: string): Promise<string> {
+export function captureImage(view: View): Promise<string> {
   return captureRef(view, { format: 'png', result: 'data-uri' });
 }
-
-export const captureDataUri = captureImage;
 
 export async function shareImage(dataUri: string, name: string): Promise<void> {
   const { uri, type } = writePicture(dataUri, `${name}.png`);

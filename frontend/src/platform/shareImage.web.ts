@@ -10,8 +10,6 @@ export async function captureImage(view: View): Promise<string> {
   return (await html2canvas(view as unknown as HTMLElement, options)).toDataURL('image/png');
 }
 
-export const captureDataUri = captureImage;
-
 /** In a browser, sharing is a download. */
 export async function shareImage(uri: string, name: string): Promise<void> {
   download(uri, `${name}.png`);

@@ -10,7 +10,7 @@ jest.mock('expo-sqlite', () => ({ openDatabaseAsync: require('./sqlite').openSql
 jest.mock('expo-linking', () => ({
   createURL: (path) => `hoopscoach://${path.replace(/^\//, '')}`,
   getLinkingURL: () => null,
-  addEventListener: () => ({ remove() {} }),
+  clearInitialURL() {},
 }));
 jest.mock('expo-audio', () => ({
   createAudioPlayer: () => ({ play() {}, seekTo: async () => {}, remove() {} }),

@@ -6,7 +6,7 @@ import { commonStrings } from '@/i18n/common';
 import { pictureStrings } from '@/i18n/pictures';
 import { useStrings } from '@/i18n/strings';
 import { SERVER_URL } from '@/platform/serverUrl';
-import { captureDataUri } from '@/platform/shareImage';
+import { captureImage } from '@/platform/shareImage';
 import { shareText } from '@/platform/shareText';
 import { Button } from '../ui/Button';
 import { UploadTrouble } from './UploadTrouble';
@@ -36,7 +36,7 @@ export function CardLink({ view }: { view: RefObject<View | null> }): ReactEleme
 
   async function makeLink(): Promise<void> {
     if (!(await ask({ title: t('makeLinkTitle'), message: t('makeLinkHint'), confirmLabel: t('makeLink') }))) return;
-    upload.start(async () => (view.current ? captureDataUri(view.current) : undefined));
+    upload.start(async () => (view.current ? captureImage(view.current) : undefined));
   }
 
   return (
