@@ -2,6 +2,7 @@ import { readFileSync } from 'node:fs';
 import type { Page } from '@playwright/test';
 import { addCombine } from './support/combines.ts';
 import { button, expect, goOffline, goOnline, shownText, test } from './support/fixtures.ts';
+import { PASSWORD, signIn } from './support/people.ts';
 
 const field = (page: Page, name: string) => page.getByRole('textbox', { name, exact: true });
 const card = (page: Page) => page.getByRole('img', { name: /^Sample Player\. / });
@@ -168,4 +169,18 @@ test('the stopwatch beeps its countdown and fills in the time', async ({ newPers
 
   await expect(field(page, 'Time')).toHaveValue('3.87');
   expect(await beeps.jsonValue()).toEqual([660, 660, 660, 1320]);
+});
+
+test('onboarding leads straight into the first combine, and Back to its list of tests', async ({
+  server,
+  newPhone,
+}) => {
+  const account = { email: 'rookie@example.com', password: PASSWORD, displayName: 'Sample Rookie', handle: 'rookie' };
+  await server.app.inject({ method: 'POST', url: '/auth/signup', payload: { ...account, under16: true } });
+  const page = await newPhone();
+  await signIn(page, server.url, account);
+  for (const name of [/^SG/, 'Beginner']) await page.getByRole('radio', { name }).tap();
+  await page.getByRole('checkbox', { name: 'Passing' }).tap();
+  for (const name of ['Continue', 'Start combine', 'Start: Standing vertical', 'Back']) await button(page, name).tap();
+  await expect(shownText(page, 'Run your first combine')).toBeVisible();
 });

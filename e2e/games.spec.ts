@@ -65,6 +65,7 @@ test('acceptance 7: ten rebounds unlock their badge, which is announced once', a
   await expect(shownText(page, 'Badge unlocked: Double-digit rebounds')).toBeVisible();
   await tab(page, 'Profile').tap();
   await button(page, 'Badges, 2 of 50 earned').tap();
+  await expect(shownText(page, /^Latest: .*Double-digit rebounds/)).toBeVisible();
   await expect(page.getByRole('group', { name: /^Double-digit rebounds, .*, Earned/ })).toBeAttached();
   await expect(page.getByRole('group', { name: /^Glass cleaner, .*, Locked, 10 of 15/ })).toBeAttached();
 

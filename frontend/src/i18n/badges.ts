@@ -4,6 +4,7 @@ export const badgeStrings = defineStrings('badges', {
   en: {
     title: 'Badges',
     earnedCount: '{{earned}} of {{all}} earned',
+    latest: 'Latest: {{names}}',
     locked: 'Locked',
     earned: 'Earned',
     progress: '{{amount}} of {{threshold}}',
@@ -86,6 +87,7 @@ export const badgeStrings = defineStrings('badges', {
   de: {
     title: 'Abzeichen',
     earnedCount: '{{earned}} von {{all}} verdient',
+    latest: 'Zuletzt: {{names}}',
     locked: 'Gesperrt',
     earned: 'Verdient',
     progress: '{{amount}} von {{threshold}}',

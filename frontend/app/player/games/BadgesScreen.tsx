@@ -11,11 +11,18 @@ import { badgeStrings } from '@/i18n/badges';
 import { useStrings } from '@/i18n/strings';
 import { GUTTER } from '@/theme/layout';
 
+const LATEST_SHOWN = 3;
+
 export function BadgesScreen(): ReactElement {
   const t = useStrings(badgeStrings);
   const badges = useBadges();
   const { earned } = badges;
   const count = t('earnedCount', { earned: earned.size, all: BADGES.length });
+  // The grid starts with streaks, so a new player would otherwise see only locked badges.
+  const latest = [...earned]
+    .sort(([, a], [, b]) => Date.parse(b.earnedAt ?? '') - Date.parse(a.earnedAt ?? '') || 0)
+    .slice(0, LATEST_SHOWN)
+    .map(([id]) => t(`name.${id}`));
 
   const header = (
     <Card look="hero">
@@ -23,6 +30,7 @@ export function BadgesScreen(): ReactElement {
         {count}
       </Txt>
       <ProgressBar share={earned.size / BADGES.length} label={count} tone="onBlue" track="blueWell" height={8} />
+      {latest.length > 0 && <Txt tone="onBlue">{t('latest', { names: latest.join(', ') })}</Txt>}
     </Card>
   );
   return (

@@ -72,8 +72,8 @@ export function NewResult({ testId, onNext, onFinished }: NewResultProps): React
           <>
             <Button label={t('saveNext')} onPress={() => void save(next)} />
             <Row spread gap={0}>
-              <Button compact look="link" label={t('skip')} onPress={() => void skipTo(next)} />
-              <Button compact look="link" {...ending} style={styles.ending} />
+              <Button compact look="link" label={t('skip')} onPress={() => void skipTo(next)} style={styles.link} />
+              <Button compact look="link" {...ending} style={[styles.link, styles.ending]} />
             </Row>
           </>
         ) : (
@@ -84,4 +84,4 @@ export function NewResult({ testId, onNext, onFinished }: NewResultProps): React
   );
 }
 
-const styles = StyleSheet.create({ ending: { flexShrink: 1 } });
+const styles = StyleSheet.create({ link: { paddingHorizontal: 8 }, ending: { flexShrink: 1 } });
