@@ -3,6 +3,7 @@ import type { Position, Skill } from '@hoops/core/player/terms.ts';
 /** A made-up player. */
 export interface Character {
   name: string;
+  handle: string;
   number: number;
   position: Position;
   /** From 0 to 1: how far up the Intermediate scale the player began. */
@@ -16,6 +17,7 @@ export interface Character {
 }
 
 function character(
+  firstName: string,
   role: string,
   number: number,
   position: Position,
@@ -24,29 +26,38 @@ function character(
   focusSkills: Skill[] | null,
 ): Character {
   const growth = Object.fromEntries((focusSkills ?? []).map((skill) => [skill, 0.15]));
-  return { name: `Sample ${role}`, number, position, talent, minutes, growth, focusSkills };
+  return {
+    name: `${firstName} Sample`,
+    handle: `sample_${role}`,
+    number,
+    position,
+    talent,
+    minutes,
+    growth,
+    focusSkills,
+  };
 }
 
 /** One focus skill grows, one stalls and one slips, so that Progress has each verdict to show. */
 export const GUARD: Character = {
-  ...character('Guard', 7, 'PG', 0.58, 32, ['shooting', 'ballHandling', 'freeThrows']),
+  ...character('Mia', 'guard', 7, 'PG', 0.58, 32, ['shooting', 'ballHandling', 'freeThrows']),
   growth: { shooting: 0.3, finishing: 0.25, jumping: 0.1, speed: 0.1, footwork: 0.06, freeThrows: -0.22 },
 };
 
-/** The first five start, from PG to C. No two share an initial, since the court shortens names to it. */
+/** The first five start, from PG to C. */
 export const ROSTER: Character[] = [
   GUARD,
-  character('Shooter', 3, 'SG', 0.66, 28, ['shooting', 'speed']),
-  character('Wing', 11, 'SF', 0.7, 28, ['finishing', 'footwork']),
-  character('Forward', 21, 'PF', 0.56, 26, ['jumping', 'freeThrows']),
-  character('Center', 33, 'C', 0.52, 24, ['finishing', 'conditioning']),
-  character('Playmaker', 1, 'PG', 0.46, 12, ['passing', 'shooting']),
-  character('Driver', 9, 'SG', 0.5, 14, ['finishing']),
-  character('Hustler', 14, 'SF', 0.42, 12, ['shooting', 'footwork']),
-  character('Leaper', 24, 'PF', 0.38, 10, ['freeThrows']),
-  character('Big', 42, 'C', 0.32, 8, ['footwork', 'conditioning']),
-  character('Rookie', 5, 'SG', 0.2, 3, null),
-  character('Newcomer', 17, 'PF', 0.2, 3, null),
+  character('Jonas', 'shooter', 3, 'SG', 0.66, 28, ['shooting', 'speed']),
+  character('Aylin', 'wing', 11, 'SF', 0.7, 28, ['finishing', 'footwork']),
+  character('Noah', 'forward', 21, 'PF', 0.56, 26, ['jumping', 'freeThrows']),
+  character('Lena', 'center', 33, 'C', 0.52, 24, ['finishing', 'conditioning']),
+  character('Elias', 'playmaker', 1, 'PG', 0.46, 12, ['passing', 'shooting']),
+  character('Tariq', 'driver', 9, 'SG', 0.5, 14, ['finishing']),
+  character('Ben', 'hustler', 14, 'SF', 0.42, 12, ['shooting', 'footwork']),
+  character('Kofi', 'leaper', 24, 'PF', 0.38, 10, ['freeThrows']),
+  character('Ida', 'big', 42, 'C', 0.32, 8, ['footwork', 'conditioning']),
+  character('Finn', 'rookie', 5, 'SG', 0.2, 3, null),
+  character('Zoe', 'newcomer', 17, 'PF', 0.2, 3, null),
 ];
 
 /** What a position is better or worse at than the player's talent alone would say. */

@@ -14,7 +14,7 @@ export interface Demo {
   password: string;
   coach: Person;
   assistant: Person;
-  /** Sample Guard, who has the full history. */
+  /** Mia Sample, who has the full history. */
   player: Person;
   teammates: Person[];
   teamId: string;
@@ -44,12 +44,12 @@ async function gatherTeam(
   const members: Member[] = [];
   const entryIds: string[] = [];
   for (const character of ROSTER) {
-    const { name, number, position, focusSkills } = character;
+    const { name, handle, number, position, focusSkills } = character;
     if (!focusSkills) {
       entryIds.push((await coach.call('POST', `${path}/players`, { name, number, position, level: 'beginner' })).id);
       continue;
     }
-    const person = await signUp(url, name, { timeZone, position, focusSkills });
+    const person = await signUp(url, name, { handle, timeZone, position, focusSkills });
     const { myEntryId } = await person.call('POST', '/teams/join', { code: inviteCode });
     await coach.call('PATCH', `${path}/players/${myEntryId}`, { number });
     entryIds.push(myEntryId);

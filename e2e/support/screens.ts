@@ -58,13 +58,13 @@ export async function screensOf(demo: Demo): Promise<Screen[]> {
     ['SharedPlay', `my-${team}/plays/${playId}`, 'You start at PG', 'Du startest als PG'],
   ];
   const coach: Row[] = [
-    ['Team', 'coach/team', 'Sample Rookie'],
+    ['Team', 'coach/team', 'Finn Sample'],
     ['NewTeam', 'new-team', 'See Pro', 'Pro ansehen'],
     ['TeamSettings', `${team}/settings`, 'Sample Assistant'],
     ['RosterEntry', `${team}/roster/${entryId}`, 'Shirt number', 'Trikotnummer'],
     ['Lineup', `${team}/lineup`, 'Bench · 7', 'Bank · 7'],
     ['TeamGames', `coach/${team}/games`, 'Season averages', 'Saisonschnitt'],
-    ['PlayerOverview', `${team}/players`, 'Sample Wing'],
+    ['PlayerOverview', `${team}/players`, 'Aylin Sample'],
     ['PlayerView', `${team}/players/${entryId}`, 'Strengths', 'Stärken'],
     ['EndorseDrill', `${team}/players/${entryId}/endorse`, 'One-hand form shooting', 'Einhändige'],
     ['Practice', 'coach/practice', 'Perimeter practice', 'Training: Distanz'],
