@@ -1,6 +1,23 @@
+import type { Page } from '@playwright/test';
 import { button, expect, shownText, tab, test } from './support/fixtures.ts';
 import { PASSWORD } from './support/people.ts';
 import { createTeam } from './support/teams.ts';
+import { doubleTap } from './support/touch.ts';
+
+/** Up to the last step of onboarding. */
+async function signUp(page: Page) {
+  await button(page, 'New here? Sign up').tap();
+  await page.getByLabel('Name', { exact: true }).fill('Sample Rookie');
+  await page.getByLabel('Handle').fill('rookie');
+  await page.getByLabel('Email').fill('rookie@example.com');
+  await page.getByLabel('Password', { exact: true }).fill(PASSWORD);
+  await page.getByRole('radio', { name: 'Under 16' }).tap();
+  await button(page, 'Create account').tap();
+  await page.getByRole('radio', { name: /^SG/ }).tap();
+  await page.getByRole('radio', { name: 'Beginner' }).tap();
+  await page.getByRole('checkbox', { name: 'Speed' }).tap();
+  await button(page, 'Continue').tap();
+}
 
 test('a coach founds a team, builds its roster and meets the Free limit', async ({ newPerson, phoneOf }) => {
   const page = await phoneOf(await newPerson({ coachModeOn: true }), 'coach/team');
@@ -70,17 +87,7 @@ test('an invite link carries a newcomer through sign-up to the team, read-only',
   await setFive('Mia');
   const page = await newPhone();
   await page.goto(`${server.url}/app/join/${inviteCode.toLowerCase()}`);
-  await button(page, 'New here? Sign up').tap();
-  await page.getByLabel('Name', { exact: true }).fill('Sample Rookie');
-  await page.getByLabel('Handle').fill('rookie');
-  await page.getByLabel('Email').fill('rookie@example.com');
-  await page.getByLabel('Password', { exact: true }).fill(PASSWORD);
-  await page.getByRole('radio', { name: 'Under 16' }).tap();
-  await button(page, 'Create account').tap();
-  await page.getByRole('radio', { name: /^SG/ }).tap();
-  await page.getByRole('radio', { name: 'Beginner' }).tap();
-  await page.getByRole('checkbox', { name: 'Speed' }).tap();
-  await button(page, 'Continue').tap();
+  await signUp(page);
   await button(page, 'Skip').tap();
 
   await expect(shownText(page, /coaches will see/)).toBeVisible();
@@ -94,6 +101,18 @@ test('an invite link carries a newcomer through sign-up to the team, read-only',
   await expect(button(page, /^Join a team/)).toBeVisible();
   await expect(button(page, /^Sample Hawks/)).toHaveCount(0);
   expect((await coach.call('GET', path)).roster).toHaveLength(7);
+});
+
+test('a newcomer goes from onboarding straight to coaching, double taps and all', async ({ server, newPhone }) => {
+  const page = await newPhone();
+  await page.goto(`${server.url}/app/`);
+  await signUp(page);
+  await button(page, "I'm here to coach").tap();
+  await button(page, 'Create team').tap();
+  await page.getByLabel('Team name').fill('Sample Owls');
+  await doubleTap(button(page, 'Create team'));
+  await expect(page.getByTestId('player-code')).toBeVisible();
+  await expect(tab(page, 'Team')).toHaveAttribute('aria-selected', 'true');
 });
 
 test('a staff code makes an assistant, who can take over and delete the team', async ({

@@ -31,7 +31,8 @@ const markersAtRest = (page: Page) =>
 
 /** One touch stroke through the targets, on a court that is not zoomed. */
 export async function stroke(page: Page, ...targets: Target[]) {
-  await page.getByTestId('board').waitFor();
+  // A trial waits until nothing covers the board, such as the shield against a double tap.
+  await page.getByTestId('board').tap({ trial: true });
   await markersAtRest(page);
   await touchDrag(page, await Promise.all(targets.map((target) => pointOnBoard(page, target))));
   await markersAtRest(page);

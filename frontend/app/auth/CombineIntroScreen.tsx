@@ -12,13 +12,18 @@ import { onboardingStrings } from '@/i18n/onboarding';
 import { useStrings } from '@/i18n/strings';
 import { termStrings } from '@/i18n/terms';
 
-export function CombineIntroScreen({ onStart, onSkip }: { onStart: () => void; onSkip: () => void }): ReactElement {
+export function CombineIntroScreen({
+  onStart,
+  onSkip,
+  onCoach,
+}: Record<'onStart' | 'onSkip' | 'onCoach', () => void>): ReactElement {
   const t = useStrings(onboardingStrings);
   const term = useStrings(termStrings);
   const footer = (
     <>
       <Button label={t('start')} icon="stopwatch-outline" onPress={onStart} />
       <Button label={t('skip')} look="secondary" onPress={onSkip} />
+      <Button label={t('coach')} look="link" onPress={onCoach} />
     </>
   );
   return (

@@ -1,6 +1,7 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useCallback, useRef } from 'react';
 import { ask } from '@/context/overlays';
+import { absorbDoubleTap } from '@/context/tapShield';
 import { commonStrings } from '@/i18n/common';
 import { translate } from '@/i18n/strings';
 
@@ -22,5 +23,7 @@ export function useLeaveGuard(unsaved: boolean): () => void {
   });
   return useCallback(() => {
     released.current = true;
+    // The screen underneath has its tab bar where the Save button was.
+    absorbDoubleTap();
   }, []);
 }

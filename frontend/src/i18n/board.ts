@@ -81,7 +81,7 @@ export const boardStrings = defineStrings('board', {
     tools: 'Werkzeuge',
     'tool.move': 'Ziehen',
     'tool.auto': 'Auto',
-    'tool.erase': 'Radieren',
+    'tool.erase': 'Löschen',
     'kind.cut': 'Cut',
     'kind.pass': 'Pass',
     'kind.dribble': 'Dribbeln',

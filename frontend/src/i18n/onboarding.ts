@@ -27,6 +27,7 @@ export const onboardingStrings = defineStrings('onboarding', {
     planBody: 'Your plan aims at your two lowest categories.',
     start: 'Start combine',
     skip: 'Skip',
+    coach: "I'm here to coach",
   },
   de: {
     step: 'Schritt {{step}} von 2',
@@ -54,5 +55,6 @@ export const onboardingStrings = defineStrings('onboarding', {
     planBody: 'Dein Plan zielt auf deine zwei schwächsten Kategorien.',
     start: 'Combine starten',
     skip: 'Überspringen',
+    coach: 'Ich bin Coach',
   },
 });

@@ -10,6 +10,7 @@ import { FormField } from '@/components/ui/FormField';
 import { Notice, Spinner } from '@/components/ui/Notice';
 import { Page } from '@/components/ui/Page';
 import { Txt } from '@/components/ui/Txt';
+import { absorbDoubleTap } from '@/context/tapShield';
 import { useCurrentTeam } from '@/hooks/teams/useCurrentTeam';
 import { useInvite } from '@/hooks/teams/useInvite';
 import { useAttempt, useTeamActions } from '@/hooks/teams/useTeamActions';
@@ -34,6 +35,7 @@ function Invitation({ code, navigation }: { code: string; navigation: Navigation
   const changeSettings = useChangeSettings();
 
   async function enter({ teamId, role, joined }: InvitePreview): Promise<void> {
+    absorbDoubleTap();
     if (!joined) await join(code);
     if (role === 'player') return navigation.replace('MyTeam', { teamId });
     choose(teamId);

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
+import { absorbDoubleTap } from '@/context/tapShield';
 import { commonStrings } from '@/i18n/common';
 import { playStrings } from '@/i18n/plays';
 import { useStrings } from '@/i18n/strings';
@@ -22,6 +23,13 @@ export function BoardHeader({ title, state, busy, onPress }: BoardHeaderProps): 
   const t = useStrings(playStrings);
   const common = useStrings(commonStrings);
   const next = state === 'saved' || state === 'waiting' ? 'share' : 'save';
+
+  function goOn(): void {
+    // Share takes the place of Save, and a double tap must not show the team a play.
+    absorbDoubleTap();
+    onPress(next);
+  }
+
   return (
     <Row gap={4} style={styles.header}>
       <IconButton look="bare" icon="arrow-back" label={common('back')} onPress={() => onPress('back')} />
@@ -39,7 +47,7 @@ export function BoardHeader({ title, state, busy, onPress }: BoardHeaderProps): 
           busy={busy}
           look={next === 'share' ? 'success' : 'primary'}
           label={common(next)}
-          onPress={() => onPress(next)}
+          onPress={goOn}
         />
       )}
       <IconButton

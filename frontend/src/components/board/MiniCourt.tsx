@@ -3,6 +3,7 @@ import { miniatureOf, MINIATURE_VIEWS, type Extent } from '@hoops/core/board/pic
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import Svg, { G } from 'react-native-svg';
+import { useCourtInks } from '@/hooks/court/useCourtInks';
 import { Shapes } from '../court/Shapes';
 
 /** A few frames as one thumbnail that fills its parent. A full court lies on its side. */
@@ -16,6 +17,7 @@ export function MiniCourt({
   withDefence?: boolean;
 }): ReactElement {
   const { x, y, width, height } = MINIATURE_VIEWS[extent];
+  const { apron } = useCourtInks();
   const onSide = extent === 'full';
   return (
     <Svg
@@ -23,7 +25,7 @@ export function MiniCourt({
       width="100%"
       height="100%"
       viewBox={(onSide ? [y, -x - width, height, width] : [x, y, width, height]).join(' ')}
-      style={styles.inert}
+      style={[styles.inert, { backgroundColor: apron }]}
     >
       <G transform={onSide ? 'rotate(-90)' : undefined}>
         <Shapes shapes={miniatureOf(frames, extent, withDefence)} />

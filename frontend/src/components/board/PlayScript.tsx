@@ -77,7 +77,7 @@ const useStyles = themedStyles((colors) => ({
   card: { borderRadius: 18, borderWidth: 1, borderColor: colors.border, backgroundColor: colors.card },
   content: { paddingHorizontal: 12, paddingVertical: 4 },
   row: { flexDirection: 'row', alignItems: 'center', gap: 10 },
-  openRow: { paddingVertical: 6 },
+  openRow: { paddingVertical: 6, alignItems: 'flex-start' },
   caption: { flex: 1 },
   disc: {
     width: 26,

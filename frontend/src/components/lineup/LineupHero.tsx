@@ -25,7 +25,8 @@ export function LineupHero({ team, onPress }: { team: CoachedTeam; onPress: () =
   const { shortName } = useLineupWords(team.roster);
   const starters = startersOf(lineup, team.roster);
   const count = starters.filter(Boolean).length;
-  const state = count > 0 ? t('fiveSet', { count }) : t('setFive');
+  const out = starters.filter((starter) => starter && !starter.available).length;
+  const state = count > 0 ? t(out > 0 ? 'fiveSetWithOut' : 'fiveSet', { count, out }) : t('setFive');
   return (
     <Tap label={`${title}, ${state}`} onPress={onPress}>
       <Card look="hero" style={styles.card}>

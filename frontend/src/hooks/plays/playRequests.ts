@@ -11,6 +11,7 @@ import { translate } from '@/i18n/strings';
 import { draftKey, dropDraft, keepDraft, WAITING_KEY } from '@/offline/playDrafts';
 import type { Workspace } from '@/offline/workspace';
 import { serverNow } from '../useNow';
+import { serverRead } from '../useServerRead';
 import { reportingFailure } from '../useWorkspace';
 import { teamPlaysPath } from './useTeamPlays';
 
@@ -39,10 +40,13 @@ export const discardDraft = ({ values }: Workspace, play: PlayKey): void =>
 
 /** Puts the server's answer into the team's list at once. Without `play`, it takes the play out. */
 async function showInList({ queries }: Workspace, { id, teamId }: PlayKey, play?: Play): Promise<void> {
-  const queryKey = [teamPlaysPath(teamId)];
+  const list = serverRead<List<Play>>(teamPlaysPath(teamId));
+  const { queryKey } = list;
+  // An upload in the background may come before the list was opened, and must not stand in for all of it.
+  if (!queries.getQueryData(queryKey)) await queries.prefetchQuery(list);
   await queries.cancelQueries({ queryKey });
-  queries.setQueryData<List<Play>>(queryKey, (list) => ({
-    items: [...(play ? [play] : []), ...(list?.items ?? []).filter((other) => other.id !== id)],
+  queries.setQueryData<List<Play>>(queryKey, (known) => ({
+    items: [...(play ? [play] : []), ...(known?.items ?? []).filter((other) => other.id !== id)],
   }));
 }
 
