@@ -1,4 +1,3 @@
-import { pageOf } from '@hoops/core/board/board.ts';
 import { isWaiting } from '@hoops/core/board/playbook.ts';
 import { useCallback, useEffect, useState, type ReactElement } from 'react';
 import { BoardHeader, type HeaderButton, type PlayState } from '@/components/board/BoardHeader';
@@ -27,8 +26,8 @@ function stateOf({ saved, draft }: OpenPlay): PlayState {
 function Editor({ play, route, navigation }: ScreenProps<'Board'> & { play: OpenPlay }): ReactElement {
   const t = useStrings(playStrings);
   const backToBoard = useStrings(boardStrings)('backToBoard');
-  const [board, change] = useBoard(play);
-  const [extent, onExtent] = useExtent(pageOf(board).frames);
+  const [store, change] = useBoard(play);
+  const [extent, onExtent] = useExtent(play.frames);
   const [menu, setMenu] = useState<MenuPage>();
   const [previewing, setPreviewing] = useState(false);
   const preview = useCallback(() => setPreviewing(true), []);
@@ -64,9 +63,9 @@ function Editor({ play, route, navigation }: ScreenProps<'Board'> & { play: Open
       footer={previewing && <Button look="secondary" icon="create-outline" label={backToBoard} onPress={endPreview} />}
     >
       {previewing ? (
-        <PlayPlayer frames={pageOf(board).frames} label={title} />
+        <PlayPlayer frames={play.frames} label={title} />
       ) : (
-        <TacticBoard {...{ board, change, extent, onExtent }} onPreview={preview} />
+        <TacticBoard {...{ store, change, extent, onExtent }} onPreview={preview} />
       )}
       {menu && (
         <PlayMenu

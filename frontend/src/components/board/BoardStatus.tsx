@@ -3,7 +3,7 @@ import { MAX_PLAY_FRAMES } from '@hoops/core/board/play.ts';
 import { firstProblem, lineProblems } from '@hoops/core/board/problems.ts';
 import { useEffect, useMemo, type ReactElement } from 'react';
 import { AccessibilityInfo, StyleSheet, View } from 'react-native';
-import { useAfterPaint } from '@/hooks/plays/useAfterPaint';
+import { useAfterPaint } from '@/hooks/useAfterPaint';
 import { useFrameWords } from '@/hooks/plays/useFrameWords';
 import { boardStrings } from '@/i18n/board';
 import { useStrings } from '@/i18n/strings';

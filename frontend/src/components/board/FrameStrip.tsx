@@ -6,10 +6,11 @@ import isEqual from 'lodash/isEqual.js';
 import range from 'lodash/range.js';
 import { memo, useCallback, useEffect, useRef, type ReactElement } from 'react';
 import { FlatList, View } from 'react-native';
-import { useAfterPaint } from '@/hooks/plays/useAfterPaint';
+import { useAfterPaint } from '@/hooks/useAfterPaint';
 import type { ChangeBoard } from '@/hooks/plays/useBoard';
 import { boardStrings } from '@/i18n/board';
 import { useStrings } from '@/i18n/strings';
+import { afterPaint } from '@/platform/afterPaint';
 import { themedStyles } from '@/theme/usePalette';
 import { IconButton } from '../ui/Button';
 import { Icon } from '../ui/Icon';
@@ -72,7 +73,8 @@ const Strip = memo(function Strip({ frames, at, change, onPreview, onOpenFrame }
     () => list.current?.scrollToOffset({ offset: Math.max(0, (at - 1.5) * STRIDE), animated: false }),
     [at],
   );
-  useEffect(reveal, [reveal]);
+  // Scrolling forces a layout, so it waits for the frame's own.
+  useEffect(() => afterPaint(reveal), [reveal]);
 
   const press = useCallback(
     (index: number, open: boolean) => (open ? onOpenFrame?.() : change((board) => showFrame(board, index))),

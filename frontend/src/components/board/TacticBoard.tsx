@@ -1,12 +1,15 @@
 import { pageOf, type Board } from '@hoops/core/board/board.ts';
 import { frameCount } from '@hoops/core/board/frames.ts';
 import { BOARD_VIEWS, type Extent } from '@hoops/core/board/picture.ts';
-import { useCallback, useState, type ReactElement } from 'react';
+import { memo, useCallback, useState, type ReactElement } from 'react';
 import { ScrollView, StyleSheet, View, type LayoutRectangle } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import type { ChangeBoard } from '@/hooks/plays/useBoard';
+import { useAfterPaint } from '@/hooks/useAfterPaint';
+import { useObserved } from '@/hooks/useObserved';
 import { boardStrings } from '@/i18n/board';
 import { useStrings } from '@/i18n/strings';
+import type { Observable } from '@/observable';
 import { TOUCH, useIsWide } from '@/theme/layout';
 import { Card } from '../ui/Card';
 import { Sheet } from '../ui/Sheet';
@@ -31,26 +34,47 @@ function fitCourt(room: Size, aspect: number, buttons: number): { width: number;
 }
 
 interface TacticBoardProps {
-  board: Board;
+  store: Observable<Board>;
   change: ChangeBoard;
   extent: Extent;
   onExtent: (extent: Extent) => void;
   onPreview: () => void;
 }
 
-export function TacticBoard({ board, change, extent, onExtent, onPreview }: TacticBoardProps): ReactElement {
+interface FrameSheetProps {
+  board: Board;
+  change: ChangeBoard;
+  visible: boolean;
+  title: string;
+  onClose: () => void;
+}
+
+/** While it is shut, a stroke does not render it. */
+const FrameSheet = memo(
+  function FrameSheet({ board, change, ...sheet }: FrameSheetProps) {
+    return (
+      <Sheet {...sheet}>
+        <FrameDetails board={board} change={change} onDone={sheet.onClose} />
+      </Sheet>
+    );
+  },
+  (before, now) => !before.visible && !now.visible,
+);
+
+export const TacticBoard = memo(function TacticBoard({ store, change, extent, onExtent, onPreview }: TacticBoardProps): ReactElement {
   const t = useStrings(boardStrings);
+  const board = useObserved(store);
   const isWide = useIsWide();
   const { frames, at } = pageOf(board);
   const [room, setRoom] = useState<Size>({ width: 0, height: 0 });
   const [detailed, setDetailed] = useState(false);
   const openFrame = useCallback(() => setDetailed(true), []);
-  const closeFrame = (): void => setDetailed(false);
+  const closeFrame = useCallback(() => setDetailed(false), []);
 
   const whole = BOARD_VIEWS[extent];
   const { width, beside, spare } = fitCourt(room, whole.width / whole.height, isWide ? 0 : BUTTON_ROOM);
 
-  const { past, future } = board.history;
+  const { past, future } = useAfterPaint(board.history);
   const editing = { board, change };
   const title = t('frameOf', { frame: at + 1, count: frameCount(frames) });
   const buttons = (
@@ -93,14 +117,12 @@ export function TacticBoard({ board, change, extent, onExtent, onPreview }: Tact
       ) : (
         <>
           <Dock {...editing} onPreview={onPreview} onOpenFrame={openFrame} />
-          <Sheet visible={detailed} title={title} onClose={closeFrame}>
-            <FrameDetails {...editing} onDone={closeFrame} />
-          </Sheet>
+          <FrameSheet {...editing} visible={detailed} title={title} onClose={closeFrame} />
         </>
       )}
     </GestureHandlerRootView>
   );
-}
+});
 
 const styles = StyleSheet.create({
   board: { flex: 1, paddingHorizontal: 6, paddingBottom: 8 },

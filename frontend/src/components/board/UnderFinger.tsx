@@ -5,14 +5,13 @@ import { markerRadius, type CourtView } from '@hoops/core/court/view.ts';
 import { memo, type ReactElement } from 'react';
 import { View, type ViewStyle } from 'react-native';
 import Animated, { useAnimatedProps, useAnimatedStyle } from 'react-native-reanimated';
-import { Path } from 'react-native-svg';
 import type { LiveTouch } from '@/hooks/plays/useBoardTouch';
 import { useObserved } from '@/hooks/useObserved';
+import { OWN_LAYER } from '@/platform/ownLayer';
 import { themedStyles, usePalette } from '@/theme/usePalette';
 import { MarkerGlyph } from '../court/MarkerGlyph';
+import { ChangingPath } from '../court/ChangingPath';
 import { CourtCanvas } from '../court/Shapes';
-
-const AnimatedPath = Animated.createAnimatedComponent(Path);
 
 /** Wide enough to show around a thumb. */
 const RING = 64;
@@ -46,8 +45,8 @@ export const UnderFinger = memo(function UnderFinger({
 
   return (
     <>
-      <CourtCanvas view={view}>
-        <AnimatedPath
+      <CourtCanvas view={view} changing>
+        <ChangingPath
           animatedProps={inked}
           fill="none"
           stroke={tool === 'erase' ? colors.red : colors.blueText}
@@ -75,6 +74,7 @@ export function Handles({ handles, view, width }: OnCourt & { handles: Grip[] })
 
 const useStyles = themedStyles((colors) => ({
   ring: {
+    ...OWN_LAYER,
     position: 'absolute',
     left: -RING / 2,
     top: -RING / 2,

@@ -4,8 +4,8 @@ import { NO_PATH } from '@hoops/core/court/layers.ts';
 import { memo, useMemo } from 'react';
 import { useAnimatedProps, type SharedValue } from 'react-native-reanimated';
 import { useCourtInks } from '@/hooks/court/useCourtInks';
+import { ChangingPath } from './ChangingPath';
 import { CourtCanvas, paintProps } from './Shapes';
-import { AnimatedPath } from './StageLines';
 
 export const Arms = memo(function Arms({
   choreography,
@@ -18,7 +18,7 @@ export const Arms = memo(function Arms({
   const animatedProps = useAnimatedProps(() => ({ d: armsAt(arms, time.get()) || NO_PATH }));
   return (
     <CourtCanvas view={choreography.view}>
-      <AnimatedPath
+      <ChangingPath
         animatedProps={animatedProps}
         {...paintProps({ stroke: 'body', width: ARM_WIDTH }, useCourtInks())}
       />

@@ -4,6 +4,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Path, type PathProps } from 'react-native-svg';
 import { useCourtInks } from '@/hooks/court/useCourtInks';
+import { OWN_LAYER } from '@/platform/ownLayer';
 import type { CourtInks } from '@/theme/courtInks';
 
 /** `color` replaces every ink but the floor's, which shows through hollow marks. */
@@ -38,10 +39,17 @@ export function Shapes({ shapes, color }: { shapes: readonly Shape[]; color?: st
   ));
 }
 
+interface CourtCanvasProps {
+  view: CourtView;
+  /** On every frame, so it is painted apart from the court under it. */
+  changing?: boolean;
+  children: ReactNode;
+}
+
 /** A sheet over a court on which everything is drawn in metres. */
-export function CourtCanvas({ view, children }: { view: CourtView; children: ReactNode }): ReactElement {
+export function CourtCanvas({ view, changing, children }: CourtCanvasProps): ReactElement {
   return (
-    <View aria-hidden style={styles.sheet}>
+    <View aria-hidden style={[styles.sheet, changing && styles.apart]}>
       <Svg width="100%" height="100%" viewBox={`${view.x} ${view.y} ${view.width} ${view.height}`}>
         {children}
       </Svg>
@@ -51,4 +59,5 @@ export function CourtCanvas({ view, children }: { view: CourtView; children: Rea
 
 const styles = StyleSheet.create({
   sheet: { position: 'absolute', top: 0, right: 0, bottom: 0, left: 0, pointerEvents: 'none' },
+  apart: OWN_LAYER,
 });

@@ -4,12 +4,11 @@ import { drawnAt, layersOf, mergeShapes, shapesOf, type Layer } from '@hoops/cor
 import type { Stroke } from '@hoops/core/court/strokes.ts';
 import partition from 'lodash/partition.js';
 import { memo, useMemo, type ReactElement } from 'react';
-import Animated, { useAnimatedProps, type SharedValue } from 'react-native-reanimated';
-import { G, Path } from 'react-native-svg';
+import { useAnimatedProps, type SharedValue } from 'react-native-reanimated';
+import { G } from 'react-native-svg';
 import { useCourtInks } from '@/hooks/court/useCourtInks';
+import { ChangingPath } from './ChangingPath';
 import { CourtCanvas, paintProps, Shapes } from './Shapes';
-
-export const AnimatedPath = Animated.createAnimatedComponent(Path);
 
 const OPACITY = { others: 0.28, coming: 0.45, earlier: 0.24 };
 
@@ -22,7 +21,7 @@ const concerns = (stroke: Stroke, followed?: MarkerRole): boolean => !followed |
 
 function DrawnLayer({ layer: { paint, pieces }, time }: { layer: Layer; time: SharedValue<number> }): ReactElement {
   const animatedProps = useAnimatedProps(() => ({ d: drawnAt(pieces, time.get()) }));
-  return <AnimatedPath animatedProps={animatedProps} {...paintProps(paint, useCourtInks())} />;
+  return <ChangingPath animatedProps={animatedProps} {...paintProps(paint, useCourtInks())} />;
 }
 
 /** The lines of the step that is playing, drawn as they happen. */
