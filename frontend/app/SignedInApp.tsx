@@ -7,6 +7,16 @@ import { useWorkspace } from '@/hooks/useWorkspace';
 import { AppNavigator } from './navigation/AppNavigator';
 
 const Onboarding = lazyPart(async () => (await import('./auth/Onboarding')).Onboarding);
+const Rehearsal = lazyPart(
+  async () => (await import('@/components/court/Rehearsal')).Rehearsal,
+  () => null,
+);
+
+function IdleWork(): ReactElement | null {
+  const [preloaded, setPreloaded] = useState(false);
+  useEffect(() => void preloadParts().then(() => setPreloaded(true)), []);
+  return preloaded ? <Rehearsal /> : null;
+}
 
 export function SignedInApp(): ReactElement {
   const { position, level, coachModeOn } = useAccount();
@@ -17,7 +27,11 @@ export function SignedInApp(): ReactElement {
   });
 
   useBackgroundWork();
-  useEffect(() => void preloadParts(), []);
 
-  return firstTab ? <AppNavigator firstTab={firstTab} /> : <Onboarding onDone={setFirstTab} />;
+  return (
+    <>
+      {firstTab ? <AppNavigator firstTab={firstTab} /> : <Onboarding onDone={setFirstTab} />}
+      <IdleWork />
+    </>
+  );
 }

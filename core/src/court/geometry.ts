@@ -4,7 +4,8 @@ export const clamp = (value: number, low: number, high: number): number => Math.
 export const mix = (from: number, to: number, share: number): number => from + (to - from) * share;
 
 export const pointOf = ({ x, y }: Point): Point => ({ x, y });
-export const distance = (a: Point, b: Point): number => Math.hypot(b.x - a.x, b.y - a.y);
+/** `Math.hypot` takes several times as long, and sampling a play calls this for every pose. */
+export const distance = (a: Point, b: Point): number => Math.sqrt((b.x - a.x) ** 2 + (b.y - a.y) ** 2);
 export const mixPoints = (a: Point, b: Point, share: number): Point => ({
   x: mix(a.x, b.x, share),
   y: mix(a.y, b.y, share),

@@ -63,7 +63,7 @@ function wantedFacing(stride: Stride | undefined, beat: Beat, at: Point, time: n
 }
 
 /** A player's, foot's or cone's pose at each moment. This is the hot loop: spreading objects here doubles its time. */
-export function playerPoses(beats: readonly Beat[], moments: readonly Moment[], id: string): Pose[] {
+export function playerPoses(beats: readonly Beat[], moments: readonly Moment[], id: string, faces: boolean): Pose[] {
   const strides = stridesOf(beats, id);
   const stops = [markerIn(beats[0]!.frame, id), ...beats.map(({ next }) => markerIn(next, id))];
   let facing: number | undefined;
@@ -83,6 +83,7 @@ export function playerPoses(beats: readonly Beat[], moments: readonly Moment[], 
       const opacity = mix(from.lifted ? LIFTED.opacity : 1, to.lifted ? LIFTED.opacity : 1, share);
       return { x: at.x, y: at.y, scale, opacity, angle: mix(from.angle ?? 0, to.angle ?? 0, share) };
     }
+    if (!faces) return { x: at.x, y: at.y, scale, angle: 0 };
 
     const wanted = wantedFacing(stride, beat, at, time);
     facing =

@@ -85,8 +85,15 @@ export function spritesOf(timeline: Timeline, view: CourtView, until = timeline.
     frames.flatMap((frame) => frame.markers),
     'id',
   );
+  // Which way a player faces shows only in a close-up, and in where they carry the ball.
+  const handlers = new Set([
+    ...frames.flatMap((frame) => frame.markers.map(({ holder }) => holder)),
+    ...beats.flatMap(({ flights }) => flights.map(({ receiver }) => receiver)),
+  ]);
   const poses = new Map(
-    markers.filter((marker) => !isBall(marker)).map(({ id }) => [id, playerPoses(beats, moments, id)]),
+    markers
+      .filter((marker) => !isBall(marker))
+      .map(({ id }) => [id, playerPoses(beats, moments, id, view.closeUp || handlers.has(id))]),
   );
 
   const poseAt = (id: string, time: number): Pose | undefined => {

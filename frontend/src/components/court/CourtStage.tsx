@@ -1,8 +1,10 @@
 import type { Choreography } from '@hoops/core/court/choreography.ts';
 import type { MarkerRole } from '@hoops/core/court/diagram.ts';
-import type { ReactElement, ReactNode } from 'react';
+import { spritesOf } from '@hoops/core/court/sprites.ts';
+import { useMemo, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import type { SharedValue } from 'react-native-reanimated';
+import { useAfterPaint } from '@/hooks/useAfterPaint';
 import { Arms } from './Arms';
 import { CourtFloor } from './CourtFloor';
 import { MovingSprite } from './MovingSprite';
@@ -56,6 +58,16 @@ export function CourtStage({
       })}
     </CourtFloor>
   );
+}
+
+/** For a still choreography. Sampling its motion is most of the work, so everyone first shows where they start. */
+export function SampledStage({ choreography: still, ...stage }: CourtStageProps): ReactElement {
+  const shown = useAfterPaint(true, false);
+  const choreography = useMemo(
+    () => (shown ? { ...still, sprites: spritesOf(still.timeline, still.view) } : still),
+    [still, shown],
+  );
+  return <CourtStage {...stage} choreography={choreography} />;
 }
 
 const styles = StyleSheet.create({ stage: { overflow: 'hidden' } });

@@ -12,7 +12,7 @@ import { courtStrings } from '@/i18n/court';
 import { useLanguage, useStrings } from '@/i18n/strings';
 import { themedStyles } from '@/theme/usePalette';
 import { CourtFrame } from './CourtFrame';
-import { CourtStage } from './CourtStage';
+import { SampledStage } from './CourtStage';
 import { DiagramOptions } from './DiagramOptions';
 import { HowToRead } from './HowToRead';
 import { CompactControls, PlaybackControls } from './PlaybackControls';
@@ -46,7 +46,7 @@ export function DiagramPlayer({ frames, view, ...props }: DiagramPlayerProps): R
   const t = useStrings(courtStrings);
   const { mirrored } = props;
   const choreography = useMemo(
-    () => choreograph(frames, { mirrored, frame: view && (() => view) }),
+    () => choreograph(frames, { mirrored, frame: view && (() => view), still: true }),
     [frames, mirrored, view],
   );
   if (!choreography)
@@ -96,12 +96,12 @@ function Player({
     <View role="group" aria-label={label ?? t('diagram')} style={styles.card}>
       <CourtFrame view={view} maxHeight={maxHeight ?? height} style={styles.court}>
         {(width) => (
-          <CourtStage
+          <SampledStage
             {...{ choreography, width, time, step, paused, followed }}
             onFollow={hasRoles ? follow : undefined}
           >
             {underlay?.(view, width)}
-          </CourtStage>
+          </SampledStage>
         )}
       </CourtFrame>
       <View style={styles.panel}>

@@ -25,7 +25,7 @@ const GROUPS = {
 } satisfies Record<string, LegendSymbol[]>;
 const IN_ORDER: LegendSymbol[] = Object.values(GROUPS).flat();
 
-const Example = memo(function Example({ symbol, time }: { symbol: LegendSymbol; time: SharedValue<number> }) {
+export const Example = memo(function Example({ symbol, time }: { symbol: LegendSymbol; time: SharedValue<number> }) {
   const choreography = useMemo(
     () => choreograph(LEGEND[symbol].frames, { frame: () => LEGEND[symbol].view })!,
     [symbol],

@@ -5,7 +5,7 @@ import { memo, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
-import { useIsCarried, type Drag } from '@/hooks/lineup/useDrag';
+import { useIsBelow, useIsCarried, type Drag } from '@/hooks/lineup/useDrag';
 import { useTokenGesture } from '@/hooks/lineup/useTokenGesture';
 import { OWN_LAYER } from '@/platform/ownLayer';
 import { themedStyles } from '@/theme/usePalette';
@@ -50,9 +50,9 @@ export const Spot = memo(function Spot({
     onTap(entryId ? { entryId } : { spot: index }),
   );
 
-  const { over } = drag;
+  const isBelow = useIsBelow(drag, index);
   const glow = useAnimatedStyle(() => {
-    const below = over.get() === index;
+    const below = isBelow.get();
     return {
       opacity: withTiming(below || selected || pressed ? 1 : 0, FADE),
       transform: [{ scale: withTiming(zoom * (below ? 1 : 0.7), FADE) }],

@@ -3,7 +3,7 @@ import { POSITIONS } from '@hoops/core/player/terms.ts';
 import type { RosterEntry } from '@hoops/core/teams/team.ts';
 import { memo, type ReactElement } from 'react';
 import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
-import { useIsCarried, type Drag } from '@/hooks/lineup/useDrag';
+import { useIsBelow, useIsCarried, type Drag } from '@/hooks/lineup/useDrag';
 import { OWN_LAYER } from '@/platform/ownLayer';
 import { Gliding } from './Gliding';
 import { COURT_TOKEN_WIDTH, Token } from './Token';
@@ -27,9 +27,9 @@ export const Starter = memo(function Starter({
   selected,
 }: StarterProps): ReactElement {
   const { bench, court, spots } = layout;
-  const { over } = drag;
+  const isBelow = useIsBelow(drag, index);
   const carried = useIsCarried(drag, entry.id);
-  const yielding = useAnimatedStyle(() => ({ opacity: withTiming(over.get() === index ? 0.2 : 1, { duration: 120 }) }));
+  const yielding = useAnimatedStyle(() => ({ opacity: withTiming(isBelow.get() ? 0.2 : 1, { duration: 120 }) }));
   return (
     <Gliding
       to={spots[index]!}

@@ -1,7 +1,14 @@
 import type { Point } from '@hoops/core/court/diagram.ts';
 import type { Place } from '@hoops/core/lineup/lineup.ts';
 import { useEffect, useEffectEvent, useMemo, useState, useSyncExternalStore } from 'react';
-import { Easing, useSharedValue, withTiming, type SharedValue } from 'react-native-reanimated';
+import {
+  Easing,
+  useDerivedValue,
+  useSharedValue,
+  withTiming,
+  type DerivedValue,
+  type SharedValue,
+} from 'react-native-reanimated';
 import { observable, type Observable } from '@/observable';
 import { haptic } from '@/platform/haptics';
 import { lockScrollingWhile } from '@/platform/scrollLock';
@@ -87,4 +94,9 @@ export function useDrag(onDrop: (carry: Carry, scrolled: Point) => Landing): Dra
 /** Each token asks for itself, so that a lift renders one token and not the board. */
 export function useIsCarried({ carry }: Drag, entryId: string | null): boolean {
   return useSyncExternalStore(carry.subscribe, () => carry.get()?.entryId === entryId);
+}
+
+/** Changes only when the token comes or goes, so that a hover starts no animation at the other places. */
+export function useIsBelow({ over }: Drag, place: Place): DerivedValue<boolean> {
+  return useDerivedValue(() => over.get() === place);
 }
