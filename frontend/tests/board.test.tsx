@@ -45,7 +45,10 @@ async function openBoard(answers = {}) {
   return { ...rendered, drafts: () => draftsOf(rendered.workspace.values, 't') };
 }
 
-async function stroke(from, to, ending = State.END) {
+/** The draft is written once an edit has been painted. */
+const paint = () => act(() => jest.advanceTimersByTimeAsync(40));
+
+async function touch(from, to, ending = State.END) {
   const [start, end] = [from, to]
     .map(spot)
     .map(({ x, y }) => ({ x: (x + 1) * PIXELS_PER_METRE, y: (y + 1) * PIXELS_PER_METRE }));
@@ -59,9 +62,15 @@ async function stroke(from, to, ending = State.END) {
   );
 }
 
+async function stroke(...gesture) {
+  await touch(...gesture);
+  await paint();
+}
+
 async function press(name) {
   const control = await screen.findByRole('button', { name });
   await act(async () => fireEvent.press(control));
+  await paint();
 }
 
 test('a stroke goes into a draft, and undoing it takes the draft away', async () => {
@@ -86,6 +95,7 @@ test("a frame's note and pace are kept as they are set", async () => {
   fireEvent.changeText(await screen.findByLabelText('Note'), 'Wait for the screen ');
   fireEvent.press(screen.getByRole('radio', { name: 'Slow' }));
   expect(screen.getByLabelText('Note')).toHaveDisplayValue('Wait for the screen ');
+  await paint();
   expect(drafts()[0].frames[0]).toMatchObject({ caption: 'Wait for the screen', pace: 'slow' });
 });
 
@@ -102,6 +112,25 @@ test('what is drawn while a save is under way stays in the draft, on the new bas
   await act(async () => answer());
   await waitFor(() => expect(drafts()).toMatchObject([{ baseUpdatedAt: updatedAt }]));
   expect(drafts()[0].frames[0].lines).toHaveLength(2);
+});
+
+test('a stroke that is not painted yet survives the answer to a save, and leaving the board', async () => {
+  let answer;
+  const updatedAt = '2027-01-06T10:00:00.000Z';
+  const { drafts } = await openBoard({
+    'PUT /plays/p': ({ data }) => new Promise((resolve) => (answer = () => resolve({ ...PLAY, ...data, updatedAt }))),
+  });
+  await stroke('top', 'rightWing');
+  await press('Save');
+  await waitFor(() => expect(answer).toBeDefined());
+  await touch('leftWing', 'midLane');
+  await act(async () => answer());
+  await paint();
+  expect(drafts()).toMatchObject([{ baseUpdatedAt: updatedAt }]);
+  await touch('rightCorner', 'rightBlock');
+  screen.unmount();
+  await paint();
+  expect(drafts()[0].frames.flatMap(({ lines }) => lines)).toHaveLength(3);
 });
 
 test('the limit leads to the paywall and keeps the drawing', async () => {

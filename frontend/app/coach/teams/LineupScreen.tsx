@@ -1,29 +1,26 @@
 import type { Size } from '@hoops/core/lineup/layout.ts';
-import { EMPTY_LINEUP } from '@hoops/core/lineup/lineup.ts';
 import type { CoachedTeam } from '@hoops/core/teams/team.ts';
 import { useCallback, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { Board } from '@/components/lineup/Board';
+import { LineupTools } from '@/components/lineup/LineupTools';
 import { ShareSheet } from '@/components/lineup/ShareSheet';
 import { SuggestSheet } from '@/components/lineup/SuggestSheet';
 import { Roster } from '@/components/teams/Roster';
-import { Button, IconButton } from '@/components/ui/Button';
+import { IconButton } from '@/components/ui/Button';
 import { Loaded } from '@/components/ui/Loaded';
 import { Page } from '@/components/ui/Page';
-import { Row } from '@/components/ui/Stack';
 import { useLineupEditor } from '@/hooks/lineup/useLineupEditor';
 import { useSaveState } from '@/hooks/lineup/useSaveState';
 import { useCoachedTeam } from '@/hooks/teams/useTeams';
 import { useRefetching } from '@/hooks/useRefetching';
-import { commonStrings } from '@/i18n/common';
 import { lineupStrings } from '@/i18n/lineup';
 import { useStrings } from '@/i18n/strings';
 import type { ScreenProps } from '../../navigation/screenTable';
 
 function LineupPage({ team }: { team: CoachedTeam }): ReactElement {
   const t = useStrings(lineupStrings);
-  const common = useStrings(commonStrings);
   const { canUndo, ...editor } = useLineupEditor(team);
   const saveState = useSaveState(team.id);
   const [size, setSize] = useState<Size>();
@@ -31,7 +28,9 @@ function LineupPage({ team }: { team: CoachedTeam }): ReactElement {
   const { lineup, selected, actions } = editor;
   const { roster, level, name } = team;
   const isEmpty = !lineup.some(Boolean);
-  const starterInHand = selected && 'entryId' in selected && lineup.includes(selected.entryId) && selected.entryId;
+  const starterInHand =
+    selected && 'entryId' in selected && lineup.includes(selected.entryId) ? selected.entryId : undefined;
+  const suggest = useCallback(() => setSheet('suggest'), []);
   const closeSheet = useCallback(() => setSheet(undefined), []);
   const sheetProps = { roster, lineup, onClose: closeSheet };
 
@@ -55,34 +54,7 @@ function LineupPage({ team }: { team: CoachedTeam }): ReactElement {
           {size && <Board {...editor} roster={roster} level={level} width={size.width} height={size.height} />}
         </View>
       </GestureHandlerRootView>
-      <Row gap={8} style={styles.tools}>
-        <IconButton icon="arrow-undo" size={48} label={common('undo')} disabled={!canUndo} onPress={actions.undo} />
-        <IconButton
-          icon="trash-outline"
-          size={48}
-          label={t('clear')}
-          disabled={isEmpty}
-          onPress={() => actions.replace(EMPTY_LINEUP)}
-        />
-        {starterInHand ? (
-          <Button
-            compact
-            look="amber"
-            icon="arrow-down"
-            label={t('toBench')}
-            style={styles.main}
-            onPress={() => actions.move(starterInHand, 'bench')}
-          />
-        ) : (
-          <Button
-            compact
-            icon="sparkles"
-            label={t('suggest')}
-            style={styles.main}
-            onPress={() => setSheet('suggest')}
-          />
-        )}
-      </Row>
+      <LineupTools {...{ actions, canUndo, isEmpty, starterInHand }} onSuggest={suggest} />
       <SuggestSheet {...sheetProps} level={level} visible={sheet === 'suggest'} onUse={actions.replace} />
       <ShareSheet {...sheetProps} name={name} visible={sheet === 'share'} />
     </Page>
@@ -106,6 +78,4 @@ export function LineupScreen({ route }: ScreenProps<'Lineup'>): ReactElement {
 const styles = StyleSheet.create({
   stage: { flex: 1, paddingHorizontal: 12 },
   fill: { flex: 1 },
-  tools: { width: '100%', maxWidth: 480, alignSelf: 'flex-end', paddingHorizontal: 12, paddingVertical: 8 },
-  main: { flex: 1, minHeight: 48 },
 });

@@ -12,6 +12,7 @@ import { boardStrings } from '@/i18n/board';
 import { useStrings } from '@/i18n/strings';
 import { useIsCramped } from '@/theme/layout';
 import { themedStyles } from '@/theme/usePalette';
+import { whileShown } from '../court/whileShown';
 import { Section } from '../ui/Card';
 import { Sheet } from '../ui/Sheet';
 import { Tap } from '../ui/Tap';
@@ -31,7 +32,11 @@ interface FormationSheetProps {
   onClose: () => void;
 }
 
-export function FormationSheet({ visible, onPick, onClose }: FormationSheetProps): ReactElement {
+export const FormationSheet = whileShown(function FormationSheet({
+  visible,
+  onPick,
+  onClose,
+}: FormationSheetProps): ReactElement {
   const t = useStrings(boardStrings);
   const styles = useStyles();
   const cramped = useIsCramped();
@@ -60,7 +65,7 @@ export function FormationSheet({ visible, onPick, onClose }: FormationSheetProps
       ))}
     </Sheet>
   );
-}
+});
 
 const useStyles = themedStyles((colors) => ({
   grid: { flexDirection: 'row', flexWrap: 'wrap', rowGap: 10, marginHorizontal: -4 },

@@ -118,9 +118,9 @@ const Strip = memo(function Strip({ frames, at, change, onPreview, onOpenFrame }
   );
 });
 
-/** The thumbnails follow a stroke a moment after the court has shown it. */
+/** The thumbnails follow the court a moment later, after a stroke and when the board opens. */
 export function FrameStrip({ frames, at, ...rest }: FrameStripProps): ReactElement {
-  return <Strip frames={useAfterPaint(frames)} at={useAfterPaint(at)} {...rest} />;
+  return <Strip frames={useAfterPaint(frames, frames.slice(0, 2))} at={useAfterPaint(at)} {...rest} />;
 }
 
 const useStyles = themedStyles((colors) => ({

@@ -1,7 +1,7 @@
 import { pageOf, showFrame, type Board } from '@hoops/core/board/board.ts';
 import { frameCount } from '@hoops/core/board/frames.ts';
 import range from 'lodash/range.js';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { ScrollView, View } from 'react-native';
 import type { ChangeBoard } from '@/hooks/plays/useBoard';
 import { useFrameWords } from '@/hooks/plays/useFrameWords';
@@ -18,7 +18,7 @@ import { FrameActions } from './FrameDetails';
 export const SCRIPT_ROOM = 96;
 
 /** The play in words: the open frame, and as many of its neighbours as fit into `height`. */
-export function PlayScript({
+export const PlayScript = memo(function PlayScript({
   board,
   change,
   height,
@@ -71,7 +71,7 @@ export function PlayScript({
       })}
     </ScrollView>
   );
-}
+});
 
 const useStyles = themedStyles((colors) => ({
   card: { borderRadius: 18, borderWidth: 1, borderColor: colors.border, backgroundColor: colors.card },

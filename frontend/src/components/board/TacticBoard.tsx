@@ -11,6 +11,7 @@ import { boardStrings } from '@/i18n/board';
 import { useStrings } from '@/i18n/strings';
 import type { Observable } from '@/observable';
 import { TOUCH, useIsWide } from '@/theme/layout';
+import { whileShown } from '../court/whileShown';
 import { Card } from '../ui/Card';
 import { Sheet } from '../ui/Sheet';
 import { Column } from '../ui/Stack';
@@ -49,19 +50,21 @@ interface FrameSheetProps {
   onClose: () => void;
 }
 
-/** While it is shut, a stroke does not render it. */
-const FrameSheet = memo(
-  function FrameSheet({ board, change, ...sheet }: FrameSheetProps) {
-    return (
-      <Sheet {...sheet}>
-        <FrameDetails board={board} change={change} onDone={sheet.onClose} />
-      </Sheet>
-    );
-  },
-  (before, now) => !before.visible && !now.visible,
-);
+const FrameSheet = whileShown(function FrameSheet({ board, change, ...sheet }: FrameSheetProps) {
+  return (
+    <Sheet {...sheet}>
+      <FrameDetails board={board} change={change} onDone={sheet.onClose} />
+    </Sheet>
+  );
+});
 
-export const TacticBoard = memo(function TacticBoard({ store, change, extent, onExtent, onPreview }: TacticBoardProps): ReactElement {
+export const TacticBoard = memo(function TacticBoard({
+  store,
+  change,
+  extent,
+  onExtent,
+  onPreview,
+}: TacticBoardProps): ReactElement {
   const t = useStrings(boardStrings);
   const board = useObserved(store);
   const isWide = useIsWide();
@@ -74,7 +77,9 @@ export const TacticBoard = memo(function TacticBoard({ store, change, extent, on
   const whole = BOARD_VIEWS[extent];
   const { width, beside, spare } = fitCourt(room, whole.width / whole.height, isWide ? 0 : BUTTON_ROOM);
 
-  const { past, future } = useAfterPaint(board.history);
+  // What only describes the play follows the court a moment later.
+  const described = useAfterPaint(board);
+  const { past, future } = described.history;
   const editing = { board, change };
   const title = t('frameOf', { frame: at + 1, count: frameCount(frames) });
   const buttons = (
@@ -94,7 +99,7 @@ export const TacticBoard = memo(function TacticBoard({ store, change, extent, on
         style={styles.stage}
       >
         <View style={[styles.staged, beside && styles.beside, isWide && styles.centred]}>
-          {!isWide && spare > SCRIPT_ROOM && <PlayScript {...editing} height={spare} />}
+          {!isWide && spare > SCRIPT_ROOM && <PlayScript board={described} change={change} height={spare} />}
           <View style={styles.centred}>
             {width > 0 && <BoardCourt key={extent} {...editing} whole={whole} width={width} />}
           </View>

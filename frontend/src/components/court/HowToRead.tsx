@@ -15,6 +15,7 @@ import { legendStrings } from '@/i18n/legend';
 import { useStrings } from '@/i18n/strings';
 import { themedStyles } from '@/theme/usePalette';
 import { CourtStage } from './CourtStage';
+import { whileShown } from './whileShown';
 
 const EXAMPLE = { width: 121, height: 66 };
 
@@ -60,14 +61,20 @@ function Symbols(): ReactElement[] {
   ));
 }
 
-export function HowToRead({ visible, onClose }: { visible: boolean; onClose: () => void }): ReactElement {
+export const HowToRead = whileShown(function HowToRead({
+  visible,
+  onClose,
+}: {
+  visible: boolean;
+  onClose: () => void;
+}): ReactElement {
   const t = useStrings(courtStrings);
   return (
     <Sheet visible={visible} title={t('howToRead')} onClose={onClose}>
       <Symbols />
     </Sheet>
   );
-}
+});
 
 const useStyles = themedStyles((colors) => ({
   example: {

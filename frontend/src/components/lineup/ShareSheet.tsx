@@ -1,12 +1,13 @@
 import type { Lineup } from '@hoops/core/lineup/lineup.ts';
 import type { Team } from '@hoops/core/teams/team.ts';
-import { memo, useRef, type ReactElement } from 'react';
+import { useRef, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { useShareImage } from '@/hooks/useShareImage';
 import { commonStrings } from '@/i18n/common';
 import { lineupStrings } from '@/i18n/lineup';
 import { useStrings } from '@/i18n/strings';
 import { themedStyles } from '@/theme/usePalette';
+import { whileShown } from '../court/whileShown';
 import { Button } from '../ui/Button';
 import { Sheet } from '../ui/Sheet';
 import { Column } from '../ui/Stack';
@@ -19,7 +20,12 @@ interface ShareSheetProps extends Pick<Team, 'name' | 'roster'> {
   onClose: () => void;
 }
 
-export const ShareSheet = memo(function ShareSheet({ name, roster, lineup, ...sheet }: ShareSheetProps): ReactElement {
+export const ShareSheet = whileShown(function ShareSheet({
+  name,
+  roster,
+  lineup,
+  ...sheet
+}: ShareSheetProps): ReactElement {
   const t = useStrings(lineupStrings);
   const common = useStrings(commonStrings);
   const styles = useStyles();

@@ -3,12 +3,13 @@ import { profileOf } from '@hoops/core/lineup/profile.ts';
 import { STYLES, suggestFive, type Choice, type Style } from '@hoops/core/lineup/suggest.ts';
 import { POSITIONS } from '@hoops/core/player/terms.ts';
 import type { CoachedTeam } from '@hoops/core/teams/team.ts';
-import { memo, useMemo, useState, type ReactElement } from 'react';
+import { useMemo, useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { lineupStrings } from '@/i18n/lineup';
 import { useStrings } from '@/i18n/strings';
 import { termStrings } from '@/i18n/terms';
 import { Avatar } from '../ui/Avatar';
+import { whileShown } from '../court/whileShown';
 import { Button } from '../ui/Button';
 import { Chip } from '../ui/Choice';
 import { Notice } from '../ui/Notice';
@@ -46,7 +47,7 @@ interface SuggestionProps extends Pick<CoachedTeam, 'roster' | 'level'> {
   onUse: (lineup: Lineup) => void;
 }
 
-export const SuggestSheet = memo(function SuggestSheet({
+export const SuggestSheet = whileShown(function SuggestSheet({
   roster,
   level: teamLevel,
   lineup,
