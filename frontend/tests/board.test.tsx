@@ -125,6 +125,7 @@ test('a stroke that is not painted yet survives the answer to a save, and leavin
   await waitFor(() => expect(answer).toBeDefined());
   await touch('leftWing', 'midLane');
   await act(async () => answer());
+  await act(() => jest.advanceTimersByTimeAsync(0));
   await paint();
   expect(drafts()).toMatchObject([{ baseUpdatedAt: updatedAt }]);
   await touch('rightCorner', 'rightBlock');

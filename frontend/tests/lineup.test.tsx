@@ -102,6 +102,7 @@ test('a drag from the bench lands on the nearest spot, with a haptic, and is sto
 test('a drop lands true after the bench has scrolled', async () => {
   const { saved } = await openCourt();
   fireEvent.scroll(screen.getByTestId('bench-scroll'), { nativeEvent: { contentOffset: { x: 400, y: 0 } } });
+  await screen.findByRole('button', { name: /^P8 / });
   await drag('P8', seatCorner(7, 400), LAYOUT.spots[2]);
   expect(saved()).toEqual(['P0', null, 'P8', null, null]);
 });
