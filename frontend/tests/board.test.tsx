@@ -116,9 +116,12 @@ test('what is drawn while a save is under way stays in the draft, on the new bas
 
 test('a stroke that is not painted yet survives the answer to a save, and leaving the board', async () => {
   let answer;
+  let stored = PLAY;
   const updatedAt = '2027-01-06T10:00:00.000Z';
   const { drafts } = await openBoard({
-    'PUT /plays/p': ({ data }) => new Promise((resolve) => (answer = () => resolve({ ...PLAY, ...data, updatedAt }))),
+    'GET /teams/t/plays': () => ({ items: [stored] }),
+    'PUT /plays/p': ({ data }) =>
+      new Promise((resolve) => (answer = () => resolve((stored = { ...PLAY, ...data, updatedAt })))),
   });
   await stroke('top', 'rightWing');
   await press('Save');
