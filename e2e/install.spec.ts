@@ -17,3 +17,14 @@ test('after one visit the app opens offline, on any screen, and can be added to 
   await page.getByRole('button', { name: 'Back' }).tap();
   await expect(tab(page, 'Profile')).toBeVisible();
 });
+
+test('the drill library opens offline without having been opened before', async ({ server, newPerson, phoneOf }) => {
+  const page = await phoneOf(await newPerson());
+  await expect
+    .poll(() => page.evaluate(async () => !!(await caches.match(`/reads/${encodeURIComponent('read-["/drills"]')}`))))
+    .toBe(true);
+  await goOffline(page);
+  await page.goto(`${server.url}/app/drills`);
+  await page.getByRole('button', { name: /^One-hand form shooting/ }).tap();
+  await expect(page.getByRole('button', { name: 'How to read' })).toBeVisible();
+});

@@ -88,7 +88,7 @@ test('a killed app resumes at the same drill, with its timer and what was typed'
 
   await button(page, 'Start session').tap();
   await expect(shownText(page, 'Set-up')).toBeVisible();
-  // A sync pass pulls only once its upload is on disk, and with it the catalogue, which is slow to store.
+  // A sync pass pulls only once its upload is on disk.
   const stored = page
     .waitForResponse((response) => !!response.request().postData()?.includes('"outcome":"done"'))
     .then(() => page.waitForRequest(/\/sync/));

@@ -41,7 +41,7 @@ async function buildServiceWorker(): Promise<void> {
     entryPoints: ['frontend/web/serviceWorker.ts'],
     outdir: DIST,
     bundle: true,
-    define: { BUILD: JSON.stringify({ id: fingerprint([DIST]), files }) },
+    define: { BUILD: JSON.stringify({ id: `build-${fingerprint([DIST])}`, files }) },
   });
 }
 

@@ -14,7 +14,7 @@ self.addEventListener('install', (event) => {
 self.addEventListener('activate', (event) => {
   // The build before this one stays, for a page that is still running it.
   const dropOldBuilds = async (): Promise<unknown> => {
-    const others = (await caches.keys()).filter((id) => id !== BUILD.id);
+    const others = (await caches.keys()).filter((id) => id.startsWith('build-') && id !== BUILD.id);
     return Promise.all(others.slice(0, -1).map((id) => caches.delete(id)));
   };
   event.waitUntil(dropOldBuilds().then(() => self.clients.claim()));

@@ -10,6 +10,7 @@ import {
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useMemo, type ReactElement } from 'react';
 import { BadgeNews } from '@/components/badges/BadgeNews';
+import { KeepCatalogue } from '@/components/drills/KeepCatalogue';
 import { CrashGuard } from '@/components/shell/CrashGuard';
 import { TabBar } from '@/components/shell/TabBar';
 import { TabScene } from '@/components/shell/TabScene';
@@ -107,6 +108,7 @@ export function AppNavigator({ firstTab }: { firstTab: TabName }): ReactElement 
         ))}
       </Stack.Navigator>
       <BadgeNews />
+      <KeepCatalogue />
       <Reminders />
     </NavigationContainer>
   );

@@ -34,7 +34,7 @@ export async function prepareDatabase(sqlite: Pick<SQLiteDatabase, 'execAsync' |
 }
 
 export async function eraseAccount(database: Database, accountId: string): Promise<void> {
-  for (const table of ['records', 'device_values', 'cached_reads']) {
+  for (const table of ['records', 'device_values']) {
     await database.write(`DELETE FROM ${table} WHERE account = ?`, accountId);
   }
 }

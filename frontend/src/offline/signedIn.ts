@@ -5,6 +5,7 @@ import { observable } from '@/observable';
 import { openSqlite } from '@/platform/sqlite';
 import { accountChanges, currentAccount } from './accountRecords';
 import { eraseAccount, prepareDatabase, type Database } from './database';
+import { storedReads } from './storedReads';
 import { openWorkspace, type Workspace } from './workspace';
 
 let database: Database;
@@ -42,5 +43,5 @@ export async function endSignIn(): Promise<void> {
 /** For an account that the server has deleted. */
 export async function eraseSignIn(accountId: string): Promise<void> {
   await keepCredentials(null);
-  await eraseAccount(database, accountId);
+  await Promise.all([eraseAccount(database, accountId), storedReads(database, accountId).erase()]);
 }

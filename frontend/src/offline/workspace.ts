@@ -3,9 +3,10 @@ import { createQueryClient, refreshReads } from '@/api/queryCache';
 import { client } from '@/api/server';
 import { createClock } from './clock';
 import type { Database } from './database';
-import { keyedTable, openDeviceValues, type DeviceValues } from './deviceValues';
+import { openDeviceValues, type DeviceValues } from './deviceValues';
 import { oneAtATime } from './oneAtATime';
 import { RecordStore } from './recordStore';
+import { storedReads } from './storedReads';
 import { runSyncPass } from './syncPass';
 
 export const serverClock = createClock();
@@ -25,7 +26,7 @@ export async function openWorkspace(database: Database, accountId: string): Prom
     RecordStore.open(database, accountId, serverClock.now),
     openDeviceValues(database, accountId),
   ]);
-  const queries = createQueryClient(keyedTable(database, 'cached_reads', accountId));
+  const queries = createQueryClient(storedReads(database, accountId));
   const sync = oneAtATime(async () => {
     const uploads = records.pendingEdits().some((edit) => !edit.refusal);
     await runSyncPass({ records, values, clock: serverClock, request: (config) => client.request(config, accountId) });
