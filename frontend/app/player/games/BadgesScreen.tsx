@@ -9,6 +9,7 @@ import { Txt } from '@/components/ui/Txt';
 import { useBadges } from '@/hooks/badges/useBadges';
 import { badgeStrings } from '@/i18n/badges';
 import { useStrings } from '@/i18n/strings';
+import { KEYS_SCROLL } from '@/platform/keyboard';
 import { GUTTER } from '@/theme/layout';
 
 const LATEST_SHOWN = 3;
@@ -36,6 +37,7 @@ export function BadgesScreen(): ReactElement {
   return (
     <Page wide scroll={false} title={t('title')}>
       <FlatList
+        {...KEYS_SCROLL}
         data={BADGE_KINDS}
         keyExtractor={(kind) => kind}
         initialNumToRender={1}

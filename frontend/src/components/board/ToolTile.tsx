@@ -47,14 +47,7 @@ export function ToolTile({ label, sign, selected, disabled, onPress }: ToolTileP
       style={[styles.tile, selected && styles.selected]}
     >
       {'icon' in sign ? <Icon name={sign.icon} tone={tone} /> : <KindSign kind={sign.kind} tone={tone} />}
-      <Txt
-        kind="tab"
-        tone={tone}
-        numberOfLines={1}
-        adjustsFontSizeToFit
-        maxFontSizeMultiplier={1.1}
-        style={styles.label}
-      >
+      <Txt kind="tab" tone={tone} numberOfLines={1} adjustsFontSizeToFit maxFontSizeMultiplier={1} style={styles.label}>
         {label}
       </Txt>
     </Tap>

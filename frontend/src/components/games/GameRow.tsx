@@ -60,7 +60,7 @@ export const GameRow = memo(function GameRow({
           )}
         </View>
         <Column grow gap={2}>
-          <Txt kind="rowTitle" numberOfLines={2}>
+          <Txt kind="rowTitle" numberOfLines={3}>
             {title}
           </Txt>
           <Row wrap gap={6}>

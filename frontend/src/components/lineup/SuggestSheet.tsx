@@ -80,7 +80,7 @@ export const SuggestSheet = whileShown(function SuggestSheet({
       }
     >
       <Column gap={6}>
-        <Row gap={6} role="radiogroup" aria-label={t('style')}>
+        <Row wrap gap={6} role="radiogroup" aria-label={t('style')}>
           {STYLES.map((option) => (
             <Chip
               key={option}

@@ -44,7 +44,7 @@ export function PlayRow({ entry: { name, frames, saved, draft }, onOpen, onOptio
           <Txt kind="rowTitle" numberOfLines={2}>
             {title}
           </Txt>
-          <Txt kind="caption" numberOfLines={1}>
+          <Txt kind="caption" numberOfLines={2}>
             {facts.filter(Boolean).join(' · ')}
           </Txt>
           {states.some(Boolean) && (

@@ -22,7 +22,7 @@ export function TabPage({ eyebrow, title, actions, ...frame }: TabPageProps): Re
       <Row gap={8}>
         <Column grow gap={0}>
           {!!eyebrow && (
-            <Txt kind="label" numberOfLines={1}>
+            <Txt kind="label" numberOfLines={2}>
               {eyebrow}
             </Txt>
           )}
