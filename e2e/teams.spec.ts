@@ -110,7 +110,7 @@ test('a newcomer goes from onboarding straight to coaching, double taps and all'
   await button(page, "I'm here to coach").tap();
   await button(page, 'Create team').tap();
   await page.getByLabel('Team name').fill('Sample Owls');
-  await doubleTap(button(page, 'Create team'));
+  await doubleTap(page, button(page, 'Create team'));
   await expect(page.getByTestId('player-code')).toBeVisible();
   await expect(tab(page, 'Team')).toHaveAttribute('aria-selected', 'true');
 });
