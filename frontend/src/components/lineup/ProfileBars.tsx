@@ -1,17 +1,18 @@
 import type { FiveProfile } from '@hoops/core/lineup/profile.ts';
 import { CATEGORIES, type Category } from '@hoops/core/player/terms.ts';
-import { useMemo, type ReactElement } from 'react';
+import { memo, useMemo, type ReactElement } from 'react';
 import { View, type DimensionValue } from 'react-native';
 import { BLANK, useFormat } from '@/i18n/format';
 import { lineupStrings } from '@/i18n/lineup';
 import { useStrings } from '@/i18n/strings';
 import { termStrings } from '@/i18n/terms';
-import { themedStyles, usePalette } from '@/theme/usePalette';
-import { Txt, type Tone } from '../ui/Txt';
+import type { Accent } from '@/theme/palette';
+import { themedStyles } from '@/theme/usePalette';
+import { Txt } from '../ui/Txt';
 
 const share = (rating: number): DimensionValue => `${(rating / 99) * 100}%`;
 
-function toneOf(category: Category, { strength, weakness }: FiveProfile): Tone {
+function toneOf(category: Category, { strength, weakness }: FiveProfile): Accent {
   if (category === strength) return 'green';
   return category === weakness ? 'amber' : 'blue';
 }
@@ -24,59 +25,67 @@ interface ProfileBarsProps {
   roomy?: boolean;
 }
 
-export function ProfileBars({ profile, before, roomy }: ProfileBarsProps): ReactElement {
+interface BarProps {
+  category: Category;
+  rating: number | null;
+  change: number;
+  tone: Accent;
+  roomy?: boolean;
+}
+
+/** These render in mid-drag, so each part renders only when what it shows has changed. */
+const Name = memo(function Name({ category, roomy }: Pick<BarProps, 'category' | 'roomy'>) {
+  const t = useStrings(lineupStrings);
+  const term = useStrings(termStrings);
+  const styles = useStyles();
+  return (
+    <Txt kind="tab" tone="muted" numberOfLines={1} allowFontScaling={false} style={!roomy && styles.name}>
+      {roomy ? term(`category.${category}`) : t(`short.${category}`)}
+    </Txt>
+  );
+});
+
+const Bar = memo(function Bar({ category, rating, change, tone, roomy }: BarProps) {
   const t = useStrings(lineupStrings);
   const term = useStrings(termStrings);
   const format = useFormat();
   const styles = useStyles();
-  const colors = usePalette();
-
-  // This renders in mid-drag, so the words that never change are made once.
-  const columns = useMemo(
-    () =>
-      CATEGORIES.map((category) => {
-        const name = term(`category.${category}`);
-        const caption = (
-          <Txt kind="tab" tone="muted" numberOfLines={1} allowFontScaling={false} style={!roomy && styles.name}>
-            {roomy ? name : t(`short.${category}`)}
-          </Txt>
-        );
-        return { category, name, caption };
-      }),
-    [t, term, roomy, styles],
-  );
-
+  const name = useMemo(() => term(`category.${category}`), [term, category]);
+  const moved = change === 0 ? '' : format.change(change);
+  const accent = change > 0 ? 'green' : 'red';
+  const spoken = `${name} ${rating ?? t('unrated')}${moved && ` (${moved})`}`;
   return (
-    <View style={styles.bars}>
-      {columns.map(({ category, name, caption }) => {
+    <View accessible role="img" aria-label={spoken} style={roomy ? styles.third : styles.sixth}>
+      <View style={styles.figures}>
+        <Txt
+          kind={roomy ? 'figure' : 'heading'}
+          tone={rating === null ? 'muted' : 'text'}
+          allowFontScaling={false}
+          style={!roomy && styles.rating}
+        >
+          {rating ?? BLANK}
+        </Txt>
+        <Txt kind="strong" tone={`${accent}Text`} allowFontScaling={false} style={!roomy && styles.change}>
+          {moved}
+        </Txt>
+      </View>
+      <View style={styles.track}>
+        <View style={[styles[tone], { width: share((rating ?? 0) - Math.max(0, change)) }]} />
+        <View style={[styles[accent], { width: share(Math.abs(change)) }]} />
+      </View>
+      <Name category={category} roomy={roomy} />
+    </View>
+  );
+});
+
+export function ProfileBars({ profile, before, roomy }: ProfileBarsProps): ReactElement {
+  return (
+    <View style={useStyles().bars}>
+      {CATEGORIES.map((category) => {
         const [rating, was] = [profile.ratings[category], before?.ratings[category] ?? null];
         const change = rating === null || was === null ? 0 : rating - was;
-        const moved = change === 0 ? '' : format.change(change);
-        const accent = change > 0 ? 'green' : 'red';
         const tone = before ? 'blue' : toneOf(category, profile);
-        const spoken = `${name} ${rating ?? t('unrated')}${moved && ` (${moved})`}`;
-        return (
-          <View key={category} accessible role="img" aria-label={spoken} style={roomy ? styles.third : styles.sixth}>
-            <View style={styles.figures}>
-              <Txt
-                kind={roomy ? 'figure' : 'heading'}
-                tone={rating === null ? 'muted' : 'text'}
-                allowFontScaling={false}
-                style={!roomy && styles.rating}
-              >
-                {rating ?? BLANK}
-              </Txt>
-              <Txt kind="strong" tone={`${accent}Text`} allowFontScaling={false} style={!roomy && styles.change}>
-                {moved}
-              </Txt>
-            </View>
-            <View style={styles.track}>
-              <View style={{ width: share((rating ?? 0) - Math.max(0, change)), backgroundColor: colors[tone] }} />
-              <View style={{ width: share(Math.abs(change)), backgroundColor: colors[accent] }} />
-            </View>
-            {caption}
-          </View>
-        );
+        return <Bar key={category} {...{ category, rating, change, tone, roomy }} />;
       })}
     </View>
   );
@@ -93,4 +102,8 @@ const useStyles = themedStyles((colors) => ({
   change: { fontSize: 10, lineHeight: 14, letterSpacing: -0.4 },
   name: { fontSize: 10 },
   track: { flexDirection: 'row', height: 6, borderRadius: 3, overflow: 'hidden', backgroundColor: colors.border },
+  blue: { backgroundColor: colors.blue },
+  green: { backgroundColor: colors.green },
+  amber: { backgroundColor: colors.amber },
+  red: { backgroundColor: colors.red },
 }));

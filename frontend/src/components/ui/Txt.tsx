@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, Text, type TextProps } from 'react-native';
 import type { Palette } from '@/theme/palette';
 import { TYPE, type TextKind } from '@/theme/type';
-import { usePalette } from '@/theme/usePalette';
+import { themedStyles } from '@/theme/usePalette';
 
 export type Tone = Exclude<keyof Palette, 'scheme'>;
 
@@ -25,7 +25,7 @@ interface TxtProps extends TextProps {
 }
 
 export function Txt({ kind = 'body', tone, centered, style, children, ...rest }: TxtProps): ReactElement {
-  const color = usePalette()[tone ?? (MUTED_KINDS.includes(kind) ? 'muted' : 'text')];
+  const color = useTones()[tone ?? (MUTED_KINDS.includes(kind) ? 'muted' : 'text')];
   const isName = (kind === 'rowTitle' || kind === 'heading') && typeof children === 'string';
   return (
     <Text
@@ -33,7 +33,7 @@ export function Txt({ kind = 'body', tone, centered, style, children, ...rest }:
       android_hyphenationFrequency={isName ? 'normal' : 'none'}
       maxFontSizeMultiplier={MAX_SCALE[kind] ?? 2}
       {...rest}
-      style={[TYPE[kind], { color }, centered && styles.centered, style]}
+      style={[TYPE[kind], color, centered && styles.centered, style]}
     >
       {isName ? hyphenate(children) : children}
     </Text>
@@ -41,3 +41,8 @@ export function Txt({ kind = 'body', tone, centered, style, children, ...rest }:
 }
 
 const styles = StyleSheet.create({ centered: { textAlign: 'center' } });
+
+/** A browser's build works out an inline style again on every render, and one from a sheet only once. */
+const useTones = themedStyles(({ scheme: _scheme, ...colors }) =>
+  Object.fromEntries(Object.entries(colors).map(([tone, color]) => [tone, { color }])),
+);
