@@ -12,7 +12,7 @@ import { boardStrings } from '@/i18n/board';
 import { useStrings } from '@/i18n/strings';
 import { useIsCramped } from '@/theme/layout';
 import { themedStyles } from '@/theme/usePalette';
-import { whileShown } from '../court/whileShown';
+import { whileShown } from '../ui/whileShown';
 import { Section } from '../ui/Card';
 import { Sheet } from '../ui/Sheet';
 import { Tap } from '../ui/Tap';

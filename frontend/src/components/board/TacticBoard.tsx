@@ -11,7 +11,7 @@ import { boardStrings } from '@/i18n/board';
 import { useStrings } from '@/i18n/strings';
 import type { Observable } from '@/observable';
 import { TOUCH, useIsWide } from '@/theme/layout';
-import { whileShown } from '../court/whileShown';
+import { whileShown } from '../ui/whileShown';
 import { Card } from '../ui/Card';
 import { Sheet } from '../ui/Sheet';
 import { Column } from '../ui/Stack';

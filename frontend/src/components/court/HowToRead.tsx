@@ -15,7 +15,7 @@ import { legendStrings } from '@/i18n/legend';
 import { useStrings } from '@/i18n/strings';
 import { themedStyles } from '@/theme/usePalette';
 import { CourtStage } from './CourtStage';
-import { whileShown } from './whileShown';
+import { whileShown } from '@/components/ui/whileShown';
 
 const EXAMPLE = { width: 121, height: 66 };
 

@@ -2,6 +2,7 @@ import { DRILL_TRAITS, type DrillFilter } from '@hoops/core/catalog/search.ts';
 import { LEVELS, POSITIONS } from '@hoops/core/player/terms.ts';
 import xor from 'lodash/xor.js';
 import type { ReactElement } from 'react';
+import { whileShown } from '@/components/ui/whileShown';
 import { Button } from '@/components/ui/Button';
 import { Chip, ChipChoice } from '@/components/ui/Choice';
 import { Labelled } from '@/components/ui/Field';
@@ -22,7 +23,12 @@ interface DrillFilterSheetProps {
   onClose: () => void;
 }
 
-export function DrillFilterSheet({ filter, matches, onChange, ...sheet }: DrillFilterSheetProps): ReactElement {
+export const DrillFilterSheet = whileShown(function DrillFilterSheet({
+  filter,
+  matches,
+  onChange,
+  ...sheet
+}: DrillFilterSheetProps): ReactElement {
   const t = useStrings(drillStrings);
   const term = useStrings(termStrings);
   const any = { value: 'any' as const, label: t('all') };
@@ -64,4 +70,4 @@ export function DrillFilterSheet({ filter, matches, onChange, ...sheet }: DrillF
       </Labelled>
     </Sheet>
   );
-}
+});

@@ -2,6 +2,7 @@ import type { DrillSummary } from '@hoops/core/catalog/drill.ts';
 import { useIsFocused } from '@react-navigation/native';
 import { memo, useEffect, useRef, type ReactElement } from 'react';
 import { Keyboard, ScrollView, StyleSheet, View } from 'react-native';
+import { useAfterPaint } from '@/hooks/useAfterPaint';
 import { useGrowingCount } from '@/hooks/useGrowingCount';
 import { GUTTER, useIsWide } from '@/theme/layout';
 import { DrillCard } from './DrillCard';
@@ -24,7 +25,10 @@ interface DrillListProps {
 /** Not a FlatList: mounting thumbnails during a scroll drops frames, and the catalogue is small enough to keep whole. */
 export const DrillList = memo(function DrillList({ drills, search }: DrillListProps): ReactElement {
   const wide = useIsWide();
-  const count = useGrowingCount(drills.length, { first: 8, batch: 3, of: search, paused: !useIsFocused() });
+  const focused = useIsFocused();
+  // Drawing the first thumbnails takes longer than the rest of the screen, which does not wait for them.
+  const opened = useAfterPaint(true, false);
+  const count = useGrowingCount(drills.length, { first: 8, batch: 3, of: search, paused: !focused || !opened });
   const list = useRef<ScrollView>(null);
   useEffect(() => {
     list.current?.scrollTo({ y: 0, animated: false });
@@ -37,7 +41,7 @@ export const DrillList = memo(function DrillList({ drills, search }: DrillListPr
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={[styles.list, wide && styles.columns]}
     >
-      {drills.slice(0, count).map((drill) => (
+      {drills.slice(0, opened ? count : 0).map((drill) => (
         <LibraryRow key={drill.id} drill={drill} half={wide} />
       ))}
     </ScrollView>

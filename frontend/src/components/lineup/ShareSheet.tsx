@@ -7,7 +7,7 @@ import { commonStrings } from '@/i18n/common';
 import { lineupStrings } from '@/i18n/lineup';
 import { useStrings } from '@/i18n/strings';
 import { themedStyles } from '@/theme/usePalette';
-import { whileShown } from '../court/whileShown';
+import { whileShown } from '../ui/whileShown';
 import { Button } from '../ui/Button';
 import { Sheet } from '../ui/Sheet';
 import { Column } from '../ui/Stack';

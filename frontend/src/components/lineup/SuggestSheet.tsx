@@ -9,7 +9,7 @@ import { lineupStrings } from '@/i18n/lineup';
 import { useStrings } from '@/i18n/strings';
 import { termStrings } from '@/i18n/terms';
 import { Avatar } from '../ui/Avatar';
-import { whileShown } from '../court/whileShown';
+import { whileShown } from '../ui/whileShown';
 import { Button } from '../ui/Button';
 import { Chip } from '../ui/Choice';
 import { Notice } from '../ui/Notice';

@@ -1,6 +1,6 @@
 import { createElement, memo, useState, type ComponentType } from 'react';
 
-/** A sheet beside a court. It is first rendered when it opens, and a move does not render it while it is shut. */
+/** For a sheet on a busy screen. It is first rendered when it opens, and not again while it is shut. */
 export function whileShown<Props extends { visible: boolean }>(Sheet: ComponentType<Props>): ComponentType<Props> {
   return memo(
     function WhileShown(props: Props) {
