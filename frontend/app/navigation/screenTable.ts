@@ -16,5 +16,5 @@ export interface ScreenEntry<Name extends keyof AppRoutes> {
 /** What one area of the app adds to the navigators. */
 export interface Area<Routes> {
   tabs?: Partial<Record<TabName, ComponentType>>;
-  screens: { [Name in keyof Routes & keyof AppRoutes]?: ScreenEntry<Name> };
+  screens: { [Name in keyof Routes & keyof AppRoutes]: ScreenEntry<Name> };
 }
