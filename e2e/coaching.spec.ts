@@ -68,7 +68,7 @@ test('the overview sorts, keeps the names in place while it scrolls, and opens a
     expect([name, heading]).toEqual([0, figure]);
   }).toPass();
 
-  await button(page, 'Sort by Points per game').click();
+  await button(page, /^Sort by Points per game/).click();
   await expect.poll(() => firstNames(page)).toEqual(['Jonas', 'Mia', 'Aylin', 'Noah']);
   await rows(page).first().tap();
   await page.getByRole('radio', { name: 'Games' }).tap();

@@ -97,7 +97,7 @@ test('an offline entry is pending, syncs, and can be resumed on another phone', 
   await button(page, 'Back').tap();
   await expect(shownText(page, 'Pending')).toBeVisible();
 
-  await button(page, /^Your rating card, Overall 74/).tap();
+  await button(page, /^Your rating card, 74/).tap();
   await button(page, 'Share card').tap();
   await expect(page.getByRole('alert')).toContainText("You're offline");
 

@@ -12,7 +12,7 @@ test('without a result the card asks for a first combine', async () => {
 test('a category opens to its result, score, best and goal', async () => {
   const records = [storedRun(60, [timed('sprint', 3.8), timed('tTest', 12)]), storedRun(1, [timed('sprint', 3.9)])];
   await renderSignedIn(RatingCardScreen, { records });
-  expect(screen.getByRole('button', { name: /^Agility 50, From / })).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: /^Agility, From .*, 50/ })).toBeOnTheScreen();
 
   await press('Pace 66, −8 since the last combine');
 

@@ -54,7 +54,7 @@ export function OverviewTable({ rows, onOpen }: OverviewTableProps): ReactElemen
     return (
       <Tap
         key={by}
-        label={t('sortBy', { column: name }) + state}
+        label={t('sortBy', { column: heading === name ? name : `${name} (${heading})` }) + state}
         onPress={() => setSorting(sortingAfterTap(sorting, by))}
         style={[styles.heading, by === 'name' && styles.nameHeading, active && styles.active, { width }]}
       >

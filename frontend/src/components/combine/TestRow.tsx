@@ -38,7 +38,7 @@ export function TestRow({ testId, result, level, done, onPress }: TestRowProps):
     <ListRow
       title={name}
       caption={facts.join(' · ')}
-      label={[name, shown, ...facts, done && t('inThisCombine')].filter(Boolean).join(', ')}
+      trailingLabel={[shown, done && t('inThisCombine')].filter(Boolean).join(', ')}
       icon={done ? 'checkmark' : icon}
       accent={done ? 'green' : 'amber'}
       onPress={onPress}

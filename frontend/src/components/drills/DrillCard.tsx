@@ -6,7 +6,7 @@ import { Icon } from '@/components/ui/Icon';
 import { lazyPart } from '@/components/ui/lazyPart';
 import { Column } from '@/components/ui/Stack';
 import { Tap } from '@/components/ui/Tap';
-import { Txt } from '@/components/ui/Txt';
+import { Txt, type Tone } from '@/components/ui/Txt';
 import { drillCardStrings } from '@/i18n/drillCard';
 import { useLanguage, useStrings } from '@/i18n/strings';
 import { termStrings } from '@/i18n/terms';
@@ -19,6 +19,12 @@ const Thumbnail = lazyPart(
   () => <ThumbnailPlace />,
 );
 
+interface Note {
+  text: string;
+  kind?: 'caption' | 'label';
+  tone?: Tone;
+}
+
 interface DrillCardProps {
   drill: DrillSummary;
   /** In place of the skill, the minutes and the players. */
@@ -27,11 +33,11 @@ interface DrillCardProps {
   onPress?: () => void;
   /** A control beside the card's own target. */
   action?: ReactNode;
-  /** Under the caption. */
-  children?: ReactNode;
+  /** Lines under the caption. */
+  notes?: (Note | false)[];
 }
 
-export function DrillCard({ drill, caption, onPress, action, children }: DrillCardProps): ReactElement {
+export function DrillCard({ drill, caption, onPress, action, notes = [] }: DrillCardProps): ReactElement {
   const t = useStrings(drillCardStrings);
   const term = useStrings(termStrings);
   const styles = useStyles();
@@ -44,10 +50,11 @@ export function DrillCard({ drill, caption, onPress, action, children }: DrillCa
     ...(drill.players > 1 ? [t('players', { players: drill.players })] : []),
   ];
   const shown = caption ?? facts.join(' · ');
+  const lines = notes.filter((note) => note !== false);
   return (
     <View testID={`drill-${drill.id}`} style={[styles.card, !!action && styles.withAction]}>
       <Tap
-        label={`${name}, ${shown}`}
+        label={[name, shown, ...lines.map(({ text }) => text)].join(', ')}
         onPress={onPress ?? (() => navigation.navigate('DrillDetail', { drillId: drill.id }))}
         style={[styles.target, !!action && styles.beforeAction]}
       >
@@ -55,7 +62,11 @@ export function DrillCard({ drill, caption, onPress, action, children }: DrillCa
         <Column grow gap={2}>
           <Txt kind="rowTitle">{name}</Txt>
           <Txt kind="caption">{shown}</Txt>
-          {children}
+          {lines.map(({ text, ...look }, index) => (
+            <Txt key={index} {...look}>
+              {text}
+            </Txt>
+          ))}
         </Column>
         {!action && <Icon name="chevron-forward" size={18} tone="muted" />}
       </Tap>

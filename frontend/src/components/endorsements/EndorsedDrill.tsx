@@ -4,7 +4,6 @@ import { useDrillSummaries } from '@/hooks/drills/useDrillSummaries';
 import { endorsementStrings } from '@/i18n/endorsements';
 import { useLanguage, useStrings } from '@/i18n/strings';
 import { DrillCard } from '../drills/DrillCard';
-import { Txt } from '../ui/Txt';
 
 interface EndorsedDrillProps {
   endorsement: Endorsement;
@@ -23,13 +22,10 @@ export function EndorsedDrill({ endorsement, isNew, action }: EndorsedDrillProps
       drill={drill}
       caption={t('by', { coach: endorsement.coachName })}
       action={action?.(drill.names[language])}
-    >
-      {!!endorsement.note && <Txt>{endorsement.note}</Txt>}
-      {isNew && (
-        <Txt kind="label" tone="amberText">
-          {t('new')}
-        </Txt>
-      )}
-    </DrillCard>
+      notes={[
+        !!endorsement.note && { text: endorsement.note },
+        !!isNew && { text: t('new'), kind: 'label', tone: 'amberText' },
+      ]}
+    />
   );
 }

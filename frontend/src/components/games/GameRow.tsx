@@ -7,9 +7,9 @@ import { useFormat } from '@/i18n/format';
 import { gameStrings } from '@/i18n/games';
 import { useStrings } from '@/i18n/strings';
 import { themedStyles, usePalette } from '@/theme/usePalette';
+import { FaceTap } from '../ui/FaceTap';
 import { PendingMark } from '../ui/PendingMark';
 import { Column, Row } from '../ui/Stack';
-import { Tap } from '../ui/Tap';
 import { Txt } from '../ui/Txt';
 
 const OUTCOME_ACCENTS = { win: 'green', loss: 'red', tie: 'amber' } as const;
@@ -74,9 +74,9 @@ export const GameRow = memo(function GameRow({
     </>
   );
   return onOpen ? (
-    <Tap label={label} onPress={() => onOpen(game)} style={styles.card}>
-      {content}
-    </Tap>
+    <FaceTap label={label} onPress={() => onOpen(game)} style={styles.rounded}>
+      <View style={styles.card}>{content}</View>
+    </FaceTap>
   ) : (
     <View accessible role="group" aria-label={label} style={styles.card}>
       {content}
@@ -86,6 +86,7 @@ export const GameRow = memo(function GameRow({
 
 const useStyles = themedStyles((colors) => ({
   card: { gap: 8, padding: 14, borderRadius: 22, backgroundColor: colors.card },
+  rounded: { borderRadius: 22 },
   tile: { minWidth: 46, minHeight: 46, padding: 3, borderRadius: 15, alignItems: 'center', justifyContent: 'center' },
   unit: { marginTop: -4 },
 }));

@@ -11,9 +11,9 @@ import { teamStrings } from '@/i18n/teams';
 import { themedStyles } from '@/theme/usePalette';
 import { Avatar } from '../ui/Avatar';
 import { Card } from '../ui/Card';
+import { FaceTap } from '../ui/FaceTap';
 import { Icon } from '../ui/Icon';
 import { Column, Row } from '../ui/Stack';
-import { Tap } from '../ui/Tap';
 import { Txt } from '../ui/Txt';
 
 /** The five at a glance, and the way to the court. */
@@ -27,8 +27,9 @@ export function LineupHero({ team, onPress }: { team: CoachedTeam; onPress: () =
   const count = starters.filter(Boolean).length;
   const out = starters.filter((starter) => starter && !starter.available).length;
   const state = count > 0 ? t(out > 0 ? 'fiveSetWithOut' : 'fiveSet', { count, out }) : t('setFive');
+  const names = starters.flatMap((starter) => starter?.name ?? []);
   return (
-    <Tap label={`${title}, ${state}`} onPress={onPress}>
+    <FaceTap label={`${title}, ${state}`} accessibilityHint={names.join(', ')} onPress={onPress}>
       <Card look="hero" style={styles.card}>
         <Row>
           <Column grow gap={2}>
@@ -56,7 +57,7 @@ export function LineupHero({ team, onPress }: { team: CoachedTeam; onPress: () =
           ))}
         </Row>
       </Card>
-    </Tap>
+    </FaceTap>
   );
 }
 

@@ -7,6 +7,7 @@ import { playStrings } from '@/i18n/plays';
 import { useStrings } from '@/i18n/strings';
 import { themedStyles } from '@/theme/usePalette';
 import { IconButton } from '../ui/Button';
+import { FaceTap } from '../ui/FaceTap';
 import { Icon } from '../ui/Icon';
 import { Pill } from '../ui/Pill';
 import { Column, Row } from '../ui/Stack';
@@ -73,20 +74,22 @@ export function NewPlayCard({ onPress }: { onPress: () => void }): ReactElement 
   const t = useStrings(playStrings);
   const styles = useStyles();
   return (
-    <Tap label={t('newPlay')} onPress={onPress} style={styles.hero}>
-      <Column grow gap={4}>
-        <Txt kind="section" tone="onBlueMuted">
-          {t('drawEyebrow')}
-        </Txt>
-        <Txt kind="sheetTitle" tone="onBlue">
-          {t('newPlay')}
-        </Txt>
-        <Txt tone="onBlueMuted">{t('drawHint')}</Txt>
-      </Column>
-      <View style={styles.plus}>
-        <Icon name="add" size={30} tone="blueWell" />
+    <FaceTap label={t('newPlay')} accessibilityHint={t('drawHint')} onPress={onPress} style={styles.rounded}>
+      <View style={[styles.hero, styles.rounded]}>
+        <Column grow gap={4}>
+          <Txt kind="section" tone="onBlueMuted">
+            {t('drawEyebrow')}
+          </Txt>
+          <Txt kind="sheetTitle" tone="onBlue">
+            {t('newPlay')}
+          </Txt>
+          <Txt tone="onBlueMuted">{t('drawHint')}</Txt>
+        </Column>
+        <View style={styles.plus}>
+          <Icon name="add" size={30} tone="blueWell" />
+        </View>
       </View>
-    </Tap>
+    </FaceTap>
   );
 }
 
@@ -105,9 +108,9 @@ const useStyles = themedStyles((colors) => ({
     alignItems: 'center',
     gap: 16,
     padding: 20,
-    borderRadius: 24,
     backgroundColor: colors.blue,
   },
+  rounded: { borderRadius: 24 },
   plus: {
     width: 52,
     height: 52,

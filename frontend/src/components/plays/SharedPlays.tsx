@@ -38,6 +38,7 @@ export function SharedPlays({ teamId }: { teamId: string }): ReactElement {
                 caption={t('sharedOn', { date: format.date(localDate(play.sharedAt!)) })}
                 leading={<PlayThumbnail frames={play.frames} />}
                 trailing={isNew(play) && <Pill accent="amber" label={t('pill.new')} />}
+                trailingLabel={isNew(play) && t('pill.new')}
                 onPress={() => navigation.navigate('SharedPlay', { teamId, playId: play.id })}
               />
             ))

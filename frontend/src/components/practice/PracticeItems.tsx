@@ -78,16 +78,15 @@ export function PracticeItems({ items, drills, players, onChange }: PracticeItem
                     onPress={() => setOpenId(open ? undefined : drill.id)}
                   />
                 }
-              >
-                <Txt kind="label" tone="blueText">
-                  {t('span', { from, to: from + item.minutes })}
-                </Txt>
-                {drill.players > Math.max(1, players) && (
-                  <Txt kind="caption" tone="redText">
-                    {t('needsPlayers', { count: drill.players })}
-                  </Txt>
-                )}
-              </DrillCard>
+                notes={[
+                  { text: t('span', { from, to: from + item.minutes }), kind: 'label', tone: 'blueText' },
+                  drill.players > Math.max(1, players) && {
+                    text: t('needsPlayers', { count: drill.players }),
+                    kind: 'caption',
+                    tone: 'redText',
+                  },
+                ]}
+              />
               {open && <ItemControls item={item} items={items} onChange={onChange} onSwap={() => offer(drill)} />}
             </View>
           </Fragment>

@@ -9,9 +9,9 @@ import { termStrings } from '@/i18n/terms';
 import { themedStyles, usePalette } from '@/theme/usePalette';
 import { Avatar } from '../ui/Avatar';
 import { IconButton } from '../ui/Button';
+import { FaceTap } from '../ui/FaceTap';
 import { Icon } from '../ui/Icon';
 import { Column, Row } from '../ui/Stack';
-import { Tap } from '../ui/Tap';
 import { Txt } from '../ui/Txt';
 import { UploadTrouble } from './UploadTrouble';
 
@@ -35,7 +35,12 @@ export function Identity(): ReactElement {
   return (
     <Column>
       <Row gap={16}>
-        <Tap label={t(avatarUrl ? 'changePhoto' : 'addPhoto')} aria-busy={sending} disabled={sending} onPress={pick}>
+        <FaceTap
+          label={t(avatarUrl ? 'changePhoto' : 'addPhoto')}
+          aria-busy={sending}
+          disabled={sending}
+          onPress={pick}
+        >
           <Avatar name={displayName} url={avatarUrl} size={AVATAR_SIZE} />
           {!!upload.kept && (
             <Image aria-hidden source={{ uri: upload.kept }} style={[StyleSheet.absoluteFill, styles.preview]} />
@@ -47,7 +52,7 @@ export function Identity(): ReactElement {
               <Icon name="camera" size={14} tone="onBlue" />
             )}
           </View>
-        </Tap>
+        </FaceTap>
         <Column grow gap={2}>
           <Txt kind="sheetTitle">{displayName}</Txt>
           <Txt tone="muted">@{handle}</Txt>

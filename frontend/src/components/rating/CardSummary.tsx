@@ -17,17 +17,20 @@ export function CardSummary({ card, onPress }: { card: RatingCard; onPress: () =
   const format = useFormat();
   const words = useRatingWords(card);
   const styles = useStyles();
+  const overall = format.number(card.overall);
+  const change = card.change.overall !== null && format.change(card.change.overall);
+  const label = [t('yourCard'), overall, change, words.scale].filter(Boolean).join(', ');
   return (
-    <Tap label={`${t('yourCard')}, ${words.overall}`} onPress={onPress} style={styles.hero}>
+    <Tap label={label} accessibilityHint={words.overall} onPress={onPress} style={styles.hero}>
       <Column grow gap={0}>
         <Txt kind="section" tone="onBlueMuted">
           {t('yourCard')}
         </Txt>
         <Row wrap gap={6}>
           <Txt kind="timer" tone="onBlue">
-            {format.number(card.overall)}
+            {overall}
           </Txt>
-          {card.change.overall !== null && <Pill accent="onBlue" label={format.change(card.change.overall)} />}
+          {change && <Pill accent="onBlue" label={change} />}
         </Row>
         <Txt kind="caption" tone="onBlueMuted">
           {words.scale}

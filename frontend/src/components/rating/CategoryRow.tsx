@@ -101,24 +101,29 @@ export function CategoryRow({ category, card, runs, onTest }: CategoryRowProps):
   const words = useRatingWords(card);
   const { units } = useAccount();
   const roomForIcons = useRoomForIcons();
+  const styles = useStyles();
   const [open, setOpen] = useState(false);
   const rating = card.ratings[category];
   const carriedFrom = card.carriedFrom[category];
   const carried = carriedFrom && t('carried', { date: format.date(carriedFrom, 'dated') });
+  const title = term(`category.${category}`);
+  const caption = rating === null ? combine('notTested') : carried;
+  const change = card.change.ratings[category];
+  const figures = [rating?.toString(), change !== null && t('changed', { change: format.change(change) })];
   return (
     <ListRow
       icon={roomForIcons ? CATEGORY_ICONS[category] : undefined}
-      title={term(`category.${category}`)}
-      caption={rating === null ? combine('notTested') : carried}
-      label={words.category(category)}
+      title={title}
+      caption={caption}
+      label={caption ? [title, caption, ...figures].filter(Boolean).join(', ') : words.category(category)}
       expanded={open}
       onPress={() => setOpen(!open)}
       trailing={
-        <Row gap={6}>
-          <ChangePill change={card.change.ratings[category]} />
+        <Row gap={6} style={styles.figures}>
           <Txt kind="figure" tone={rating === null ? 'muted' : 'text'}>
             {format.number(rating)}
           </Txt>
+          <ChangePill change={change} />
         </Row>
       }
     >
@@ -132,5 +137,7 @@ export function CategoryRow({ category, card, runs, onTest }: CategoryRowProps):
 
 const useStyles = themedStyles((colors) => ({
   test: { paddingTop: 12, paddingHorizontal: 4, borderTopWidth: 1, borderColor: colors.border },
+  // The rating is read before its change, and drawn at the edge.
+  figures: { flexDirection: 'row-reverse' },
   shrink: { flexShrink: 1 },
 }));

@@ -11,7 +11,6 @@ import { DrillCard } from '../drills/DrillCard';
 import { IconButton } from '../ui/Button';
 import { Loaded } from '../ui/Loaded';
 import { Column } from '../ui/Stack';
-import { Txt } from '../ui/Txt';
 import { SwapSheet } from './SwapSheet';
 
 const FIRST_DRAWN = 2;
@@ -52,11 +51,19 @@ export function SessionDrills({ session }: { session: Session }): ReactElement {
             );
             return (
               drill && (
-                <DrillCard key={drill.id} drill={drill} caption={captionOf(item)} action={swapButton}>
-                  <Txt kind="caption" tone={['warmUp', 'balance'].includes(item.reason) ? 'muted' : 'blueText'}>
-                    {text.why(item)}
-                  </Txt>
-                </DrillCard>
+                <DrillCard
+                  key={drill.id}
+                  drill={drill}
+                  caption={captionOf(item)}
+                  action={swapButton}
+                  notes={[
+                    {
+                      text: text.why(item),
+                      kind: 'caption',
+                      tone: ['warmUp', 'balance'].includes(item.reason) ? 'muted' : 'blueText',
+                    },
+                  ]}
+                />
               )
             );
           })

@@ -61,6 +61,7 @@ export function Summary({ session, onDone }: { session: DoneSession; onDone: () 
               title={text.name(item)}
               caption={`${text.result(item)} · ${t('targetIs', { amount: text.target(item) })}`}
               trailing={metTarget(item) && <Pill accent="green" icon="checkmark" label={t('met')} />}
+              trailingLabel={metTarget(item) && t('met')}
               onPress={() => setCorrecting(index)}
             />
           ))}

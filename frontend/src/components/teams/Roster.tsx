@@ -23,17 +23,19 @@ import { LinkOffers } from './LinkOffers';
 function RosterRow({ entry, onPress }: { entry: RosterEntry; onPress: () => void }): ReactElement {
   const say = useStrings(lineupStrings);
   const { name, overall, available } = entry;
-  const caption = `${shirtAndPosition(entry.number, entry.position)} · ${useStrings(termStrings)(`level.${entry.level}`)}`;
+  const term = useStrings(termStrings);
+  const caption = `${shirtAndPosition(entry.number, entry.position)} · ${term(`level.${entry.level}`)}`;
   const noAccount = useStrings(coachingStrings)('noAccount');
   // Without an account no combine can ever rate them, which is the more useful thing to know.
   const unrated = entry.userId ? say('unrated') : noAccount;
-  const spoken = [name, caption, overall === null ? unrated : say('say.rating', { rating: overall })];
+  const rated = overall === null ? unrated : `${overall} ${term('overall')}`;
+  const out = [overall?.toString(), say('unavailable'), say('say.unavailable')].filter(Boolean).join(', ');
   return (
     <ListRow
       leading={useRoomForIcons() && <Avatar tile name={name} url={entry.avatarUrl} />}
       title={name}
       caption={caption}
-      label={[...spoken, ...(available ? [] : [say('say.unavailable')])].join(', ')}
+      trailingLabel={available ? rated : out}
       trailing={
         <Column gap={2} style={styles.status}>
           {overall !== null && <Txt kind="sheetTitle">{overall}</Txt>}

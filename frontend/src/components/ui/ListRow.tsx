@@ -1,11 +1,11 @@
-import type { ReactElement, ReactNode } from 'react';
-import { View } from 'react-native';
+import { useState, type ReactElement, type ReactNode } from 'react';
+import { Pressable, View } from 'react-native';
 import { useIsCramped } from '@/theme/layout';
 import type { Accent } from '@/theme/palette';
 import { themedStyles } from '@/theme/usePalette';
 import { Icon, IconTile, type IconName } from './Icon';
 import { Column } from './Stack';
-import { Tap } from './Tap';
+import { PRESSED, Tap } from './Tap';
 import { Txt } from './Txt';
 
 interface RowText {
@@ -20,13 +20,15 @@ interface ListRowProps extends RowText {
   leading?: ReactNode;
   /** Inside the row's own target: a pill or a figure, never a control. */
   trailing?: ReactNode;
+  /** What `trailing` says, to end the row's name with. */
+  trailingLabel?: string | false;
   /** Beside the row's target: a control of its own. */
   action?: ReactNode;
   onPress?: () => void;
   /** For a row that opens in place. `children` show while it is true. */
   expanded?: boolean;
   children?: ReactNode;
-  /** What a screen reader says, if title and caption are not enough. */
+  /** What a screen reader says, if the texts are not enough. It holds them in their order. */
   label?: string;
   testID?: string;
 }
@@ -43,6 +45,7 @@ function Words({ title, caption }: RowText): ReactElement {
 export function ListRow({
   leading,
   trailing,
+  trailingLabel,
   action,
   onPress,
   expanded,
@@ -54,10 +57,14 @@ export function ListRow({
   const styles = useStyles();
   const cramped = useIsCramped();
   const chevron = expanded ? 'chevron-up' : 'chevron-down';
+  const [held, setHeld] = useState(false);
+  const picture = cramped ? null : leading;
+  const beside = !!onPress && !!picture;
+  const touch = beside ? { onPressIn: () => setHeld(true), onPressOut: () => setHeld(false) } : undefined;
   const content = (
     <>
-      {(cramped ? null : leading) ??
-        (text.icon && <IconTile name={text.icon} accent={text.accent} size={cramped ? 30 : undefined} />)}
+      {!beside &&
+        (picture ?? (text.icon && <IconTile name={text.icon} accent={text.accent} size={cramped ? 30 : undefined} />))}
       <Words {...text} />
       {trailing}
       {onPress && !action && !(cramped && trailing) && (
@@ -68,12 +75,26 @@ export function ListRow({
   return (
     <View style={styles.card} testID={testID}>
       <View style={[styles.line, !!action && styles.withAction]}>
+        {/* An avatar's initials are no part of the row's name, so the picture is a shortcut beside the control. */}
+        {beside && (
+          <Pressable
+            {...touch}
+            aria-hidden
+            accessible={false}
+            tabIndex={-1}
+            onPress={onPress}
+            style={[styles.picture, held && PRESSED]}
+          >
+            {picture}
+          </Pressable>
+        )}
         {onPress ? (
           <Tap
-            label={label ?? [text.title, text.caption].filter(Boolean).join(', ')}
+            {...touch}
+            label={label ?? [text.title, text.caption, trailingLabel].filter(Boolean).join(', ')}
             aria-expanded={expanded}
             onPress={onPress}
-            style={styles.row}
+            style={[styles.row, beside && styles.afterPicture, held && PRESSED]}
           >
             {content}
           </Tap>
@@ -117,6 +138,8 @@ const useStyles = themedStyles((colors) => ({
   line: { flexDirection: 'row', alignItems: 'center' },
   withAction: { paddingRight: 10 },
   row: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: 12, padding: 14 },
+  picture: { alignSelf: 'stretch', justifyContent: 'center', padding: 14, paddingRight: 0 },
+  afterPicture: { alignSelf: 'stretch', paddingLeft: 12 },
   opened: { paddingHorizontal: 14, paddingBottom: 14 },
   switchRow: { flexDirection: 'row', alignItems: 'center', gap: 12, padding: 14 },
   track: { width: 48, height: 28, borderRadius: 14, padding: 3, backgroundColor: colors.muted },

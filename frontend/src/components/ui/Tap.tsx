@@ -8,6 +8,8 @@ export interface TapProps extends Omit<PressableProps, 'style'> {
   style?: StyleProp<ViewStyle>;
 }
 
+export const PRESSED = { opacity: 0.7 };
+
 /** Every control is built on this, so each has a role, a label, a 44-point target and a pressed look. */
 export function Tap({ label, role = 'button', disabled, style, ...rest }: TapProps): ReactElement {
   return (
@@ -24,6 +26,6 @@ export function Tap({ label, role = 'button', disabled, style, ...rest }: TapPro
 
 const styles = StyleSheet.create({
   target: { minWidth: TOUCH, minHeight: TOUCH },
-  pressed: { opacity: 0.7 },
+  pressed: PRESSED,
   disabled: { opacity: 0.5 },
 });
