@@ -83,8 +83,8 @@ test('a bad entry gets a message by its field, and nothing else is lost', async 
   await button(page, 'Back').tap();
   await button(page, 'Discard').tap();
 
-  await expect(button(page, /^Max vertical, 60 cm/)).toBeVisible();
-  await expect(button(page, /^3\/4 court sprint, 3\.45 s/)).toBeVisible();
+  await expect(button(page, /^Max vertical, .*, 60 cm/)).toBeVisible();
+  await expect(button(page, /^3\/4 court sprint, .*, 3\.45 s/)).toBeVisible();
 });
 
 test('an offline entry is pending, syncs, and can be resumed on another phone', async ({ newPerson, phoneOf }) => {
@@ -134,7 +134,7 @@ test('a past combine can be corrected and deleted', async ({ newPerson, phoneOf 
   await openTest(page, 'T-test');
   await field(page, 'Time').fill('11');
   await button(page, 'Save').tap();
-  await expect(button(page, /^T-test, 11\.00 s/)).toBeVisible();
+  await expect(button(page, /^T-test, .*, 11\.00 s/)).toBeVisible();
   await button(page, 'Back').tap();
   await button(page, /1 test/).tap();
   await button(page, 'Delete combine').tap();
