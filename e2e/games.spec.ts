@@ -81,11 +81,13 @@ test('acceptance 12: a game logged offline is pending, and syncs once online', a
   await goOffline(page);
   await logGame(page, { Opponent: 'Sample Owls', 'FT made': 3, 'FT attempts': 4 });
   await expect(shownText(page, 'Badge unlocked: Debut')).toBeVisible();
-  await expect(shownText(page, 'Pending')).toBeVisible();
+  const pending = page.getByText('Pending', { exact: true }).visible();
+  await expect(pending).toBeVisible();
+  await expect(button(page, /^vs Sample Owls.*Pending/)).toBeVisible();
   expect(await storedGames(person)).toEqual([]);
 
   await goOnline(page);
-  await expect(shownText(page, 'Pending')).toBeHidden();
+  await expect(pending).toBeHidden();
   expect(await storedGames(person)).toMatchObject([{ opponent: 'Sample Owls', pts: 3, ftm: 3, fta: 4 }]);
 
   // The server's copy of the first badge is not announced again.
