@@ -3,7 +3,6 @@ import { MAX_PLAY_FRAMES } from '@hoops/core/board/play.ts';
 import { firstProblem, lineProblems } from '@hoops/core/board/problems.ts';
 import { useEffect, useMemo, type ReactElement } from 'react';
 import { AccessibilityInfo, StyleSheet, View } from 'react-native';
-import { useAfterPaint } from '@/hooks/useAfterPaint';
 import { useFrameWords } from '@/hooks/plays/useFrameWords';
 import { boardStrings } from '@/i18n/board';
 import { useStrings } from '@/i18n/strings';
@@ -15,9 +14,7 @@ function useStatus(board: Board): [text: string, tone: Tone] {
   const { frames, at } = pageOf(board);
   const { remark, drew, selected = -1, tool } = board;
   const frame = frames[at]!;
-  // Searching the whole play can wait until the stroke is on screen.
-  const checked = useAfterPaint(frames);
-  const marked = useMemo(() => firstProblem(checked), [checked]);
+  const marked = useMemo(() => firstProblem(frames), [frames]);
   if (remark) return [t(`remark.${remark}`, { most: MAX_PLAY_FRAMES }), 'amberText'];
 
   const line = frame.lines[selected];
@@ -26,7 +23,7 @@ function useStatus(board: Board): [text: string, tone: Tone] {
     return problem ? [t(`problem.${problem}`, { action }), 'redText'] : [t('hint.selected', { action }), 'text'];
   }
   if (marked) {
-    const action = t(`problem.${marked.problem}`, { action: words.action(checked[marked.at]!, marked.line) });
+    const action = t(`problem.${marked.problem}`, { action: words.action(frames[marked.at]!, marked.line) });
     return [t('drew', { frame: marked.at + 1, action }), 'redText'];
   }
   return drew

@@ -92,7 +92,7 @@ function LineEditor({
 }
 
 /** The frames and the tools, under the thumb. A selected line's controls take their place, so the court never moves. */
-export function Dock({ board, change, ...strip }: DockProps): ReactElement {
+export const Dock = memo(function Dock({ board, change, ...strip }: DockProps): ReactElement {
   const { frames, at } = pageOf(board);
   const { selected: index = -1 } = board;
   const line = frames[at]!.lines[index];
@@ -109,6 +109,6 @@ export function Dock({ board, change, ...strip }: DockProps): ReactElement {
       )}
     </Column>
   );
-}
+});
 
 const styles = StyleSheet.create({ lineButtons: { minHeight: STRIP_HEIGHT }, grow: { flexGrow: 1 } });

@@ -7,15 +7,11 @@ import isEqual from 'lodash/isEqual.js';
 import partition from 'lodash/partition.js';
 import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import Animated, { type CSSTransitionProperties } from 'react-native-reanimated';
+import { GlidingView } from '@/platform/GlidingView';
 import { MarkerGlyph } from '../court/MarkerGlyph';
 import { FrameLines, type FrameLinesProps } from './FrameLines';
 
-const GLIDE: CSSTransitionProperties = {
-  transitionProperty: 'transform',
-  transitionDuration: 180,
-  transitionTimingFunction: 'ease-out',
-};
+const GLIDE_MS = 180;
 
 interface Placing {
   view: CourtView;
@@ -44,9 +40,9 @@ const PlacedMarker = memo(function PlacedMarker({
   const testID = `${arriving ? 'arrival' : 'board'}-${marker.id}`;
   const glyph = <MarkerGlyph look={look} marker={marker.role} radius={radius} />;
   return glides ? (
-    <Animated.View testID={testID} style={[styles.marker, place, GLIDE]}>
+    <GlidingView ms={GLIDE_MS} testID={testID} style={[styles.marker, place]}>
       {glyph}
-    </Animated.View>
+    </GlidingView>
   ) : (
     <View testID={testID} style={[styles.marker, place]}>
       {glyph}

@@ -117,11 +117,11 @@ export const TacticBoard = memo(function TacticBoard({
             </Card>
           </ScrollView>
           {buttons}
-          <Dock {...editing} onPreview={onPreview} />
+          <Dock board={described} change={change} onPreview={onPreview} />
         </Column>
       ) : (
         <>
-          <Dock {...editing} onPreview={onPreview} onOpenFrame={openFrame} />
+          <Dock board={described} change={change} onPreview={onPreview} onOpenFrame={openFrame} />
           <FrameSheet {...editing} visible={detailed} title={title} onClose={closeFrame} />
         </>
       )}
