@@ -1,5 +1,5 @@
 import { DRILLS } from '@hoops/core/catalog/catalog.ts';
-import { favorites } from '@hoops/core/catalog/favorite.ts';
+import { FAVORITES } from '@hoops/core/catalog/favorite.ts';
 import { TEST_IDS } from '@hoops/core/rating/tests.ts';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { SetUpDiagram } from '@/components/court/SetUpDiagram';
@@ -26,7 +26,7 @@ test('drill detail shows the drill, stars it and starts it', async () => {
   expect(screen.getByTestId('marker-ball')).toBeOnTheScreen();
 
   await act(async () => fireEvent.press(screen.getByRole('checkbox', { name: `Favorite: ${elbows.name}` })));
-  expect(workspace.records.list(favorites).map(({ id }) => id)).toEqual([elbows.id]);
+  expect(workspace.records.list(FAVORITES).map(({ id }) => id)).toEqual([elbows.id]);
   await act(async () => fireEvent.press(screen.getByRole('button', { name: 'Train this now' })));
   expect(navigation.getCurrentRoute()).toMatchObject({ name: 'Session', params });
 });

@@ -1,5 +1,5 @@
 import { layOutBoard, seatBench, TOKEN } from '@hoops/core/lineup/layout.ts';
-import { lineups } from '@hoops/core/lineup/lineup.ts';
+import { LINEUPS } from '@hoops/core/lineup/lineup.ts';
 import { CATEGORIES } from '@hoops/core/player/terms.ts';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { impactAsync } from 'expo-haptics';
@@ -50,7 +50,7 @@ async function openCourt() {
   });
   const board = await screen.findByTestId('lineup-board');
   await act(async () => fireEvent(board, 'layout', { nativeEvent: { layout: SIZE } }));
-  return { server, workspace, saved: () => workspace.records.get(lineups, TEAM.id)?.lineup };
+  return { server, workspace, saved: () => workspace.records.get(LINEUPS, TEAM.id)?.lineup };
 }
 
 /** The top left corner of a token's view, to which a gesture's x and y are relative. */

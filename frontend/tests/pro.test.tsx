@@ -3,7 +3,7 @@ import { ApiFailure } from '@/api/failure';
 import { createLocalBilling } from '@/api/localBilling';
 import { client } from '@/api/server';
 import { ProRow } from '@/components/billing/ProRow';
-import { PaywallScreen } from '../app/shared/billing/PaywallScreen';
+import { PaywallScreen } from '../app/common/billing/PaywallScreen';
 import { renderSignedIn } from './support/render';
 
 jest.mock('@/platform/ids', () => ({ newId: () => jest.requireActual('node:crypto').randomUUID() }));

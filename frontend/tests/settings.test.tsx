@@ -1,6 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { currentAccount } from '@/offline/accountRecords';
-import { SettingsScreen } from '../app/shared/account/SettingsScreen';
+import { SettingsScreen } from '../app/common/account/SettingsScreen';
 import { renderSignedIn } from './support/render';
 
 test('a setting is stored as soon as it is changed', async () => {

@@ -3,7 +3,7 @@ import { daysBetween } from '@hoops/core/dates.ts';
 import { averagesOf } from '@hoops/core/games/averages.ts';
 import { GAMES, SEASONS, TARGETS, type Game } from '@hoops/core/games/game.ts';
 import { currentSeason } from '@hoops/core/games/seasons.ts';
-import { sessions } from '@hoops/core/plan/session.ts';
+import { SESSIONS } from '@hoops/core/plan/session.ts';
 import { PERIOD_DAYS } from '@hoops/core/progress/verdict.ts';
 import { buildCard } from '@hoops/core/rating/card.ts';
 import { COMBINE_RUNS } from '@hoops/core/rating/run.ts';
@@ -40,7 +40,7 @@ async function countSessionsDone(db: Db, members: Member[], now: Date): Promise<
   const rows = await db
     .select({ userId: records.ownerId, days: sql<string[]>`json_agg(${records.data} ->> 'completedOn')` })
     .from(records)
-    .where(and(isRecent(sessions, userIds, now), sql`${records.data} ->> 'status' = 'done'`))
+    .where(and(isRecent(SESSIONS, userIds, now), sql`${records.data} ->> 'status' = 'done'`))
     .groupBy(records.ownerId);
   const daysOf = new Map(rows.map(({ userId, days }) => [userId, days]));
   return new Map(

@@ -1,6 +1,6 @@
 import type { PlayerReport } from '@hoops/core/coaching/report.ts';
 import { GAMES, SEASONS } from '@hoops/core/games/game.ts';
-import { plans, sessions } from '@hoops/core/plan/session.ts';
+import { PLANS, SESSIONS } from '@hoops/core/plan/session.ts';
 import { COMBINE_RUNS } from '@hoops/core/rating/run.ts';
 import type { RecordKind, SyncedRecord } from '@hoops/core/sync/records.ts';
 import { and, eq } from 'drizzle-orm';
@@ -41,8 +41,8 @@ export async function readReport(db: Db, teamId: string, entryId: string, now: D
     runs: await readRecords(db, { userId }, COMBINE_RUNS),
     seasons: await readRecords(db, { userId }, SEASONS),
     games: await readRecords(db, { userId }, GAMES),
-    sessions: await recent(sessions),
-    plans: await recent(plans),
+    sessions: await recent(SESSIONS),
+    plans: await recent(PLANS),
     endorsements: await readEndorsements(db, and(eq(endorsements.teamId, teamId), eq(endorsements.playerId, userId))),
   };
 }

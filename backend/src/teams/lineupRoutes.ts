@@ -1,4 +1,4 @@
-import { lineupProblem, lineups } from '@hoops/core/lineup/lineup.ts';
+import { lineupProblem, LINEUPS } from '@hoops/core/lineup/lineup.ts';
 import { POSITIONS } from '@hoops/core/player/terms.ts';
 import { eq } from 'drizzle-orm';
 import { z } from 'zod';
@@ -11,7 +11,7 @@ import { rosterEntries } from './tables.ts';
 
 export function lineupRoutes(api: Api, services: Services): void {
   recordRoutes(api, services, {
-    kind: lineups,
+    kind: LINEUPS,
     body: z.object({ lineup: z.array(uuidField.nullable()).length(POSITIONS.length) }),
     teamOf: ({ id }) => id,
     prepare: async (upload, { tx }) => {

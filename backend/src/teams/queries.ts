@@ -1,4 +1,4 @@
-import { lineups } from '@hoops/core/lineup/lineup.ts';
+import { LINEUPS } from '@hoops/core/lineup/lineup.ts';
 import { and, eq, ne, sql, type Column, type SQL } from 'drizzle-orm';
 import { prepared } from '../db/prepared.ts';
 import { users } from '../me/tables.ts';
@@ -15,7 +15,7 @@ export const teamsOfUser = prepared((db) =>
     .from(memberships)
     .innerJoin(teams, eq(teams.id, memberships.teamId))
     .innerJoin(users, eq(users.id, teams.ownerId))
-    .innerJoin(records, and(eq(records.ownerId, teams.id), eq(records.kind, lineups.name)))
+    .innerJoin(records, and(eq(records.ownerId, teams.id), eq(records.kind, LINEUPS.name)))
     .where(eq(memberships.userId, sql.placeholder('userId')))
     .orderBy(memberships.joinedAt, teams.name)
     .prepare('teams_of_user'),

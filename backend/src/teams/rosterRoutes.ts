@@ -1,4 +1,4 @@
-import { lineups } from '@hoops/core/lineup/lineup.ts';
+import { LINEUPS } from '@hoops/core/lineup/lineup.ts';
 import { LEVELS, POSITIONS } from '@hoops/core/player/terms.ts';
 import { readShirtNumber, shirtNumberProblem } from '@hoops/core/teams/roster.ts';
 import type { RosterEntry } from '@hoops/core/teams/team.ts';
@@ -51,10 +51,10 @@ async function linkAccount(tx: Db, entry: EntryRow, userId: string): Promise<voi
   const joined = await findEntry(tx, teamId, eq(rosterEntries.userId, userId));
   await tx.delete(rosterEntries).where(eq(rosterEntries.id, joined.id));
   await tx.update(rosterEntries).set({ userId }).where(eq(rosterEntries.id, entry.id));
-  const saved = await readRecord(tx, { teamId }, lineups, teamId);
+  const saved = await readRecord(tx, { teamId }, LINEUPS, teamId);
   if (!saved || saved.lineup.includes(entry.id)) return;
   const lineup = saved.lineup.map((starter) => (starter === joined.id ? entry.id : starter));
-  await writeRecords(tx, { teamId }, lineups, [{ ...saved, lineup }]);
+  await writeRecords(tx, { teamId }, LINEUPS, [{ ...saved, lineup }]);
 }
 
 /** The member stays on the team, with an entry of their own again. */

@@ -1,6 +1,6 @@
 import type { List } from '@hoops/core/api/list.ts';
 import { limitsFor } from '@hoops/core/limits/limits.ts';
-import { EMPTY_LINEUP, lineups } from '@hoops/core/lineup/lineup.ts';
+import { EMPTY_LINEUP, LINEUPS } from '@hoops/core/lineup/lineup.ts';
 import { LEVELS } from '@hoops/core/player/terms.ts';
 import type { Team } from '@hoops/core/teams/team.ts';
 import { eq } from 'drizzle-orm';
@@ -51,7 +51,7 @@ export function teamRoutes(api: Api, services: Services): void {
         const teamId = team!.id;
         await requireRoomForTeam(tx, userId, teamId);
         await tx.insert(memberships).values({ teamId, userId, role: 'head', joinedAt: now });
-        await writeRecords(tx, { teamId }, lineups, [{ id: teamId, lineup: EMPTY_LINEUP, updatedAt: NEVER_EDITED }]);
+        await writeRecords(tx, { teamId }, LINEUPS, [{ id: teamId, lineup: EMPTY_LINEUP, updatedAt: NEVER_EDITED }]);
         return readTeam(tx, teamId, userId, now);
       }),
   );

@@ -1,14 +1,14 @@
 import { randomUUID } from 'node:crypto';
 import { DRILLS } from '@hoops/core/catalog/catalog.ts';
-import { favorites } from '@hoops/core/catalog/favorite.ts';
+import { FAVORITES } from '@hoops/core/catalog/favorite.ts';
 import { mondayOf, weekdayOf } from '@hoops/core/dates.ts';
 import { weakCategoriesOf } from '@hoops/core/plan/aims.ts';
 import { generateWeek } from '@hoops/core/plan/generate.ts';
 import {
   SESSIONS_PER_WEEK,
   isStarted,
-  plans,
-  sessions,
+  PLANS,
+  SESSIONS,
   type GeneratedPlan,
   type Plan,
   type PlanErrorCode,
@@ -34,8 +34,8 @@ export async function makePlan({ tx, user, now, today, allowance, seed }: Genera
 
   const owner = { userId };
   const log = {
-    plans: await readRecords(tx, owner, plans),
-    sessions: await readRecords(tx, owner, sessions),
+    plans: await readRecords(tx, owner, PLANS),
+    sessions: await readRecords(tx, owner, SESSIONS),
     runs: await readRecords(tx, owner, COMBINE_RUNS),
     today,
   };
@@ -57,7 +57,7 @@ export async function makePlan({ tx, user, now, today, allowance, seed }: Genera
       ratings,
       kept,
       seed,
-      favoriteIds: (await readRecords(tx, owner, favorites)).map(({ id }) => id),
+      favoriteIds: (await readRecords(tx, owner, FAVORITES)).map(({ id }) => id),
       history: log.sessions,
       previousYardsticks: previous?.yardsticks ?? {},
       nextSteps: nextStepsOf([...focusSkills, ...weakCategoriesOf(ratings)], log),
@@ -82,7 +82,7 @@ export async function makePlan({ tx, user, now, today, allowance, seed }: Genera
     focusSkills,
     ...outline,
   };
-  await writeRecords(tx, owner, sessions, fresh);
-  await writeRecords(tx, owner, plans, [plan]);
+  await writeRecords(tx, owner, SESSIONS, fresh);
+  await writeRecords(tx, owner, PLANS, [plan]);
   return { ...plan, sessions: week, allowance };
 }

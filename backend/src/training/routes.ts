@@ -1,6 +1,6 @@
 import type { List } from '@hoops/core/api/list.ts';
 import type { Allowance } from '@hoops/core/limits/limits.ts';
-import { plans, sessions, type PlanWithSessions, type Session } from '@hoops/core/plan/session.ts';
+import { PLANS, SESSIONS, type PlanWithSessions, type Session } from '@hoops/core/plan/session.ts';
 import { latestPlan, sessionsOf } from '@hoops/core/plan/week.ts';
 import { sessionsCountedForBadges } from '../badges/award.ts';
 import type { Api } from '../http/api.ts';
@@ -32,9 +32,9 @@ export function trainingRoutes(api: Api, services: Services): void {
     '/plans/current',
     { schema: { summary: 'The latest plan, with its sessions' } },
     async ({ userId }): Promise<PlanWithSessions> => {
-      const plan = latestPlan(await readRecords(db, { userId }, plans));
+      const plan = latestPlan(await readRecords(db, { userId }, PLANS));
       if (!plan) throw notFound('No plan has been generated yet.');
-      const week = await Promise.all(plan.sessionIds.map((id) => readRecord(db, { userId }, sessions, id)));
+      const week = await Promise.all(plan.sessionIds.map((id) => readRecord(db, { userId }, SESSIONS, id)));
       return {
         ...plan,
         sessions: sessionsOf(
@@ -49,12 +49,12 @@ export function trainingRoutes(api: Api, services: Services): void {
     '/sessions',
     { schema: { summary: 'Every session, planned or done' } },
     async ({ userId }): Promise<List<Session>> => ({
-      items: await readRecords(db, { userId }, sessions),
+      items: await readRecords(db, { userId }, SESSIONS),
     }),
   );
 
   recordRoutes(api, services, {
-    kind: sessions,
+    kind: SESSIONS,
     body: sessionBody,
     prepare: checkSession,
     ...sessionsCountedForBadges,

@@ -1,6 +1,6 @@
 import { PHASES } from '@hoops/core/catalog/drill.ts';
 import { MAX_REPS, MAX_SECONDS, MAX_SESSION_ITEMS, resultProblems } from '@hoops/core/plan/result.ts';
-import { REASONS, SESSION_STATUSES, plans, type Session, type SessionItem } from '@hoops/core/plan/session.ts';
+import { REASONS, SESSION_STATUSES, PLANS, type Session, type SessionItem } from '@hoops/core/plan/session.ts';
 import { SKILLS } from '@hoops/core/player/terms.ts';
 import type { SyncedRecord } from '@hoops/core/sync/records.ts';
 import { z } from 'zod';
@@ -67,7 +67,7 @@ export async function checkSession(
 ): Promise<Session> {
   refuseProblems(Object.fromEntries(upload.items.flatMap(itemProblems)));
   const { planId } = upload;
-  if (planId && planId !== previous?.planId && !(await readRecord(tx, { userId }, plans, planId))) {
+  if (planId && planId !== previous?.planId && !(await readRecord(tx, { userId }, PLANS, planId))) {
     throw invalid({ planId: 'notFound' });
   }
 

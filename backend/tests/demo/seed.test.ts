@@ -1,5 +1,5 @@
 import { MINUTE_MS } from '@hoops/core/dates.ts';
-import { plans, sessions } from '@hoops/core/plan/session.ts';
+import { PLANS, SESSIONS } from '@hoops/core/plan/session.ts';
 import { progressOf } from '@hoops/core/progress/verdict.ts';
 import { COMBINE_RUNS } from '@hoops/core/rating/run.ts';
 import { expect, test } from 'vitest';
@@ -31,7 +31,7 @@ test.each([
   expect((await player.call('GET', '/endorsements')).items).toMatchObject([{ drillId: demo.endorsedDrillId }]);
 
   const own = (kind) => readRecords(api.db, { userId: player.id }, kind);
-  const log = { plans: await own(plans), sessions: await own(sessions), runs: await own(COMBINE_RUNS), today };
+  const log = { plans: await own(PLANS), sessions: await own(SESSIONS), runs: await own(COMBINE_RUNS), today };
   expect([log.plans.length, log.runs.length]).toEqual([8, 3]);
   expect(log.sessions.filter(({ completedAt }) => completedAt > api.clock.now().toISOString())).toEqual([]);
   expect(progressOf(player.user.focusSkills, log).map(({ verdict }) => verdict)).toEqual([

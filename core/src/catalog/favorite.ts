@@ -5,4 +5,4 @@ export interface Favorite extends SyncedRecord {
   createdAt: string;
 }
 
-export const favorites: RecordKind<Favorite> = { name: 'favorite', path: (id) => `/favorites/${id}` };
+export const FAVORITES: RecordKind<Favorite> = { name: 'favorite', path: (id) => `/favorites/${id}` };

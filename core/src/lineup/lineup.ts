@@ -14,7 +14,7 @@ export interface SavedLineup extends SyncedRecord {
   lineup: Lineup;
 }
 
-export const lineups: RecordKind<SavedLineup> = { name: 'lineup', path: (teamId) => `/teams/${teamId}/lineup` };
+export const LINEUPS: RecordKind<SavedLineup> = { name: 'lineup', path: (teamId) => `/teams/${teamId}/lineup` };
 
 export type Roster = readonly { id: string }[];
 

@@ -90,10 +90,10 @@ export interface GeneratedPlan extends PlanWithSessions {
 
 export type PlanErrorCode = 'profileIncomplete' | 'nothingToReplace';
 
-export const sessions: RecordKind<Session> = { name: 'session', path: (id) => `/sessions/${id}` };
+export const SESSIONS: RecordKind<Session> = { name: 'session', path: (id) => `/sessions/${id}` };
 
 /** Only comes down: the phone never uploads a plan. */
-export const plans: RecordKind<Plan> = { name: 'plan', path: (id) => `/plans/${id}` };
+export const PLANS: RecordKind<Plan> = { name: 'plan', path: (id) => `/plans/${id}` };
 
 export function isDone(session: Session): session is DoneSession {
   return session.status === 'done' && session.completedAt !== undefined && session.completedOn !== undefined;

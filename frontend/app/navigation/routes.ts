@@ -10,8 +10,8 @@ import { combineArea, type CombineRoutes } from '../player/combine/routes';
 import { drillArea, type DrillRoutes } from '../player/drills/routes';
 import { gameArea, type GameRoutes } from '../player/games/routes';
 import { trainingArea, type TrainingRoutes } from '../player/training/routes';
-import { accountArea, type AccountRoutes } from '../shared/account/routes';
-import { billingArea, type BillingRoutes } from '../shared/billing/routes';
+import { accountArea, type AccountRoutes } from '../common/account/routes';
+import { billingArea, type BillingRoutes } from '../common/billing/routes';
 import type { ScreenEntry } from './screenTable';
 
 export type TabRoutes = Record<TabName, undefined>;

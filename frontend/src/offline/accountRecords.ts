@@ -12,20 +12,20 @@ export interface SettingEdit extends SyncedRecord {
   value: unknown;
 }
 
-export const accountCopies: RecordKind<AccountCopy> = { name: 'account', path: () => '/me' };
-export const settingEdits: RecordKind<SettingEdit> = { name: 'setting', path: () => '/me' };
+export const ACCOUNT_COPIES: RecordKind<AccountCopy> = { name: 'account', path: () => '/me' };
+export const SETTING_EDITS: RecordKind<SettingEdit> = { name: 'setting', path: () => '/me' };
 
 /** The server's account as a change for the store, or nothing if the store has just that. */
 export function accountChanges(records: RecordStore, account: Account): Change[] {
-  if (JSON.stringify(records.get(accountCopies, account.id)?.account) === JSON.stringify(account)) return [];
+  if (JSON.stringify(records.get(ACCOUNT_COPIES, account.id)?.account) === JSON.stringify(account)) return [];
   const record: AccountCopy = { id: account.id, updatedAt: account.createdAt, account };
-  return [{ kind: accountCopies.name, record }];
+  return [{ kind: ACCOUNT_COPIES.name, record }];
 }
 
 /** The server's account with the unsent settings laid over it. */
 export function currentAccount(records: RecordStore): Account | undefined {
-  const account = records.list(accountCopies)[0]?.account;
+  const account = records.list(ACCOUNT_COPIES)[0]?.account;
   return (
-    account && { ...account, ...Object.fromEntries(records.list(settingEdits).map(({ id, value }) => [id, value])) }
+    account && { ...account, ...Object.fromEntries(records.list(SETTING_EDITS).map(({ id, value }) => [id, value])) }
   );
 }

@@ -1,4 +1,4 @@
-import { keepToRoster, lineups, type SavedLineup } from '@hoops/core/lineup/lineup.ts';
+import { keepToRoster, LINEUPS, type SavedLineup } from '@hoops/core/lineup/lineup.ts';
 import type { Team } from '@hoops/core/teams/team.ts';
 import { client } from '@/api/server';
 import { toast } from '@/context/overlays';
@@ -12,10 +12,10 @@ const tried = new WeakSet<PendingEdit>();
 async function mend({ accountId, records }: Workspace, edit: PendingEdit): Promise<void> {
   const refused = edit.record as SavedLineup;
   const team = await client.request<Team>({ url: `/teams/${refused.id}` }, accountId);
-  if (records.pendingEdit(lineups.name, refused.id) !== edit) return;
+  if (records.pendingEdit(LINEUPS.name, refused.id) !== edit) return;
   // Saving dates it anew, which must not make it beat a coach who really did edit later.
   if (team.lineupUpdatedAt > refused.updatedAt) return records.discard(edit);
-  await records.save(lineups, { ...refused, lineup: keepToRoster(refused.lineup, team.roster) });
+  await records.save(LINEUPS, { ...refused, lineup: keepToRoster(refused.lineup, team.roster) });
   toast(translate(mendingStrings, 'mended', { team: team.name }));
 }
 
@@ -26,7 +26,7 @@ async function mend({ accountId, records }: Workspace, edit: PendingEdit): Promi
 export function keepLineupsMended(workspace: Workspace): () => void {
   function look(): void {
     for (const edit of workspace.records.pendingEdits()) {
-      if (edit.kind !== lineups.name || edit.refusal?.code !== 'notOnRoster' || tried.has(edit)) continue;
+      if (edit.kind !== LINEUPS.name || edit.refusal?.code !== 'notOnRoster' || tried.has(edit)) continue;
       tried.add(edit);
       mend(workspace, edit).catch(() => undefined);
     }

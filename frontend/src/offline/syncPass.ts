@@ -2,7 +2,7 @@ import type { Account } from '@hoops/core/player/account.ts';
 import { isTombstone, type Change, type ChangePage, type SyncedRecord } from '@hoops/core/sync/records.ts';
 import type { AxiosRequestConfig } from 'axios';
 import { ApiFailure, isRefusal } from '../api/failure';
-import { accountChanges, settingEdits, type SettingEdit } from './accountRecords';
+import { accountChanges, SETTING_EDITS, type SettingEdit } from './accountRecords';
 import type { Clock } from './clock';
 import type { DeviceValues } from './deviceValues';
 import type { PendingEdit, RecordStore } from './recordStore';
@@ -18,7 +18,7 @@ export interface SyncParts {
 
 async function upload({ records, request }: SyncParts, { kind, record, path: url }: PendingEdit): Promise<Change[]> {
   const { updatedAt } = record;
-  if (kind === settingEdits.name) {
+  if (kind === SETTING_EDITS.name) {
     const data = { [record.id]: (record as SettingEdit).value, updatedAt };
     return accountChanges(records, await request<Account>({ method: 'PATCH', url, data }));
   }

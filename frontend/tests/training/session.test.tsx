@@ -1,4 +1,4 @@
-import { sessions } from '@hoops/core/plan/session.ts';
+import { SESSIONS as SESSION_RECORDS } from '@hoops/core/plan/session.ts';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { activateKeepAwakeAsync } from 'expo-keep-awake';
 import { SessionScreen } from '../../app/player/training/SessionScreen';
@@ -12,7 +12,7 @@ const press = (name) => act(async () => fireEvent.press(screen.getByRole('button
 async function openSession(answers = CATALOGUE_ANSWERS) {
   const options = { params: { sessionId: 'session-1' }, records: changesOf(PLAN, SESSIONS), answers };
   const { workspace } = await renderSignedIn(SessionScreen, options);
-  return () => workspace.records.get(sessions, 'session-1');
+  return () => workspace.records.get(SESSION_RECORDS, 'session-1');
 }
 
 beforeEach(() => jest.useFakeTimers({ doNotFake: ['nextTick', 'setImmediate', 'queueMicrotask'] }));

@@ -1,6 +1,6 @@
 import type { BadgeId } from '@hoops/core/badges/badges.ts';
 import { GAMES } from '@hoops/core/games/game.ts';
-import { sessions } from '@hoops/core/plan/session.ts';
+import { SESSIONS } from '@hoops/core/plan/session.ts';
 import { COMBINE_RUNS } from '@hoops/core/rating/run.ts';
 import { useEffect, useState } from 'react';
 import { openToast, toast } from '@/context/overlays';
@@ -13,7 +13,7 @@ import { badgeStrings } from '@/i18n/badges';
 import { useStrings } from '@/i18n/strings';
 import { haptic } from '@/platform/haptics';
 
-const EARNING_KINDS = [GAMES.name, sessions.name, COMBINE_RUNS.name];
+const EARNING_KINDS = [GAMES.name, SESSIONS.name, COMBINE_RUNS.name];
 
 /** The save's own message comes first, and would replace this one. */
 const AFTER_SAVE_MS = 300;

@@ -1,4 +1,4 @@
-import { metTarget, resultOf, sessions, trainedMinutes, type DoneSession } from '@hoops/core/plan/session.ts';
+import { metTarget, resultOf, SESSIONS, trainedMinutes, type DoneSession } from '@hoops/core/plan/session.ts';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { useItemText } from '@/hooks/training/useItemText';
@@ -41,7 +41,7 @@ export function Summary({ session, onDone }: { session: DoneSession; onDone: () 
         </Txt>
         <Row gap={8} style={styles.marks}>
           {session.lighter && <Pill accent="neutral" label={t('lighterBadge')} />}
-          <PendingMark kind={sessions} id={session.id} />
+          <PendingMark kind={SESSIONS} id={session.id} />
         </Row>
       </Column>
       <EvenRow gap={14}>

@@ -1,4 +1,4 @@
-import { sessions, type Session, type SessionStatus } from '@hoops/core/plan/session.ts';
+import { SESSIONS, type Session, type SessionStatus } from '@hoops/core/plan/session.ts';
 import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
@@ -41,7 +41,7 @@ export function SessionRow({ session, number, dayPassed, isNext }: SessionRowPro
   const format = useFormat();
   const styles = useStyles();
   const navigation = useNavigation();
-  const isPending = usePendingEdit(sessions, session.id) !== null;
+  const isPending = usePendingEdit(SESSIONS, session.id) !== null;
   const [chosen, setOpen] = useState<boolean>();
   const open = chosen ?? isNext;
 
@@ -75,7 +75,7 @@ export function SessionRow({ session, number, dayPassed, isNext }: SessionRowPro
       />
       {isPending && (
         <Row style={styles.pending}>
-          <PendingMark kind={sessions} id={id} />
+          <PendingMark kind={SESSIONS} id={id} />
         </Row>
       )}
       {open && <SessionDrills session={session} />}

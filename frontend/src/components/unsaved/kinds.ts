@@ -1,7 +1,7 @@
-import { favorites } from '@hoops/core/catalog/favorite.ts';
+import { FAVORITES } from '@hoops/core/catalog/favorite.ts';
 import { GAMES, SEASONS, TEAM_GAMES, TEAM_SEASONS } from '@hoops/core/games/game.ts';
-import { lineups } from '@hoops/core/lineup/lineup.ts';
-import { sessions } from '@hoops/core/plan/session.ts';
+import { LINEUPS } from '@hoops/core/lineup/lineup.ts';
+import { SESSIONS } from '@hoops/core/plan/session.ts';
 import { COMBINE_RUNS } from '@hoops/core/rating/run.ts';
 import type { NavigationProp } from '@react-navigation/native';
 
@@ -34,9 +34,9 @@ const KINDS: Record<string, UnsavedKind> = {
   [SEASONS.name]: season,
   [TEAM_SEASONS.name]: season,
   [COMBINE_RUNS.name]: { label: 'combine', mend: (to, { id }) => to.navigate('CombineRun', { runId: id }) },
-  [sessions.name]: { label: 'session', mend: (to, { id }) => to.navigate('Session', { sessionId: id }) },
-  [lineups.name]: { label: 'lineup', mend: (to, { id }) => to.navigate('Lineup', { teamId: id }) },
-  [favorites.name]: { label: 'favorite' },
+  [SESSIONS.name]: { label: 'session', mend: (to, { id }) => to.navigate('Session', { sessionId: id }) },
+  [LINEUPS.name]: { label: 'lineup', mend: (to, { id }) => to.navigate('Lineup', { teamId: id }) },
+  [FAVORITES.name]: { label: 'favorite' },
 };
 
 export function unsavedKind(name: string): UnsavedKind {

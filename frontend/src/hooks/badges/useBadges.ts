@@ -8,7 +8,7 @@ import {
   type Feats,
 } from '@hoops/core/badges/feats.ts';
 import { GAMES } from '@hoops/core/games/game.ts';
-import { sessions as SESSIONS } from '@hoops/core/plan/session.ts';
+import { SESSIONS } from '@hoops/core/plan/session.ts';
 import { COMBINE_RUNS } from '@hoops/core/rating/run.ts';
 import { useMemo } from 'react';
 import { useDeviceValue } from '../useDeviceValue';

@@ -1,4 +1,4 @@
-import { plans, sessions } from '@hoops/core/plan/session.ts';
+import { PLANS, SESSIONS } from '@hoops/core/plan/session.ts';
 import { followProgress, type FollowedProgress } from '@hoops/core/progress/follow.ts';
 import { retestDate } from '@hoops/core/progress/retest.ts';
 import { useMemo } from 'react';
@@ -16,8 +16,8 @@ export function useProgress(): Progress {
   const { focusSkills } = usePlayer();
   const { runs, card } = useCombine();
   const today = useToday();
-  const everySession = useRecords(sessions);
-  const everyPlan = useRecords(plans);
+  const everySession = useRecords(SESSIONS);
+  const everyPlan = useRecords(PLANS);
   return useMemo(() => {
     const dueOn = retestDate(runs);
     return {

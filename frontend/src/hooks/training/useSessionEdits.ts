@@ -8,7 +8,7 @@ import {
   type LocalMoment,
 } from '@hoops/core/plan/perform.ts';
 import type { DrillResult } from '@hoops/core/plan/result.ts';
-import { sessions, type Session } from '@hoops/core/plan/session.ts';
+import { SESSIONS, type Session } from '@hoops/core/plan/session.ts';
 import { absorbDoubleTap } from '@/context/tapShield';
 import { localDate } from '@/i18n/format';
 import { haptic } from '@/platform/haptics';
@@ -33,7 +33,7 @@ function momentNow(): LocalMoment {
 
 /** Each edit goes to SQLite at once, so a kill loses nothing. */
 export function useSessionEdits(session: Session): SessionEdits {
-  const { save } = useRecordWriter(sessions);
+  const { save } = useRecordWriter(SESSIONS);
   const [, keepState] = useDrillState(session.id);
 
   function keep(edited: Session): void {

@@ -1,5 +1,5 @@
 import { weekdayOf } from '@hoops/core/dates.ts';
-import { sessions, type Session } from '@hoops/core/plan/session.ts';
+import { SESSIONS, type Session } from '@hoops/core/plan/session.ts';
 import { itemFor, recentResults } from '@hoops/core/plan/targets.ts';
 import type { UseQueryResult } from '@tanstack/react-query';
 import { useMemo, useState } from 'react';
@@ -18,10 +18,10 @@ interface SessionRecord {
 export function useSessionRecord({ sessionId, drillId }: { sessionId?: string; drillId?: string }): SessionRecord {
   const { level } = usePlayer();
   const today = useToday();
-  const history = useRecords(sessions);
+  const history = useRecords(SESSIONS);
   const catalogue = useDrillSummaries();
   const [id] = useState(newId);
-  const stored = useRecord(sessions, sessionId ?? id);
+  const stored = useRecord(SESSIONS, sessionId ?? id);
   const drill = stored ? undefined : catalogue.data?.find((candidate) => candidate.id === drillId);
 
   const single = useMemo((): Session | undefined => {

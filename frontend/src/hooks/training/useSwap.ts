@@ -1,5 +1,5 @@
 import type { DrillSummary } from '@hoops/core/catalog/drill.ts';
-import { sessions, type Session, type SessionItem } from '@hoops/core/plan/session.ts';
+import { SESSIONS, type Session, type SessionItem } from '@hoops/core/plan/session.ts';
 import { swapOptions, withSwap } from '@hoops/core/plan/swap.ts';
 import { itemFor, recentResults } from '@hoops/core/plan/targets.ts';
 import { haptic } from '@/platform/haptics';
@@ -16,7 +16,7 @@ export function useSwap(
   const player = usePlayer();
   const { plan, planned, all } = useWeek();
   const drills = useDrillSummaries().data ?? [];
-  const { save } = useRecordWriter(sessions);
+  const { save } = useRecordWriter(SESSIONS);
   return {
     options: plan ? swapOptions({ plan, week: planned, session, item }, drills, player) : [],
     swapFor: (drill) => {

@@ -1,5 +1,5 @@
 import { mondayOf } from '@hoops/core/dates.ts';
-import { plans, sessions, type Plan, type Session } from '@hoops/core/plan/session.ts';
+import { PLANS, SESSIONS, type Plan, type Session } from '@hoops/core/plan/session.ts';
 import { latestPlan, sessionsOf } from '@hoops/core/plan/week.ts';
 import { useMemo } from 'react';
 import { useToday } from '../useNow';
@@ -18,8 +18,8 @@ export interface Week {
 
 export function useWeek(): Week {
   const today = useToday();
-  const all = useRecords(sessions);
-  const everyPlan = useRecords(plans);
+  const all = useRecords(SESSIONS);
+  const everyPlan = useRecords(PLANS);
   return useMemo(() => {
     const plan = latestPlan(everyPlan);
     const isCurrent = plan !== undefined && plan.weekStart >= mondayOf(today);
