@@ -33,6 +33,7 @@ export function BoardCourt({ board, change, whole, width }: BoardCourtProps): Re
   const { frames, at } = pageOf(board);
   const [view, setView] = useState(whole);
 
+  const label = useMemo(() => t('court', { frame: at + 1 }), [t, at]);
   const picture = useMemo(() => pictureOf(frames, at, view), [frames, at, view]);
   const earlier = useMemo(() => (at > 0 ? pictureOf(frames, at - 1, view) : undefined), [frames, at, view]);
   const { gesture, live } = useBoardTouch({ board, picture, whole, view, width, change, onView: setView });
@@ -63,7 +64,7 @@ export function BoardCourt({ board, change, whole, width }: BoardCourtProps): Re
         <View
           accessible
           role="img"
-          aria-label={t('court', { frame: at + 1 })}
+          aria-label={label}
           testID="board"
           collapsable={false}
           style={[styles.window, { backgroundColor: apron }]}

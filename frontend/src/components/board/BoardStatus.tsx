@@ -1,7 +1,7 @@
 import { pageOf, type Board } from '@hoops/core/board/board.ts';
 import { MAX_PLAY_FRAMES } from '@hoops/core/board/play.ts';
 import { firstProblem, lineProblems } from '@hoops/core/board/problems.ts';
-import { useEffect, useMemo, type ReactElement } from 'react';
+import { useEffect, type ReactElement } from 'react';
 import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import { useFrameWords } from '@/hooks/plays/useFrameWords';
 import { boardStrings } from '@/i18n/board';
@@ -14,7 +14,7 @@ function useStatus(board: Board): [text: string, tone: Tone] {
   const { frames, at } = pageOf(board);
   const { remark, drew, selected = -1, tool } = board;
   const frame = frames[at]!;
-  const marked = useMemo(() => firstProblem(frames), [frames]);
+  const marked = firstProblem(frames);
   if (remark) return [t(`remark.${remark}`, { most: MAX_PLAY_FRAMES }), 'amberText'];
 
   const line = frame.lines[selected];

@@ -24,9 +24,11 @@ export function FrameLines({ picture, view, earlier, selected }: FrameLinesProps
   const halo = selected === undefined ? undefined : strokes[selected];
   return (
     <CourtCanvas view={view}>
-      <G opacity={EARLIER_OPACITY}>
-        <Shapes shapes={mergeShapes(earlier?.strokes.flatMap(shapesOf) ?? [])} />
-      </G>
+      {earlier && (
+        <G opacity={EARLIER_OPACITY}>
+          <Shapes shapes={mergeShapes(earlier.strokes.flatMap(shapesOf))} />
+        </G>
+      )}
       {halo && (
         <Path
           d={polyline(halo.points)}

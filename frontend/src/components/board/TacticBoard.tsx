@@ -1,7 +1,7 @@
 import { pageOf, type Board } from '@hoops/core/board/board.ts';
 import { frameCount } from '@hoops/core/board/frames.ts';
 import { BOARD_VIEWS, type Extent } from '@hoops/core/board/picture.ts';
-import { memo, useCallback, useState, type ReactElement } from 'react';
+import { memo, useCallback, useMemo, useState, type ReactElement } from 'react';
 import { ScrollView, StyleSheet, View, type LayoutRectangle } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import type { ChangeBoard } from '@/hooks/plays/useBoard';
@@ -81,7 +81,8 @@ export const TacticBoard = memo(function TacticBoard({
   const described = useAfterPaint(board);
   const { past, future } = described.history;
   const editing = { board, change };
-  const title = t('frameOf', { frame: at + 1, count: frameCount(frames) });
+  const count = frameCount(frames);
+  const title = useMemo(() => t('frameOf', { frame: at + 1, count }), [t, at, count]);
   const buttons = (
     <BoardButtons
       {...{ change, extent, onExtent }}
