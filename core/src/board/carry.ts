@@ -61,7 +61,7 @@ function withFollowers(markers: readonly Marker[], following: ReadonlySet<string
     if (!guarded) return marker;
     const spot = goalSideOf(guarded, ballSpot, taken);
     taken.push(spot);
-    return { ...marker, x: spot.x, y: spot.y };
+    return { ...marker, ...spot };
   });
 }
 

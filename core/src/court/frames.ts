@@ -21,11 +21,11 @@ export const markerIn = (frame: DiagramFrame, id: string | undefined): Marker | 
 export function mapPoints(frame: DiagramFrame, convert: (point: Point) => Point): DiagramFrame {
   return {
     ...frame,
-    // Every edit of a play comes through here for each frame, and one spread is far quicker than three.
-    markers: frame.markers.map((marker) => {
-      const { x, y } = convert(marker);
-      return marker.end ? { ...marker, x, y, end: convert(marker.end) } : { ...marker, x, y };
-    }),
+    markers: frame.markers.map((marker) => ({
+      ...marker,
+      ...convert(marker),
+      ...(marker.end && { end: convert(marker.end) }),
+    })),
     lines: frame.lines.map((line) => ({
       ...line,
       to: typeof line.to === 'string' ? line.to : convert(line.to),
