@@ -1,9 +1,8 @@
+import { HOUR_MS } from '@hoops/core/dates.ts';
 import { useIsFocused } from '@react-navigation/native';
 import { queryOptions, useQuery, type UseQueryOptions, type UseQueryResult } from '@tanstack/react-query';
 import { LASTING } from '@/api/queryCache';
 import { server } from '@/api/server';
-
-const HOUR_MS = 3_600_000;
 
 export interface ReadOptions {
   /** `lasting` is refetched hourly, not on focus and events. `transient`, such as a search, is not stored. */
