@@ -52,6 +52,9 @@ export function seasonRoutes(api: Api, services: Services): void {
     '/seasons/:id/summary',
     { schema: { summary: "A season's averages; a percentage without attempts is null", params: idParams } },
     async ({ userId, params }): Promise<Averages> => {
+      // A game's season has the game's owner, so finding one's own games in it settles whose it is.
+      const own = await readRecords(db, { userId }, GAMES, { parentId: params.id });
+      if (own.length > 0) return averagesOf(own);
       const owner = (await locateRecord(db, SEASONS, params.id))?.owner;
       if (!owner) throw notFound();
       await requireOwner(db, userId, owner);

@@ -1,5 +1,6 @@
 import type { Account } from '@hoops/core/player/account.ts';
-import { eq, sql } from 'drizzle-orm';
+import { eq, getTableColumns, sql } from 'drizzle-orm';
+import omit from 'lodash/omit.js';
 import type { Db } from '../db/database.ts';
 import { prepared } from '../db/prepared.ts';
 import { unauthorized } from '../http/refusal.ts';
@@ -10,8 +11,13 @@ export function isProAt(proUntil: Date | null, now: Date): boolean {
   return proUntil !== null && proUntil > now;
 }
 
+const UNSHOWN = ['passwordHash', 'nameWords', 'settingsEditedAt'] as const;
+
+/** What `accountOf` needs, for reads where each column's cost counts. */
+export const ACCOUNT_COLUMNS = omit(getTableColumns(users), UNSHOWN);
+
 /** What its holder sees of an account. It has the email, so it is for nobody else. */
-export function accountOf(user: User, now: Date): Account {
+export function accountOf(user: Omit<User, (typeof UNSHOWN)[number]>, now: Date): Account {
   return {
     id: user.id,
     email: user.email,

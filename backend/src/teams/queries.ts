@@ -1,53 +1,62 @@
 import { LINEUPS } from '@hoops/core/lineup/lineup.ts';
-import { and, eq, ne, sql, type Column, type SQL } from 'drizzle-orm';
+import type { StaffInvite, StaffMember } from '@hoops/core/teams/team.ts';
+import { and, eq, ne, sql } from 'drizzle-orm';
+import { jsonRows } from '../db/jsonRows.ts';
 import { prepared } from '../db/prepared.ts';
 import { users } from '../me/tables.ts';
 import { records } from '../records/tables.ts';
-import { memberships, rosterEntries, staffInvites, teams } from './tables.ts';
+import { memberships, rosterEntries, staffInvites, teams, type EntryRow } from './tables.ts';
 
-const isOneOfTeams = (teamId: Column): SQL => sql`${teamId} = any(${sql.placeholder('teamIds')})`;
+export interface ListedEntry extends Omit<EntryRow, 'teamId'> {
+  handle: string | null;
+  avatarUrl: string | null;
+}
 
 const ACCESS = { team: teams, role: memberships.role, ownerProUntil: users.proUntil };
 
-export const teamsOfUser = prepared((db) =>
-  db
-    .select({ ...ACCESS, saved: records.data })
+const { id, userId, name, number, position, level, available } = rosterEntries;
+const ENTRY = { id, userId, name, number, position, level, available, handle: users.handle, avatarUrl: users.avatarUrl };
+const COACH = {
+  userId: memberships.userId,
+  name: users.displayName,
+  role: memberships.role,
+  joinedAt: memberships.joinedAt,
+};
+const INVITE = { code: staffInvites.code, expiresAt: staffInvites.expiresAt };
+
+export const teamsOfUser = prepared((db) => {
+  const entries = db
+    .select({ rows: jsonRows<ListedEntry>(ENTRY) })
+    .from(rosterEntries)
+    .leftJoin(users, eq(users.id, rosterEntries.userId))
+    .where(eq(rosterEntries.teamId, teams.id));
+  const coaches = db
+    .select({ rows: jsonRows<StaffMember>(COACH, COACH.joinedAt, COACH.name) })
+    .from(memberships)
+    .innerJoin(users, eq(users.id, memberships.userId))
+    .where(and(eq(memberships.teamId, teams.id), ne(memberships.role, 'player')));
+  const invites = db
+    .select({ rows: jsonRows<StaffInvite>(INVITE, INVITE.expiresAt, INVITE.code) })
+    .from(staffInvites)
+    .where(eq(staffInvites.teamId, teams.id));
+  // By a unique key, so that PostgreSQL keeps one plan and does not make a new one for each call.
+  const isLineup = and(eq(records.uniqueId, teams.id), eq(records.kind, LINEUPS.name));
+  return db
+    .select({
+      ...ACCESS,
+      saved: records.data,
+      entries: sql<ListedEntry[]>`${entries}`,
+      coaches: sql<StaffMember[]>`${coaches}`,
+      invites: sql<StaffInvite[]>`${invites}`,
+    })
     .from(memberships)
     .innerJoin(teams, eq(teams.id, memberships.teamId))
     .innerJoin(users, eq(users.id, teams.ownerId))
-    .innerJoin(records, and(eq(records.ownerId, teams.id), eq(records.kind, LINEUPS.name)))
+    .innerJoin(records, isLineup)
     .where(eq(memberships.userId, sql.placeholder('userId')))
     .orderBy(memberships.joinedAt, teams.name)
-    .prepare('teams_of_user'),
-);
-
-export const entriesOfTeams = prepared((db) =>
-  db
-    .select({ entry: rosterEntries, handle: users.handle, avatarUrl: users.avatarUrl })
-    .from(rosterEntries)
-    .leftJoin(users, eq(users.id, rosterEntries.userId))
-    .where(isOneOfTeams(rosterEntries.teamId))
-    .prepare('entries_of_teams'),
-);
-
-export const coachesOfTeams = prepared((db) =>
-  db
-    .select({ member: memberships, name: users.displayName })
-    .from(memberships)
-    .innerJoin(users, eq(users.id, memberships.userId))
-    .where(and(isOneOfTeams(memberships.teamId), ne(memberships.role, 'player')))
-    .orderBy(memberships.joinedAt, users.displayName)
-    .prepare('coaches_of_teams'),
-);
-
-export const invitesOfTeams = prepared((db) =>
-  db
-    .select()
-    .from(staffInvites)
-    .where(isOneOfTeams(staffInvites.teamId))
-    .orderBy(staffInvites.expiresAt, staffInvites.code)
-    .prepare('invites_of_teams'),
-);
+    .prepare('teams_of_user');
+});
 
 export const accessToTeam = prepared((db) =>
   db

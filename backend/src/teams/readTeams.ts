@@ -1,45 +1,36 @@
 import { EMPTY_LINEUP, keepToRoster, type SavedLineup } from '@hoops/core/lineup/lineup.ts';
 import { latestResults } from '@hoops/core/rating/card.ts';
 import { COMBINE_RUNS } from '@hoops/core/rating/run.ts';
-import { rateResults } from '@hoops/core/rating/score.ts';
+import { rateResults, type Rating } from '@hoops/core/rating/score.ts';
 import { inRosterOrder, medianLevel, readShirtNumber } from '@hoops/core/teams/roster.ts';
-import { isCoached, type CoachedTeam, type StaffRole, type Team, type Teammate } from '@hoops/core/teams/team.ts';
-import groupBy from 'lodash/groupBy.js';
+import { isCoached, type CoachedTeam, type RosterEntry, type Team, type Teammate } from '@hoops/core/teams/team.ts';
 import type { Db } from '../db/database.ts';
 import { forbidden, notFound } from '../http/refusal.ts';
 import { readRecordsOfUsers } from '../records/read.ts';
 import { hasProLimits } from './access.ts';
-import { coachesOfTeams, entriesOfTeams, invitesOfTeams, teamsOfUser } from './queries.ts';
-import type { EntryRow } from './tables.ts';
+import { teamsOfUser, type ListedEntry } from './queries.ts';
 
-function teammateOf({ id, name, number, position }: EntryRow, avatarUrl: string | null): Teammate {
+const asInstant = (time: string): string => new Date(time).toISOString();
+
+function teammateOf({ id, name, number, position, avatarUrl }: ListedEntry): Teammate {
   return { id, name, number: readShirtNumber(number ?? ''), position, avatarUrl };
 }
 
-/** The user's teams, or one of them, each as the user's role may see it. Five queries, however many there are. */
+// `Object.assign` here and below: spreads cost a tenth of the request.
+function entryOf(entry: ListedEntry, { ratings, overall }: Rating): RosterEntry {
+  const { level, available, userId, handle } = entry;
+  return Object.assign(teammateOf(entry), { ratings, overall, level, available, userId, handle });
+}
+
+/** The user's teams, or one of them, each as the user's role may see it. Two queries, however many there are. */
 export async function readTeams(db: Db, userId: string, now: Date, onlyId?: string): Promise<Team[]> {
   const mine = (await teamsOfUser(db).execute({ userId })).filter(({ team }) => !onlyId || team.id === onlyId);
-  if (mine.length === 0) return [];
-  const teamIds = mine.map(({ team }) => team.id);
-  const coachedIds = mine.filter(({ role }) => role !== 'player').map(({ team }) => team.id);
-
-  const entries = await entriesOfTeams(db).execute({ teamIds });
-  const coaches = await coachesOfTeams(db).execute({ teamIds });
-  const invites = await invitesOfTeams(db).execute({ teamIds: coachedIds });
-  const ratedIds = entries.flatMap(({ entry }) => (coachedIds.includes(entry.teamId) ? (entry.userId ?? []) : []));
+  const coached = mine.filter(({ role }) => role !== 'player');
+  const ratedIds = coached.flatMap(({ entries }) => entries.flatMap((entry) => entry.userId ?? []));
   const runs = await readRecordsOfUsers(db, ratedIds, COMBINE_RUNS);
 
-  const entriesOf = groupBy(entries, ({ entry }) => entry.teamId);
-  const coachesOf = groupBy(coaches, ({ member }) => member.teamId);
-  const invitesOf = groupBy(
-    invites.filter(({ expiresAt }) => expiresAt > now),
-    ({ teamId }) => teamId,
-  );
-
   return mine.map((access): Team => {
-    const { team, role } = access;
-    const rows = entriesOf[team.id] ?? [];
-    const bare = rows.map(({ entry }) => entry);
+    const { team, role, entries } = access;
     const { lineup = EMPTY_LINEUP, updatedAt } = access.saved as SavedLineup;
     const shared = {
       id: team.id,
@@ -47,41 +38,29 @@ export async function readTeams(db: Db, userId: string, now: Date, onlyId?: stri
       ownerId: team.ownerId,
       isPro: hasProLimits(access, now),
       // Entry ids are never used again, so removing a player needs no write to the lineup.
-      lineup: keepToRoster(lineup, bare),
+      lineup: keepToRoster(lineup, entries),
       lineupUpdatedAt: updatedAt,
-      myEntryId: bare.find((entry) => entry.userId === userId)?.id ?? null,
-      staff: (coachesOf[team.id] ?? []).map(({ member, name }) => ({
-        userId: member.userId,
-        name,
-        role: member.role as StaffRole,
-        joinedAt: member.joinedAt.toISOString(),
-      })),
+      myEntryId: entries.find((entry) => entry.userId === userId)?.id ?? null,
+      staff: access.coaches.map((coach) => ({ ...coach, joinedAt: asInstant(coach.joinedAt) })),
     };
-    if (role === 'player') {
-      return { ...shared, role, roster: inRosterOrder(rows.map((row) => teammateOf(row.entry, row.avatarUrl))) };
-    }
+    if (role === 'player') return Object.assign(shared, { role, roster: inRosterOrder(entries.map(teammateOf)) });
 
-    const level = team.chosenLevel ?? medianLevel(bare);
-    const roster = rows.map(({ entry, handle, avatarUrl }) => ({
-      ...teammateOf(entry, avatarUrl),
-      ...rateResults(latestResults(runs.get(entry.userId ?? '') ?? []), level),
-      level: entry.level,
-      available: entry.available,
-      userId: entry.userId,
-      handle,
-    }));
-    return {
-      ...shared,
+    const level = team.chosenLevel ?? medianLevel(entries);
+    const untested = rateResults([], level);
+    const roster = entries.map((entry) => {
+      const own = runs.get(entry.userId ?? '');
+      return entryOf(entry, own ? rateResults(latestResults(own), level) : untested);
+    });
+    return Object.assign(shared, {
       role,
       level,
       chosenLevel: team.chosenLevel,
       inviteCode: team.inviteCode,
-      staffInvites: (invitesOf[team.id] ?? []).map(({ code, expiresAt }) => ({
-        code,
-        expiresAt: expiresAt.toISOString(),
-      })),
+      staffInvites: access.invites
+        .filter(({ expiresAt }) => new Date(expiresAt) > now)
+        .map(({ code, expiresAt }) => ({ code, expiresAt: asInstant(expiresAt) })),
       roster: inRosterOrder(roster),
-    };
+    });
   });
 }
 

@@ -22,6 +22,7 @@ import { Refusal } from '../http/refusal.ts';
 import type { GenerationContext } from '../quotas/quotas.ts';
 import { readRecords } from '../records/read.ts';
 import { writeRecords } from '../records/write.ts';
+import { recentTraining } from './recentTraining.ts';
 
 function cannotPlan(code: PlanErrorCode, message: string): Refusal {
   return new Refusal(409, code, message);
@@ -34,8 +35,7 @@ export async function makePlan({ tx, user, now, today, allowance, seed }: Genera
 
   const owner = { userId };
   const log = {
-    plans: await readRecords(tx, owner, PLANS),
-    sessions: await readRecords(tx, owner, SESSIONS),
+    ...(await recentTraining(tx, userId, today)),
     runs: await readRecords(tx, owner, COMBINE_RUNS),
     today,
   };

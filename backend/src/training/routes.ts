@@ -1,16 +1,17 @@
-import type { List } from '@hoops/core/api/list.ts';
 import type { Allowance } from '@hoops/core/limits/limits.ts';
-import { PLANS, SESSIONS, type PlanWithSessions, type Session } from '@hoops/core/plan/session.ts';
-import { latestPlan, sessionsOf } from '@hoops/core/plan/week.ts';
+import { SESSIONS, type PlanWithSessions } from '@hoops/core/plan/session.ts';
+import { sessionsOf } from '@hoops/core/plan/week.ts';
 import { sessionsCountedForBadges } from '../badges/award.ts';
 import type { Api } from '../http/api.ts';
 import { notFound } from '../http/refusal.ts';
+import { sendList } from '../http/sendList.ts';
 import { loadUser } from '../me/accounts.ts';
 import { readAllowance, spendGeneration } from '../quotas/quotas.ts';
-import { readRecord, readRecords } from '../records/read.ts';
+import { readRecord, readRecordsAsJson } from '../records/read.ts';
 import { recordRoutes } from '../records/recordRoutes.ts';
 import type { Services } from '../services.ts';
 import { makePlan } from './makePlan.ts';
+import { latestPlans } from './recentTraining.ts';
 import { checkSession, sessionBody } from './sessionUpload.ts';
 
 export function trainingRoutes(api: Api, services: Services): void {
@@ -32,7 +33,7 @@ export function trainingRoutes(api: Api, services: Services): void {
     '/plans/current',
     { schema: { summary: 'The latest plan, with its sessions' } },
     async ({ userId }): Promise<PlanWithSessions> => {
-      const plan = latestPlan(await readRecords(db, { userId }, PLANS));
+      const [plan] = await latestPlans(db, userId, 1);
       if (!plan) throw notFound('No plan has been generated yet.');
       const week = await Promise.all(plan.sessionIds.map((id) => readRecord(db, { userId }, SESSIONS, id)));
       return {
@@ -48,9 +49,7 @@ export function trainingRoutes(api: Api, services: Services): void {
   api.get(
     '/sessions',
     { schema: { summary: 'Every session, planned or done' } },
-    async ({ userId }): Promise<List<Session>> => ({
-      items: await readRecords(db, { userId }, SESSIONS),
-    }),
+    async ({ userId }, reply) => sendList(reply, await readRecordsAsJson(db, { userId }, SESSIONS)),
   );
 
   recordRoutes(api, services, {

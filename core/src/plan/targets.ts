@@ -19,7 +19,7 @@ const FIRST_SHARE_ELSEWHERE = 0.5;
 const STEP_SHARE = { makes: 0.04, reps: 0.04, seconds: 0.015 };
 const RECENT_RESULTS = 3;
 /** Half a year of full weeks. An older result says less about today than the first target does. */
-const RECENT_SESSIONS = 100;
+export const RECENT_SESSIONS = 100;
 
 /** For each drill its last few counted results, oldest first. */
 export type RecentResults = ReadonlyMap<string, SessionItem[]>;

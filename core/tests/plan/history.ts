@@ -1,10 +1,10 @@
 import { randomUUID } from 'node:crypto';
-import { DRILLS } from '@hoops/core/catalog/catalog.ts';
-import { addDays, mondayOf } from '@hoops/core/dates.ts';
-import { generateWeek } from '@hoops/core/plan/generate.ts';
-import { targetOf, type Plan, type Session, type SessionItem } from '@hoops/core/plan/session.ts';
-import { seededRandom } from '@hoops/core/random.ts';
-import { request } from '../../core/tests/plan/fixtures.ts';
+import { DRILLS } from '../../src/catalog/catalog.ts';
+import { addDays, mondayOf } from '../../src/dates.ts';
+import { generateWeek } from '../../src/plan/generate.ts';
+import { targetOf, type Plan, type Session, type SessionItem } from '../../src/plan/session.ts';
+import { seededRandom } from '../../src/random.ts';
+import { request } from './fixtures.ts';
 
 export const SAMPLE_REQUEST = request({
   position: 'PG',
