@@ -51,11 +51,12 @@ export class RecordStore {
 
   static async open(database: Database, account: string, now: () => number): Promise<RecordStore> {
     const store = new RecordStore(database, account, now);
-    // One string crosses from SQLite far faster than thousands of rows.
+    // One string crosses from SQLite far faster than thousands of rows. In the index's order, which is that of
+    // random ids, nearly every record would read its page anew.
     const [all] = await database.read<{ json: string | null }>(
       `SELECT group_concat('{"kind":' || json_quote(kind) || ',"id":' || json_quote(id)
          || ',"synced":' || ifnull(synced, 'null') || ',"pending":' || ifnull(pending, 'null') || '}') AS json
-       FROM records WHERE account = ?`,
+       FROM records NOT INDEXED WHERE account = ?`,
       account,
     );
     for (const entry of JSON.parse(`[${all?.json ?? ''}]`) as Entry[]) store.remember(entry);
