@@ -3,6 +3,7 @@ import { SafeAreaProvider, initialWindowMetrics } from 'react-native-safe-area-c
 import { CrashGuard } from '@/components/shell/CrashGuard';
 import { SignedInProviders } from '@/components/shell/SignedInProviders';
 import { Themed } from '@/components/shell/Themed';
+import { Translated } from '@/components/shell/Translated';
 import { lazyPart } from '@/components/ui/lazyPart';
 import { LoadFailure } from '@/components/ui/Loaded';
 import { Overlays } from '@/components/ui/Overlays';
@@ -40,10 +41,12 @@ export function App(): ReactElement {
   return (
     <SafeAreaProvider initialMetrics={initialWindowMetrics}>
       <Themed>
-        <CrashGuard>
-          <CurrentStage />
-        </CrashGuard>
-        <Overlays />
+        <Translated>
+          <CrashGuard>
+            <CurrentStage />
+          </CrashGuard>
+          <Overlays />
+        </Translated>
       </Themed>
     </SafeAreaProvider>
   );

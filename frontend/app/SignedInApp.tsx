@@ -1,8 +1,10 @@
 import { useEffect, useState, type ReactElement } from 'react';
 import { lazyPart, preloadParts } from '@/components/ui/lazyPart';
 import { LAST_SPACE, type TabName } from '@/context/spaces';
+import { TEAMS_PATH } from '@/hooks/teams/useTeams';
 import { useAccount } from '@/hooks/useAccount';
 import { useBackgroundWork } from '@/hooks/useBackgroundWork';
+import { serverRead } from '@/hooks/useServerRead';
 import { useWorkspace } from '@/hooks/useWorkspace';
 import { AppNavigator } from './navigation/AppNavigator';
 
@@ -14,7 +16,12 @@ const Rehearsal = lazyPart(
 
 function IdleWork(): ReactElement | null {
   const [preloaded, setPreloaded] = useState(false);
+  const { queries } = useWorkspace();
   useEffect(() => void preloadParts().then(() => setPreloaded(true)), []);
+  useEffect(() => {
+    // Profile and the coach's tabs start from this read.
+    if (preloaded) void queries.prefetchQuery(serverRead(TEAMS_PATH));
+  }, [preloaded, queries]);
   return preloaded ? <Rehearsal /> : null;
 }
 

@@ -1,3 +1,4 @@
+import { byIdentity } from '@hoops/core/byIdentity.ts';
 import type { Db } from './database.ts';
 
 /**
@@ -5,9 +6,5 @@ import type { Db } from './database.ts';
  * it, so use this, with `sql.placeholder` and `.prepare('a unique name')`, for those that most requests make.
  */
 export function prepared<Query>(build: (db: Db) => Query): (db: Db) => Query {
-  const built = new WeakMap<Db, Query>();
-  return (db) => {
-    if (!built.has(db)) built.set(db, build(db));
-    return built.get(db)!;
-  };
+  return byIdentity(build);
 }

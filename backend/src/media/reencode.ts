@@ -30,7 +30,8 @@ async function toWebp(upload: Buffer): Promise<Picture> {
     }
     const { data, info } = await image
       .resize(MAX_EDGE, MAX_EDGE, { fit: 'inside', withoutEnlargement: true })
-      .webp({ quality: 85, smartSubsample: true })
+      // The default effort takes over twice as long, to save a twentieth of the bytes.
+      .webp({ quality: 85, smartSubsample: true, effort: 2 })
       .toBuffer({ resolveWithObject: true });
     return { content: data, width: info.width, height: info.height };
   } catch (error) {

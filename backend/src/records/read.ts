@@ -37,20 +37,6 @@ export async function readRecords<Value extends SyncedRecord>(
   return rows.map(({ data }) => data as Value);
 }
 
-const jsonOfKind = prepared((db) =>
-  db
-    .select({ items: sql<string | null>`string_agg(${records.data}::text, ',')` })
-    .from(records)
-    .where(and(eq(records.ownerId, sql.placeholder('ownerId')), isLive))
-    .prepare('json_of_kind'),
-);
-
-/** As `readRecords`, unparsed, for `sendList`. */
-export async function readRecordsAsJson(db: Db, owner: Owner, kind: RecordKind<SyncedRecord>): Promise<string | null> {
-  const [row] = await jsonOfKind(db).execute({ ownerId: ownerIdOf(owner), kind: kind.name });
-  return row!.items;
-}
-
 export async function readRecord<Value extends SyncedRecord>(
   db: Db,
   owner: Owner,

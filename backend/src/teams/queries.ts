@@ -15,7 +15,17 @@ export interface ListedEntry extends Omit<EntryRow, 'teamId'> {
 const ACCESS = { team: teams, role: memberships.role, ownerProUntil: users.proUntil };
 
 const { id, userId, name, number, position, level, available } = rosterEntries;
-const ENTRY = { id, userId, name, number, position, level, available, handle: users.handle, avatarUrl: users.avatarUrl };
+const ENTRY = {
+  id,
+  userId,
+  name,
+  number,
+  position,
+  level,
+  available,
+  handle: users.handle,
+  avatarUrl: users.avatarUrl,
+};
 const COACH = {
   userId: memberships.userId,
   name: users.displayName,

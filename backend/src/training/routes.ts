@@ -1,13 +1,13 @@
+import type { List } from '@hoops/core/api/list.ts';
 import type { Allowance } from '@hoops/core/limits/limits.ts';
-import { SESSIONS, type PlanWithSessions } from '@hoops/core/plan/session.ts';
+import { SESSIONS, type PlanWithSessions, type Session } from '@hoops/core/plan/session.ts';
 import { sessionsOf } from '@hoops/core/plan/week.ts';
 import { sessionsCountedForBadges } from '../badges/award.ts';
 import type { Api } from '../http/api.ts';
 import { notFound } from '../http/refusal.ts';
-import { sendList } from '../http/sendList.ts';
 import { loadUser } from '../me/accounts.ts';
 import { readAllowance, spendGeneration } from '../quotas/quotas.ts';
-import { readRecord, readRecordsAsJson } from '../records/read.ts';
+import { readRecord, readRecords } from '../records/read.ts';
 import { recordRoutes } from '../records/recordRoutes.ts';
 import type { Services } from '../services.ts';
 import { makePlan } from './makePlan.ts';
@@ -49,7 +49,7 @@ export function trainingRoutes(api: Api, services: Services): void {
   api.get(
     '/sessions',
     { schema: { summary: 'Every session, planned or done' } },
-    async ({ userId }, reply) => sendList(reply, await readRecordsAsJson(db, { userId }, SESSIONS)),
+    async ({ userId }): Promise<List<Session>> => ({ items: await readRecords(db, { userId }, SESSIONS) }),
   );
 
   recordRoutes(api, services, {

@@ -1,3 +1,4 @@
+import once from 'lodash/once.js';
 import { ballBeside } from '../court/ballPoses.ts';
 import type { DiagramFrame, Marker, Point } from '../court/diagram.ts';
 import { frameFromMetres, frameInMetres, isBall, isPlayer, markerIn } from '../court/frames.ts';
@@ -72,26 +73,59 @@ function withBallInHand(markers: readonly Marker[]): Marker[] {
   });
 }
 
+/** A frame as it was worked out, in metres, and the defenders who follow a player in it. */
+interface Placing {
+  frame: DiagramFrame;
+  following: ReadonlySet<string>;
+}
+
+function placingAfter(earlier: Placing | undefined, stored: DiagramFrame): Placing {
+  const before = earlier?.frame;
+  const following = new Set(earlier?.following);
+  const given = frameInMetres(before ? { ...stored, markers: stored.markers.filter(({ anchor }) => anchor) } : stored);
+  const placed = before ? markersAfter(before).map((marker) => markerIn(given, marker.id) ?? marker) : given.markers;
+  for (const { id, anchor } of placed) {
+    if (anchor === 'player') following.add(id);
+    else if (anchor || (before && moveBy(before, id))) following.delete(id);
+  }
+  return { frame: { ...given, markers: withBallInHand(withFollowers(placed, following)) }, following };
+}
+
+interface Link {
+  previous?: Link;
+  placing: () => Placing;
+}
+
+/** What each frame that `carryThrough` gave out was worked out from. */
+const links = new WeakMap<DiagramFrame, Link>();
+
+function carried(stored: DiagramFrame, previous?: Link): DiagramFrame {
+  const placing = once(() => placingAfter(previous?.placing(), stored));
+  const markers = once(() => frameFromMetres({ t: 0, markers: placing().frame.markers, lines: [] }).markers);
+  const frame = {
+    ...stored,
+    t: 0,
+    get markers() {
+      return markers();
+    },
+  };
+  links.set(frame, { previous, placing });
+  return frame;
+}
+
 /**
  * Works out every frame from the first one, the lines and the markers that were set by hand.
- * Each edit ends here, which is how a change to an early frame reaches the later ones.
+ * Each edit ends here, which is how a change to an early frame reaches the later ones. Frames before the change are
+ * kept, and later ones place their markers when first read, so a stroke shows as quickly in a long play as in a short.
  * Timing costs as much again and no picture needs it, so every `t` is 0 until `withTiming`.
  */
 export function carryThrough(frames: readonly DiagramFrame[]): DiagramFrame[] {
-  const following = new Set<string>();
-  let before: DiagramFrame | undefined;
+  let previous: Link | undefined;
   return frames.map((stored) => {
-    const given = frameInMetres(
-      before ? { ...stored, markers: stored.markers.filter(({ anchor }) => anchor) } : stored,
-    );
-    const placed = before ? markersAfter(before).map((marker) => markerIn(given, marker.id) ?? marker) : given.markers;
-    for (const { id, anchor } of placed) {
-      if (anchor === 'player') following.add(id);
-      else if (anchor || (before && moveBy(before, id))) following.delete(id);
-    }
-    const markers = withBallInHand(withFollowers(placed, following));
-    before = { ...given, markers };
-    return { ...stored, t: 0, markers: frameFromMetres({ t: 0, markers, lines: [] }).markers };
+    const link = links.get(stored);
+    const frame = link && link.previous === previous ? stored : carried(stored, previous);
+    previous = links.get(frame);
+    return frame;
   });
 }
 

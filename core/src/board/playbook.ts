@@ -55,9 +55,10 @@ const folded = (text: string): string =>
     .replace(/[-\s]+/g, ' ');
 
 /** Every word of the query is somewhere in the name or a note, whatever its case and accents. */
-export function matchesSearch({ name, frames }: PlayContent, query: string): boolean {
+export function matchesSearch(play: PlayContent, query: string): boolean {
   const words = folded(query).split(' ').filter(Boolean);
   if (words.length === 0) return true;
+  const { name, frames } = play;
   const notes = frames.flatMap(({ caption = '' }) => (typeof caption === 'string' ? caption : Object.values(caption)));
   const text = folded([name, ...notes].join(' '));
   return words.every((word) => text.includes(word));

@@ -1,3 +1,4 @@
+import { byIdentity } from '../byIdentity.ts';
 import { choreograph } from './choreography.ts';
 import type { DiagramFrame } from './diagram.ts';
 import { floorShapes, propShapes } from './floor.ts';
@@ -18,8 +19,6 @@ export interface Thumbnail {
 /** Markers and lines are this much bolder than in the player, or they would vanish at this size. */
 const BOLDNESS = { few: 1.9, crowd: 1.45 };
 const MOST_LINES = 5;
-
-const made = new WeakMap<readonly DiagramFrame[], Thumbnail | undefined>();
 
 function startingShapes({ look, radius, x, y, angle, opacity }: Sprite): Shape[] {
   const transform = `translate(${x[0]} ${y[0]}) rotate(${angle[0]}) scale(${radius})`;
@@ -48,8 +47,8 @@ function draw(frames: readonly DiagramFrame[]): Thumbnail | undefined {
 }
 
 /** Each document is drawn once, since a list mounts its rows again as it scrolls. */
+const drawOnce = byIdentity(draw);
+
 export function thumbnailOf(frames: readonly DiagramFrame[]): Thumbnail | undefined {
-  if (!Array.isArray(frames)) return undefined;
-  if (!made.has(frames)) made.set(frames, draw(frames));
-  return made.get(frames);
+  return Array.isArray(frames) ? drawOnce(frames) : undefined;
 }

@@ -33,7 +33,10 @@ export type RatedRun = CombineRun & Rating;
 export const COMBINE_RUNS: RecordKind<CombineRun> = { name: 'combineRun', path: (id) => `/combine-runs/${id}` };
 
 export function oldestFirst<Run extends CombineRun>(runs: readonly Run[]): Run[] {
-  return [...runs].sort((a, b) => Date.parse(a.takenAt) - Date.parse(b.takenAt) || (a.id < b.id ? -1 : 1));
+  return runs
+    .map((run) => ({ run, at: Date.parse(run.takenAt) }))
+    .sort((a, b) => a.at - b.at || (a.run.id < b.run.id ? -1 : 1))
+    .map(({ run }) => run);
 }
 
 /** The run that a result entered today goes into. Only the newest can be open, so results stay in order. */

@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
-import { withTiming } from '../../src/board/carry.ts';
-import { drawStroke, DRAWING_TOOLS } from '../../src/board/draw.ts';
+import { carryThrough, withTiming } from '../../src/board/carry.ts';
+import { drawStroke, DRAWING_TOOLS, withLine } from '../../src/board/draw.ts';
 import { applyFormation, DEFENCE_FORMATIONS, newPlay, OFFENCE_FORMATIONS } from '../../src/board/formations.ts';
 import {
   addFrame,
@@ -112,6 +112,15 @@ test('mirroring twice changes nothing', () => {
 test('saving and loading changes nothing', () => {
   check([plays], (frames) => {
     expect(openOnBoard(JSON.parse(JSON.stringify(withTiming(frames))))).toEqual(frames);
+  });
+});
+
+test('an edit leaves the frames before it alone, and gives what working out every frame would', () => {
+  check([plays, fc.nat(20), point], (frames, frame, to) => {
+    const at = frame % frameCount(frames);
+    const edited = withLine(frames, at, { from: 'O3', to, kind: 'cut' });
+    expect(edited.slice(0, at).every((kept, index) => kept === frames[index])).toBe(true);
+    expect(edited).toEqual(carryThrough(structuredClone(edited)));
   });
 });
 

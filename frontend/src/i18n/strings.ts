@@ -1,7 +1,7 @@
 import type { Language } from '@hoops/core/player/terms.ts';
 import { createInstance } from 'i18next';
-import { useCallback } from 'react';
-import { initReactI18next, useTranslation } from 'react-i18next';
+import { createContext, useContext } from 'react';
+import { initReactI18next } from 'react-i18next';
 import { preferences } from '@/context/preferences';
 import { announceLanguage } from '@/platform/locale';
 
@@ -44,24 +44,44 @@ export function defineStrings<Key extends string>(
   return { namespace };
 }
 
-export function useStrings<Key extends string>({ namespace }: Strings<Key>): Translate<Key> {
-  const { t } = useTranslation(namespace);
-  return useCallback((key, values) => t(key, { count: values?.count as number | undefined, replace: values }), [t]);
+export const LanguageContext = createContext(preferences.get().language);
+
+export function useLanguage(): Language {
+  return useContext(LanguageContext);
+}
+
+/** One for each language and namespace, so that it changes with the language and can be a dependency. */
+const translators = new Map<string, Translate<string>>();
+
+function createTranslator(language: Language, namespace: string): Translate<string> {
+  const t = i18n.getFixedT(language, namespace);
+  const plain = new Map<string, string>();
+  return (key, values) => {
+    if (values) return t(key, { count: values.count as number | undefined, replace: values });
+    if (!plain.has(key)) plain.set(key, t(key));
+    return plain.get(key)!;
+  };
+}
+
+function translatorOf(language: Language, { namespace }: Strings): Translate<string> {
+  const name = `${language} ${namespace}`;
+  if (!translators.has(name)) translators.set(name, createTranslator(language, namespace));
+  return translators.get(name)!;
+}
+
+export function useStrings<Key extends string>(strings: Strings<Key>): Translate<Key> {
+  return translatorOf(useLanguage(), strings);
 }
 
 /** For text made outside a component, such as a notification's. */
 export function translate<Key extends string>(
-  { namespace }: Strings<Key>,
+  strings: Strings<Key>,
   key: Key,
   values?: Record<string, string | number>,
 ): string {
-  return i18n.t(key, { ns: namespace, count: values?.count as number | undefined, replace: values });
+  return translatorOf(i18n.language as Language, strings)(key, values);
 }
 
 export function hasString({ namespace }: Strings, key: string): boolean {
   return i18n.exists(key, { ns: namespace });
-}
-
-export function useLanguage(): Language {
-  return useTranslation().i18n.language as Language;
 }

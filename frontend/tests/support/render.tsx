@@ -4,6 +4,7 @@ import { act, render } from '@testing-library/react-native';
 import { ApiFailure } from '@/api/failure';
 import { client } from '@/api/server';
 import { SignedInProviders } from '@/components/shell/SignedInProviders';
+import { Translated } from '@/components/shell/Translated';
 import { Overlays } from '@/components/ui/Overlays';
 import { accountChanges } from '@/offline/accountRecords';
 import { prepareDatabase } from '@/offline/database';
@@ -62,17 +63,19 @@ export async function renderSignedIn(Screen, { params, account, records = [], an
 
   const navigation = createNavigationContainerRef();
   render(
-    <SignedInProviders workspace={workspace}>
-      <NavigationContainer ref={navigation}>
-        <Stack.Navigator screenOptions={{ headerShown: false }}>
-          <Stack.Screen name="Tested" component={Screen} initialParams={params} />
-          {routes.map((name) => (
-            <Stack.Screen key={name} name={name} component={Elsewhere} />
-          ))}
-        </Stack.Navigator>
-      </NavigationContainer>
-      <Overlays />
-    </SignedInProviders>,
+    <Translated>
+      <SignedInProviders workspace={workspace}>
+        <NavigationContainer ref={navigation}>
+          <Stack.Navigator screenOptions={{ headerShown: false }}>
+            <Stack.Screen name="Tested" component={Screen} initialParams={params} />
+            {routes.map((name) => (
+              <Stack.Screen key={name} name={name} component={Elsewhere} />
+            ))}
+          </Stack.Navigator>
+        </NavigationContainer>
+        <Overlays />
+      </SignedInProviders>
+    </Translated>,
   );
   await act(async () => {});
   return { workspace, navigation };

@@ -5,6 +5,7 @@ import { EndorsedDrills } from '@/components/endorsements/EndorsedDrills';
 import { LineupPicture } from '@/components/lineup/LineupPicture';
 import { SharedPlays } from '@/components/plays/SharedPlays';
 import { TeamExits } from '@/components/teams/TeamExits';
+import { AfterPaint } from '@/components/ui/AfterPaint';
 import { Avatar } from '@/components/ui/Avatar';
 import { Section } from '@/components/ui/Card';
 import { ListRow } from '@/components/ui/ListRow';
@@ -31,23 +32,25 @@ function PlayerView({ team }: { team: Team }): ReactElement {
         )}
       </Section>
       <SharedPlays teamId={team.id} />
-      <EndorsedDrills teamId={team.id} />
-      <Section title={t('staff')}>
-        {team.staff.map(({ userId, name, role }) => (
-          <ListRow key={userId} leading={<Avatar tile name={name} />} title={name} caption={t(`role.${role}`)} />
-        ))}
-      </Section>
-      <Section title={t('roster')}>
-        {team.roster.map((mate) => (
-          <ListRow
-            key={mate.id}
-            leading={<Avatar tile name={mate.name} url={mate.avatarUrl} />}
-            title={mate.id === team.myEntryId ? t('you', { name: mate.name }) : mate.name}
-            caption={shirtAndPosition(mate.number, mate.position)}
-          />
-        ))}
-      </Section>
-      {team.role === 'player' && <TeamExits team={team} />}
+      <AfterPaint>
+        <EndorsedDrills teamId={team.id} />
+        <Section title={t('staff')}>
+          {team.staff.map(({ userId, name, role }) => (
+            <ListRow key={userId} leading={<Avatar tile name={name} />} title={name} caption={t(`role.${role}`)} />
+          ))}
+        </Section>
+        <Section title={t('roster')}>
+          {team.roster.map((mate) => (
+            <ListRow
+              key={mate.id}
+              leading={<Avatar tile name={mate.name} url={mate.avatarUrl} />}
+              title={mate.id === team.myEntryId ? t('you', { name: mate.name }) : mate.name}
+              caption={shirtAndPosition(mate.number, mate.position)}
+            />
+          ))}
+        </Section>
+        {team.role === 'player' && <TeamExits team={team} />}
+      </AfterPaint>
     </>
   );
 }

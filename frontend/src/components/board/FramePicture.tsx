@@ -1,3 +1,4 @@
+import { isAttacker } from '@hoops/core/board/cast.ts';
 import { ARRIVAL_OPACITY, DEFENDER_LOOK } from '@hoops/core/board/picture.ts';
 import type { Marker } from '@hoops/core/court/diagram.ts';
 import { isDefender } from '@hoops/core/court/frames.ts';
@@ -13,6 +14,9 @@ import { FrameLines, type FrameLinesProps } from './FrameLines';
 
 const GLIDE_MS = 180;
 
+const OPACITY = { board: 1, arrival: ARRIVAL_OPACITY, spare: 0 };
+type Part = keyof typeof OPACITY;
+
 interface Placing {
   view: CourtView;
   width: number;
@@ -25,8 +29,8 @@ const PlacedMarker = memo(function PlacedMarker({
   view,
   width,
   glides,
-  arriving,
-}: Placing & { marker: Marker; arriving?: boolean }) {
+  part,
+}: Placing & { marker: Marker; part: Part }) {
   const look = lookOf(marker);
   if (!look) return null;
   const { opacity, size } = isDefender(marker) ? DEFENDER_LOOK : { opacity: 1, size: 1 };
@@ -34,10 +38,10 @@ const PlacedMarker = memo(function PlacedMarker({
   const radius = glyphRadius(look, view) * size * scale;
   const corner = (metres: number): number => metres * scale - radius * GLYPH_REACH;
   const place = {
-    opacity: arriving ? opacity * ARRIVAL_OPACITY : opacity,
+    opacity: opacity * OPACITY[part],
     transform: [{ translateX: corner(marker.x - view.x) }, { translateY: corner(marker.y - view.y) }],
   };
-  const testID = `${arriving ? 'arrival' : 'board'}-${marker.id}`;
+  const testID = `${part}-${marker.id}`;
   const glyph = <MarkerGlyph look={look} marker={marker.role} radius={radius} />;
   return glides ? (
     <GlidingView ms={GLIDE_MS} testID={testID} style={[styles.marker, place]}>
@@ -50,20 +54,28 @@ const PlacedMarker = memo(function PlacedMarker({
   );
 }, isEqual);
 
+interface FramePictureProps extends Placing, FrameLinesProps {
+  /** Keeps an unseen arrival for each attacker, since moving a marker takes far less than making one. */
+  editable?: boolean;
+}
+
 /** Goes on a `CourtFloor`: everyone where the frame begins, its lines, and faintly where they lead. */
-export function FramePicture({ width, glides, ...lines }: Placing & FrameLinesProps): ReactElement {
+export function FramePicture({ width, glides, editable, ...lines }: FramePictureProps): ReactElement {
   const { picture, view } = lines;
   const [defenders, others] = partition(picture.markers, isDefender);
   const standing = (marker: Marker): ReactElement => (
-    <PlacedMarker key={marker.id} {...{ marker, view, width, glides }} />
+    <PlacedMarker key={marker.id} part="board" {...{ marker, view, width, glides }} />
   );
   return (
     <>
       {defenders.map(standing)}
       <FrameLines {...lines} />
-      {picture.arrivals.map((marker) => (
-        <PlacedMarker key={marker.id} arriving {...{ marker, view, width }} />
-      ))}
+      {picture.markers.map((start) => {
+        const arrival = picture.arrivals.find(({ id }) => id === start.id);
+        if (!arrival && !(editable && isAttacker(start))) return null;
+        const part = arrival ? 'arrival' : 'spare';
+        return <PlacedMarker key={start.id} marker={arrival ?? start} {...{ part, view, width }} />;
+      })}
       {others.map(standing)}
     </>
   );

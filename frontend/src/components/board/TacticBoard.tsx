@@ -1,12 +1,12 @@
 import { pageOf, type Board } from '@hoops/core/board/board.ts';
 import { frameCount } from '@hoops/core/board/frames.ts';
 import { BOARD_VIEWS, type Extent } from '@hoops/core/board/picture.ts';
-import { memo, useCallback, useMemo, useState, type ReactElement } from 'react';
+import { memo, useCallback, useState, type ReactElement } from 'react';
 import { ScrollView, StyleSheet, View, type LayoutRectangle } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import type { ChangeBoard } from '@/hooks/plays/useBoard';
-import { useAfterPaint } from '@/hooks/useAfterPaint';
 import { useObserved } from '@/hooks/useObserved';
+import { useObservedAfterPaint } from '@/hooks/useObservedAfterPaint';
 import { boardStrings } from '@/i18n/board';
 import { useStrings } from '@/i18n/strings';
 import type { Observable } from '@/observable';
@@ -42,18 +42,23 @@ interface TacticBoardProps {
   onPreview: () => void;
 }
 
-interface FrameSheetProps {
-  board: Board;
-  change: ChangeBoard;
+type Editing = Pick<TacticBoardProps, 'store' | 'change'>;
+
+/** It has a text field, so it cannot follow late. */
+function OpenFrameDetails({ store, ...details }: Editing & { onDone?: () => void }): ReactElement {
+  return <FrameDetails board={useObserved(store)} {...details} />;
+}
+
+interface FrameSheetProps extends Editing {
   visible: boolean;
   title: string;
   onClose: () => void;
 }
 
-const FrameSheet = whileShown(function FrameSheet({ board, change, ...sheet }: FrameSheetProps) {
+const FrameSheet = whileShown(function FrameSheet({ store, change, ...sheet }: FrameSheetProps) {
   return (
     <Sheet {...sheet}>
-      <FrameDetails board={board} change={change} onDone={sheet.onClose} />
+      <OpenFrameDetails store={store} change={change} onDone={sheet.onClose} />
     </Sheet>
   );
 });
@@ -66,9 +71,10 @@ export const TacticBoard = memo(function TacticBoard({
   onPreview,
 }: TacticBoardProps): ReactElement {
   const t = useStrings(boardStrings);
-  const board = useObserved(store);
+  // What only describes the play follows the court a moment later.
+  const described = useObservedAfterPaint(store);
   const isWide = useIsWide();
-  const { frames, at } = pageOf(board);
+  const { frames, at } = pageOf(described);
   const [room, setRoom] = useState<Size>({ width: 0, height: 0 });
   const [detailed, setDetailed] = useState(false);
   const openFrame = useCallback(() => setDetailed(true), []);
@@ -77,12 +83,10 @@ export const TacticBoard = memo(function TacticBoard({
   const whole = BOARD_VIEWS[extent];
   const { width, beside, spare } = fitCourt(room, whole.width / whole.height, isWide ? 0 : BUTTON_ROOM);
 
-  // What only describes the play follows the court a moment later.
-  const described = useAfterPaint(board);
   const { past, future } = described.history;
-  const editing = { board, change };
+  const editing = { store, change };
   const count = frameCount(frames);
-  const title = useMemo(() => t('frameOf', { frame: at + 1, count }), [t, at, count]);
+  const title = t('frameOf', { frame: at + 1, count });
   const buttons = (
     <BoardButtons
       {...{ change, extent, onExtent }}
@@ -114,7 +118,7 @@ export const TacticBoard = memo(function TacticBoard({
               <Txt kind="heading" role="heading">
                 {title}
               </Txt>
-              <FrameDetails {...editing} />
+              <OpenFrameDetails {...editing} />
             </Card>
           </ScrollView>
           {buttons}

@@ -23,25 +23,36 @@ interface OnCourt {
   width: number;
 }
 
+interface UnderFingerProps extends OnCourt {
+  live: LiveTouch;
+  tool: Tool;
+}
+
+/** Apart from the animated views, which are slow to render again as a finger lands and lifts. */
+function Ring({ live, tool, view, width }: UnderFingerProps): ReactElement {
+  const styles = useStyles();
+  const grip = useObserved(live.grip);
+  const marker = tool === 'move' && grip && 'marker' in grip ? grip.marker : undefined;
+  const look = marker && lookOf(marker);
+  const scale = (width / view.width) * LIFT;
+  return (
+    <View style={[styles.ring, !grip && styles.hidden]}>
+      {look && <MarkerGlyph look={look} marker={marker.role} radius={glyphRadius(look, view) * scale} />}
+    </View>
+  );
+}
+
 /** The line that a finger leaves, and the ring or the marker that it carries. */
-export const UnderFinger = memo(function UnderFinger({
-  live,
-  tool,
-  view,
-  width,
-}: OnCourt & { live: LiveTouch; tool: Tool }) {
+export const UnderFinger = memo(function UnderFinger({ live, tool, view, width }: UnderFingerProps) {
   const colors = usePalette();
   const styles = useStyles();
   const { dragged, trail } = live;
-  const grip = useObserved(live.grip);
   const scale = width / view.width;
 
   const inked = useAnimatedProps(() => ({ d: trail.get() }));
   const carried = useAnimatedStyle(() => ({
     transform: [{ translateX: (dragged.get().x - view.x) * scale }, { translateY: (dragged.get().y - view.y) * scale }],
   }));
-  const marker = tool === 'move' && grip && 'marker' in grip ? grip.marker : undefined;
-  const look = marker && lookOf(marker);
 
   return (
     <>
@@ -56,8 +67,8 @@ export const UnderFinger = memo(function UnderFinger({
           strokeLinejoin="round"
         />
       </CourtCanvas>
-      <Animated.View style={[styles.ring, !grip && styles.hidden, carried]}>
-        {look && <MarkerGlyph look={look} marker={marker.role} radius={glyphRadius(look, view) * scale * LIFT} />}
+      <Animated.View style={[styles.carrier, carried]}>
+        <Ring {...{ live, tool, view, width }} />
       </Animated.View>
     </>
   );
@@ -73,11 +84,8 @@ export function Handles({ handles, view, width }: OnCourt & { handles: Grip[] })
 }
 
 const useStyles = themedStyles((colors) => ({
+  carrier: { ...OWN_LAYER, position: 'absolute', left: -RING / 2, top: -RING / 2 },
   ring: {
-    ...OWN_LAYER,
-    position: 'absolute',
-    left: -RING / 2,
-    top: -RING / 2,
     width: RING,
     height: RING,
     alignItems: 'center',

@@ -1,14 +1,16 @@
 import { openBoard } from '@hoops/core/board/board.ts';
+import { drawStroke } from '@hoops/core/board/draw.ts';
+import { newPlay } from '@hoops/core/board/formations.ts';
 import { BOARD_VIEWS } from '@hoops/core/board/picture.ts';
-import { framesOfTemplate } from '@hoops/core/board/templates/template.ts';
-import { TEMPLATES } from '@hoops/core/board/templates/templates.ts';
 import { LEGEND } from '@hoops/core/catalog/legend.ts';
+import { SPOTS } from '@hoops/core/court/spots.ts';
 import noop from 'lodash/noop.js';
 import { useEffect, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useClock } from '@/hooks/court/useClock';
 import { useAccount } from '@/hooks/useAccount';
+import { observable } from '@/observable';
 import { whenIdle } from '@/platform/idle';
 import { BoardCourt } from '../board/BoardCourt';
 import { Sheet } from '../ui/Sheet';
@@ -17,6 +19,17 @@ import { Example } from './HowToRead';
 
 function Diagram(): ReactElement {
   return <Example symbol="pass" time={useClock({ running: false, speed: 1, until: 0, loops: false })} />;
+}
+
+function DrawnPlay(): ReactElement {
+  const points = [SPOTS.leftCorner, SPOTS.leftBlock, SPOTS.rightWing];
+  const drawn = drawStroke(newPlay(), 0, { tool: 'auto', actor: 'O3', carriesOn: false, points, reach: 1 });
+  const store = observable(openBoard('frames' in drawn ? drawn.frames : newPlay()));
+  return (
+    <GestureHandlerRootView>
+      <BoardCourt store={store} change={noop} whole={BOARD_VIEWS.full} width={300} />
+    </GestureHandlerRootView>
+  );
 }
 
 const SCENES = [
@@ -29,19 +42,7 @@ const SCENES = [
   ),
 ];
 
-const COACH_SCENES = [
-  ...SCENES,
-  () => (
-    <GestureHandlerRootView>
-      <BoardCourt
-        board={openBoard(framesOfTemplate(TEMPLATES[0]!))}
-        change={noop}
-        whole={BOARD_VIEWS.full}
-        width={300}
-      />
-    </GestureHandlerRootView>
-  ),
-];
+const COACH_SCENES = [...SCENES, () => <DrawnPlay />];
 
 /**
  * A browser compiles and runs a library when it is first used, which would take most of the 100 ms in which a tap must

@@ -1,11 +1,11 @@
 import { matchesSearch, type PlaybookEntry } from '@hoops/core/board/playbook.ts';
 import { framesOfTemplate } from '@hoops/core/board/templates/template.ts';
 import { TEMPLATES } from '@hoops/core/board/templates/templates.ts';
+import { byIdentity } from '@hoops/core/byIdentity.ts';
 import { limitsFor } from '@hoops/core/limits/limits.ts';
 import type { CoachedTeam } from '@hoops/core/teams/team.ts';
 import { useNavigation } from '@react-navigation/native';
 import chunk from 'lodash/chunk.js';
-import memoize from 'lodash/memoize.js';
 import { useState, type ReactElement } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
 import { usePlayActions } from '@/hooks/plays/usePlayActions';
@@ -22,7 +22,7 @@ import { Txt } from '../ui/Txt';
 import { NewPlayCard, PlayRow } from './PlaybookRows';
 import { PlayMenu } from './PlayMenu';
 
-const templateFrames = memoize(framesOfTemplate);
+const templateFrames = byIdentity(framesOfTemplate);
 
 function Heading({ title, aside }: { title: string; aside?: string }): ReactElement {
   return (
@@ -51,7 +51,10 @@ export function Playbook({ team }: { team: CoachedTeam }): ReactElement {
     id: template.id,
     teamId,
     name: template.name[language],
-    frames: templateFrames(template),
+    // Worked out only once its row is drawn, or a search reads its notes.
+    get frames() {
+      return templateFrames(template);
+    },
   }));
   const [plays, patterns] = [entries, templates].map((list) => list.filter((entry) => matchesSearch(entry, query))) as [
     PlaybookEntry[],
@@ -113,7 +116,7 @@ export function Playbook({ team }: { team: CoachedTeam }): ReactElement {
           )
         }
         ListHeaderComponent={header}
-        initialNumToRender={6}
+        initialNumToRender={4}
         windowSize={5}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={styles.list}

@@ -4,6 +4,7 @@ import { MAX_PRACTICE_ITEMS, partOf, totalMinutes, type PracticeItem } from '@ho
 import { Fragment, useMemo, useState, type ReactElement } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import { usePracticeText } from '@/hooks/practice/usePracticeText';
+import { useAfterPaint } from '@/hooks/useAfterPaint';
 import { practiceStrings } from '@/i18n/practice';
 import { useLanguage, useStrings } from '@/i18n/strings';
 import { termStrings } from '@/i18n/terms';
@@ -15,6 +16,8 @@ import { Sheet } from '../ui/Sheet';
 import { Column } from '../ui/Stack';
 import { Txt } from '../ui/Txt';
 import { ItemControls } from './ItemControls';
+
+const ROWS_IN_FIRST_VIEW = 4;
 
 interface PracticeItemsProps {
   items: readonly PracticeItem[];
@@ -39,6 +42,7 @@ export function PracticeItems({ items, drills, players, onChange }: PracticeItem
     const drill = byId.get(item.drillId);
     return drill ? { item, drill, from: totalMinutes(items.slice(0, index)), part: partOf(drill) } : [];
   });
+  const shown = useAfterPaint(Infinity, ROWS_IN_FIRST_VIEW);
 
   const offer = (replaced?: DrillSummary): void =>
     setPicker({ visible: true, replaced, offer: drillsToOffer(drills, items, Math.max(1, players), replaced) });
@@ -54,7 +58,7 @@ export function PracticeItems({ items, drills, players, onChange }: PracticeItem
 
   return (
     <Column gap={8}>
-      {rows.map(({ item, drill, from, part }, index) => {
+      {rows.slice(0, shown).map(({ item, drill, from, part }, index) => {
         const open = drill.id === openId;
         const minutes = text.minutes(item.minutes);
         return (

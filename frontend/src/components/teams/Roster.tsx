@@ -4,6 +4,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { useRoomForIcons } from '@/hooks/combine/useRoomForIcons';
+import { useAfterPaint } from '@/hooks/useAfterPaint';
 import { coachingStrings } from '@/i18n/coaching';
 import { lineupStrings } from '@/i18n/lineup';
 import { useStrings } from '@/i18n/strings';
@@ -19,6 +20,8 @@ import { Column } from '../ui/Stack';
 import { Txt } from '../ui/Txt';
 import { InviteCard } from './InviteCard';
 import { LinkOffers } from './LinkOffers';
+
+const ROWS_IN_FIRST_VIEW = 4;
 
 function RosterRow({ entry, onPress }: { entry: RosterEntry; onPress: () => void }): ReactElement {
   const say = useStrings(lineupStrings);
@@ -52,6 +55,7 @@ export function Roster({ team }: { team: CoachedTeam }): ReactElement {
   const t = useStrings(teamStrings);
   const navigation = useNavigation();
   const open = (entryId?: string): void => navigation.navigate('RosterEntry', { teamId: team.id, entryId });
+  const shown = useAfterPaint(Infinity, ROWS_IN_FIRST_VIEW);
   const invite = <InviteCard teamName={team.name} code={team.inviteCode} role="player" />;
 
   if (team.roster.length === 0) {
@@ -70,7 +74,7 @@ export function Roster({ team }: { team: CoachedTeam }): ReactElement {
       action={<Button compact look="tinted" icon="add" label={t('addPlayer')} onPress={() => open()} />}
     >
       <LinkOffers team={team} />
-      {team.roster.map((entry) => (
+      {team.roster.slice(0, shown).map((entry) => (
         <RosterRow key={entry.id} entry={entry} onPress={() => open(entry.id)} />
       ))}
       {invite}

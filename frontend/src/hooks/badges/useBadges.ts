@@ -7,9 +7,10 @@ import {
   joinFeats,
   type Feats,
 } from '@hoops/core/badges/feats.ts';
-import { GAMES } from '@hoops/core/games/game.ts';
-import { SESSIONS } from '@hoops/core/plan/session.ts';
-import { COMBINE_RUNS } from '@hoops/core/rating/run.ts';
+import { byIdentity } from '@hoops/core/byIdentity.ts';
+import { GAMES, type Game } from '@hoops/core/games/game.ts';
+import { SESSIONS, type Session } from '@hoops/core/plan/session.ts';
+import { COMBINE_RUNS, type CombineRun } from '@hoops/core/rating/run.ts';
 import { useMemo } from 'react';
 import { useDeviceValue } from '../useDeviceValue';
 import { useRecords } from '../useRecords';
@@ -27,11 +28,17 @@ export interface Badges {
   earned: Map<BadgeId, Award>;
 }
 
+// Shared by every screen that shows badges, since each walks a whole history.
+const featsOfGames = byIdentity((games: Game[]) => joinFeats(games.map(featsOfGame)));
+const featsOfRuns = byIdentity((runs: CombineRun[]) => joinFeats(runs.map(featsOfRun)));
+const featsOfSessions = byIdentity((sessions: Session[]) =>
+  joinFeats([...sessions.map(featsOfSession), featsOfStreak(sessions)]),
+);
+
 function useFeats(): Feats {
-  const [games, sessions, runs] = [useRecords(GAMES), useRecords(SESSIONS), useRecords(COMBINE_RUNS)];
-  const played = useMemo(() => joinFeats(games.map(featsOfGame)), [games]);
-  const trained = useMemo(() => joinFeats([...sessions.map(featsOfSession), featsOfStreak(sessions)]), [sessions]);
-  const tested = useMemo(() => joinFeats(runs.map(featsOfRun)), [runs]);
+  const played = featsOfGames(useRecords(GAMES));
+  const trained = featsOfSessions(useRecords(SESSIONS));
+  const tested = featsOfRuns(useRecords(COMBINE_RUNS));
   return useMemo(() => joinFeats([played, trained, tested]), [played, trained, tested]);
 }
 

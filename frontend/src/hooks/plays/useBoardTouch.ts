@@ -1,7 +1,7 @@
-import type { Board } from '@hoops/core/board/board.ts';
+import { pageOf, type Board } from '@hoops/core/board/board.ts';
 import { applyTouch, draggedTo, isTap, trailOf, type Touch } from '@hoops/core/board/gesture.ts';
 import { gripAt, type Grip } from '@hoops/core/board/grip.ts';
-import { pinchedView, type Picture } from '@hoops/core/board/picture.ts';
+import { pictureOf, pinchedView } from '@hoops/core/board/picture.ts';
 import type { Point } from '@hoops/core/court/diagram.ts';
 import { distance, mixPoints } from '@hoops/core/court/geometry.ts';
 import { polyline } from '@hoops/core/court/shapes.ts';
@@ -27,8 +27,7 @@ export interface LiveTouch {
 }
 
 interface Surface {
-  board: Board;
-  picture: Picture;
+  store: Observable<Board>;
   whole: CourtView;
   view: CourtView;
   width: number;
@@ -47,7 +46,7 @@ interface Fingers {
 
 /** The handlers run in JavaScript, where the play's rules are, and only write shared values while a finger is down. */
 function gestureOn(surface: Surface, live: LiveTouch, fingers: Fingers): PanGesture {
-  const { board, picture, whole, view, width } = surface;
+  const { store, whole, view, width } = surface;
   const metresPerPixel = view.width / width;
   const inMetres = ({ x, y }: Point): Point => ({ x: view.x + x * metresPerPixel, y: view.y + y * metresPerPixel });
   const asShare = ({ x, y }: Point): Point => ({ x: x / width, y: (y * metresPerPixel) / view.height });
@@ -68,8 +67,9 @@ function gestureOn(surface: Surface, live: LiveTouch, fingers: Fingers): PanGest
 
   function press(at: Point): void {
     fingers.down = true;
+    const { frames, at: frame } = pageOf(store.get());
     const [point, reach] = [inMetres(at), REACH * metresPerPixel];
-    const grip = gripAt(board, picture, point, reach);
+    const grip = gripAt(store.get(), pictureOf(frames, frame, view), point, reach);
     fingers.touch = { grip, points: [point], reach };
     if (!grip) return;
     live.dragged.set(draggedTo(fingers.touch));
@@ -80,6 +80,7 @@ function gestureOn(surface: Surface, live: LiveTouch, fingers: Fingers): PanGest
   function slide(at: Point): void {
     const { touch } = fingers;
     if (!touch) return;
+    const board = store.get();
     touch.points.push(inMetres(at));
     const pans = !touch.grip && board.tool !== 'erase' && view.width < whole.width;
     if (pans) return void (isTap(touch) || moveCamera(1, at));

@@ -5,12 +5,12 @@ import type { Play } from '@hoops/core/board/play.ts';
 import { playbookOf, type Draft, type PlaybookEntry, type PlayContent } from '@hoops/core/board/playbook.ts';
 import { framesOfTemplate } from '@hoops/core/board/templates/template.ts';
 import { TEMPLATES } from '@hoops/core/board/templates/templates.ts';
-import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useMemo, useState } from 'react';
 import { useLanguage } from '@/i18n/strings';
 import { draftKey, draftsOf } from '@/offline/playDrafts';
 import type { TeamRead } from '../teams/useTeams';
 import { useDeviceValue } from '../useDeviceValue';
+import { useInView } from '../useInView';
 import { useWorkspace } from '../useWorkspace';
 import { useTeamPlays } from './useTeamPlays';
 
@@ -25,13 +25,13 @@ function useDrafts(teamId: string): Draft[] {
   const { values } = useWorkspace();
   const [drafts, setDrafts] = useState(() => draftsOf(values, teamId));
   // Under the board, the list would be drawn again for every stroke.
-  const isFocused = useIsFocused();
+  const inView = useInView();
   useEffect(() => {
-    if (!isFocused) return;
+    if (!inView) return;
     const read = (): void => setDrafts(draftsOf(values, teamId));
     read();
     return values.subscribe(read);
-  }, [values, teamId, isFocused]);
+  }, [values, teamId, inView]);
   return drafts;
 }
 
