@@ -12,6 +12,9 @@ const UNUSED_ON_WEB = [
   /@react-navigation\/bottom-tabs\/.*\/BottomTabItem\.js$/,
   /@react-navigation\/native\/.*\/(Link|useLinkProps|useScrollToTop|ServerContainer|createStaticNavigation)\.js$/,
   /react-i18next\/dist\/es\/(Trans|IcuTrans|Translation|withTranslation|withSSR|useSSR)(WithoutContext)?\.js$/,
+  /@tanstack\/.*\/((queries|infiniteQuery)Observer|hydration|streamedQuery|HydrationBoundary|persist)\.js$/,
+  /@tanstack\/.*\/use(Queries|InfiniteQuery|Suspense\w+|Prefetch\w+)\.js$/,
+  /@react-navigation\/routers\/.*\/DrawerRouter\.js$/,
   /expo-sqlite\/(build\/hooks\.js|web\/SQLiteModule\.node\.ts)$/,
   /node_modules\/expo\/devtools\.js$/,
 ];

@@ -5,6 +5,7 @@ import { CombinePrompt, TrainLinks } from '@/components/training/TrainLinks';
 import { WeekHero } from '@/components/training/WeekHero';
 import { WeekPlan } from '@/components/training/WeekPlan';
 import { WeekStrip, WeekTiles } from '@/components/training/WeekStats';
+import { AfterPaint } from '@/components/ui/AfterPaint';
 import { Column, Panes } from '@/components/ui/Stack';
 import { TabPage } from '@/components/ui/TabPage';
 import { usePlanGeneration } from '@/hooks/training/usePlanGeneration';
@@ -32,8 +33,10 @@ export function TrainScreen(): ReactElement {
           <WeekStrip week={week} />
         </Column>
         <Column gap={14}>
-          {week.plan && <WeekPlan plan={week.plan} week={week} generation={generation} />}
-          <TrainLinks />
+          <AfterPaint>
+            {week.plan && <WeekPlan plan={week.plan} week={week} generation={generation} />}
+            <TrainLinks />
+          </AfterPaint>
         </Column>
       </Panes>
     </TabPage>
