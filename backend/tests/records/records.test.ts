@@ -149,6 +149,17 @@ describe('/sync', () => {
     expect(pages.flatMap(({ items }) => idsIn(items))).toEqual(history.map(({ id }) => id));
   });
 
+  test('a history of exactly one page has no next', async () => {
+    const player = await api.signUp();
+    const text = 'Quotes " and ]} stay text';
+    const history = Array.from({ length: CHANGES_PER_PAGE }, () => ({ id: randomUUID(), text, updatedAt: TEST_START }));
+    await api.db.transaction((tx) => writeRecords(tx, { userId: player.id }, notes, history));
+    const { body } = await player.get('/sync');
+    expect(body.items).toEqual(history.map((record) => ({ kind: 'note', record })));
+    expect(body.next).toBeUndefined();
+    expect((await player.get(`/sync?cursor=${body.cursor}`)).body).toMatchObject({ items: [], cursor: body.cursor });
+  });
+
   test('misses nothing while other devices write', async () => {
     const player = await api.signUp();
     const ids = Array.from({ length: 60 }, () => randomUUID());
