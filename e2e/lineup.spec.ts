@@ -270,3 +270,15 @@ test('slanting swipes straight from a scrolling bench reach all five spots', asy
   await expect.poll(async () => (await savedFive()).filter(Boolean)).toHaveLength(5);
   expect(await page.getByTestId('bench-scroll').evaluate((view) => view.scrollLeft)).toBe(0);
 });
+
+test('a slanting flick lifts a player although its first move has left the seat', async ({ server, phoneOf }) => {
+  const { coach, court, savedFive } = await createTeam(server.url, { players: 25 });
+  const page = await phoneOf(coach, court);
+  const seat = await restingCentre(bench(page).getByRole('button').nth(0));
+  const touch = await finger(page);
+  await touch.down(seat);
+  await touch.move({ x: seat.x + 70, y: seat.y - 55 }, 1);
+  await touch.move(await centreOf(spot(page, 'SG')));
+  await touch.up();
+  await expect.poll(async () => (await savedFive()).filter(Boolean)).toHaveLength(1);
+});

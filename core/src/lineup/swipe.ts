@@ -1,3 +1,5 @@
+import type { Point } from '../court/diagram.ts';
+
 /** A finger may wander this far, along each axis, and still be tapping. */
 export const TAP_DRIFT = 8;
 
@@ -13,4 +15,15 @@ export function swipeIntent(along: number, across: number): 'lift' | 'scroll' | 
   const [run, rise] = [Math.abs(along), Math.abs(across)];
   if (rise > TAP_DRIFT && rise >= run * LEAST_SLANT) return 'lift';
   return run > 2 * TAP_DRIFT ? 'scroll' : 'undecided';
+}
+
+/** Where a finger came down on a bench that scrolls. */
+export interface BenchTouch extends Point {
+  scrolls: 'sideways' | 'upAndDown';
+}
+
+export function intentAt(start: BenchTouch, finger: Point): ReturnType<typeof swipeIntent> {
+  'worklet';
+  const [dx, dy] = [finger.x - start.x, finger.y - start.y];
+  return start.scrolls === 'sideways' ? swipeIntent(dx, dy) : swipeIntent(dy, dx);
 }

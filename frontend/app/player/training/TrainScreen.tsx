@@ -5,7 +5,6 @@ import { CombinePrompt, TrainLinks } from '@/components/training/TrainLinks';
 import { WeekHero } from '@/components/training/WeekHero';
 import { WeekPlan } from '@/components/training/WeekPlan';
 import { WeekStrip, WeekTiles } from '@/components/training/WeekStats';
-import { AfterPaint } from '@/components/ui/AfterPaint';
 import { Column, Panes } from '@/components/ui/Stack';
 import { TabPage } from '@/components/ui/TabPage';
 import { usePlanGeneration } from '@/hooks/training/usePlanGeneration';
@@ -33,10 +32,8 @@ export function TrainScreen(): ReactElement {
           <WeekStrip week={week} />
         </Column>
         <Column gap={14}>
-          <AfterPaint>
-            {week.plan && <WeekPlan plan={week.plan} week={week} generation={generation} />}
-            <TrainLinks />
-          </AfterPaint>
+          {week.plan && <WeekPlan plan={week.plan} week={week} generation={generation} />}
+          <TrainLinks />
         </Column>
       </Panes>
     </TabPage>

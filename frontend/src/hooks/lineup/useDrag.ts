@@ -1,5 +1,6 @@
 import type { Point } from '@hoops/core/court/diagram.ts';
 import type { Place } from '@hoops/core/lineup/lineup.ts';
+import { intentAt, type BenchTouch } from '@hoops/core/lineup/swipe.ts';
 import { useEffect, useEffectEvent, useMemo, useState, useSyncExternalStore } from 'react';
 import {
   Easing,
@@ -39,6 +40,8 @@ export interface Drag {
   homes: SharedValue<Record<string, Point>>;
   /** How far the bench has scrolled. */
   scrolled: SharedValue<Point>;
+  /** Set while a finger is on a seat of a bench that scrolls. */
+  benchTouch: SharedValue<BenchTouch | null>;
   carry: Observable<Carry | null>;
 }
 
@@ -57,6 +60,7 @@ export function useDrag(onDrop: (carry: Carry, scrolled: Point) => Landing): Dra
   const holder = useSharedValue<string | null>(null);
   const homes = useSharedValue<Record<string, Point>>({});
   const scrolled = useSharedValue({ x: 0, y: 0 });
+  const benchTouch = useSharedValue<BenchTouch | null>(null);
   const [carry] = useState(() => observable<Carry | null>(null));
 
   const land = useEffectEvent((dropped: Carry) => {
@@ -83,11 +87,19 @@ export function useDrag(onDrop: (carry: Carry, scrolled: Point) => Landing): Dra
     });
   }, [carry]);
 
-  useEffect(() => lockScrollingWhile(() => holder.get() !== null), [holder]);
+  useEffect(
+    () =>
+      lockScrollingWhile((finger) => {
+        // A flick that leaves its seat at once lifts the token a move later, when a browser would be scrolling.
+        const start = benchTouch.get();
+        return holder.get() !== null || (start !== null && intentAt(start, finger) === 'lift');
+      }),
+    [holder, benchTouch],
+  );
 
   return useMemo(
-    () => ({ x, y, scale, grip, slack, over, holder, homes, scrolled, carry }),
-    [x, y, scale, grip, slack, over, holder, homes, scrolled, carry],
+    () => ({ x, y, scale, grip, slack, over, holder, homes, scrolled, benchTouch, carry }),
+    [x, y, scale, grip, slack, over, holder, homes, scrolled, benchTouch, carry],
   );
 }
 

@@ -1,6 +1,6 @@
 import type { Point } from '@hoops/core/court/diagram.ts';
 import { placeAt, TOKEN, zoomOn, type BoardLayout } from '@hoops/core/lineup/layout.ts';
-import { swipeIntent, TAP_DRIFT } from '@hoops/core/lineup/swipe.ts';
+import { intentAt, TAP_DRIFT, type BenchTouch } from '@hoops/core/lineup/swipe.ts';
 import { useEffect, useMemo } from 'react';
 import { Gesture, State, type ComposedGesture, type PanGesture } from 'react-native-gesture-handler';
 import { useSharedValue, withTiming, type SharedValue } from 'react-native-reanimated';
@@ -9,6 +9,8 @@ import type { Drag } from './useDrag';
 
 const { ACTIVE } = State;
 const HOLD_MS = 220;
+/** So far across the bench lifts a token by itself: a browser reports no touches to a gesture once they have left it. */
+const FLICK: [number, number] = [-3 * TAP_DRIFT, 3 * TAP_DRIFT];
 const LIFT = { duration: 110 };
 const LIFTED_SCALE = 1.22;
 /** A browser follows the end of a drag with a click on where it began, late if it is busy. A new touch ends the wait. */
@@ -24,23 +26,34 @@ export interface TokenPlace {
 }
 
 /** Only a swipe across the bench's direction lifts a token; one along it is left to scroll. */
-function swipeFor(bench: TokenPlace['bench'], touchedAt: SharedValue<Point>): PanGesture {
+function swipeFor(
+  bench: TokenPlace['bench'],
+  benchTouch: Drag['benchTouch'],
+  touchedAt: SharedValue<BenchTouch | null>,
+): PanGesture {
   if (!bench || bench === 'still') {
     return Gesture.Pan().activeOffsetX([-TAP_DRIFT, TAP_DRIFT]).activeOffsetY([-TAP_DRIFT, TAP_DRIFT]);
   }
-  return Gesture.Pan()
-    .manualActivation(true)
+  const pan = bench === 'sideways' ? Gesture.Pan().activeOffsetY(FLICK) : Gesture.Pan().activeOffsetX(FLICK);
+  return pan
     .onTouchesDown(({ allTouches: [touch] }) => {
       'worklet';
-      if (touch) touchedAt.set({ x: touch.absoluteX, y: touch.absoluteY });
+      if (!touch) return;
+      const start = { x: touch.absoluteX, y: touch.absoluteY, scrolls: bench };
+      touchedAt.set(start);
+      benchTouch.set(start);
     })
     .onTouchesMove(({ allTouches: [touch], state }, gesture) => {
       'worklet';
-      if (!touch || state === ACTIVE) return;
-      const [dx, dy] = [touch.absoluteX - touchedAt.get().x, touch.absoluteY - touchedAt.get().y];
-      const intent = bench === 'sideways' ? swipeIntent(dx, dy) : swipeIntent(dy, dx);
+      const start = touchedAt.get();
+      if (!touch || !start || state === ACTIVE) return;
+      const intent = intentAt(start, { x: touch.absoluteX, y: touch.absoluteY });
       if (intent === 'lift') gesture.activate();
       if (intent === 'scroll') gesture.fail();
+    })
+    .onFinalize(() => {
+      'worklet';
+      benchTouch.set(null);
     });
 }
 
@@ -51,7 +64,7 @@ export function useTokenGesture(
   { entryId, width, zoom, bench }: TokenPlace,
   onTap: () => void,
 ): { gesture: ComposedGesture; press: () => void } {
-  const touchedAt = useSharedValue({ x: 0, y: 0 });
+  const touchedAt = useSharedValue<BenchTouch | null>(null);
   const droppedAt = useSharedValue(0);
 
   const gesture = useMemo(() => {
@@ -120,7 +133,7 @@ export function useTokenGesture(
         });
 
     return Gesture.Race(
-      carrying(swipeFor(bench, touchedAt), 'swipe'),
+      carrying(swipeFor(bench, drag.benchTouch, touchedAt), 'swipe'),
       carrying(Gesture.Pan().activateAfterLongPress(HOLD_MS), 'hold'),
     );
   }, [drag, layout, entryId, width, zoom, bench, touchedAt, droppedAt]);
