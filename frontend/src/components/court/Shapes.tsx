@@ -4,7 +4,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Path, type PathProps } from 'react-native-svg';
 import { useCourtInks } from '@/hooks/court/useCourtInks';
-import { OWN_LAYER } from '@/platform/ownLayer';
+import { OWN_LAYER, SELF_CONTAINED } from '@/platform/ownLayer';
 import type { CourtInks } from '@/theme/courtInks';
 
 /** `color` replaces every ink but the floor's, which shows through hollow marks. */
@@ -58,6 +58,6 @@ export function CourtCanvas({ view, changing, children }: CourtCanvasProps): Rea
 }
 
 const styles = StyleSheet.create({
-  sheet: { position: 'absolute', top: 0, right: 0, bottom: 0, left: 0, pointerEvents: 'none' },
+  sheet: { ...SELF_CONTAINED, position: 'absolute', top: 0, right: 0, bottom: 0, left: 0, pointerEvents: 'none' },
   apart: OWN_LAYER,
 });
