@@ -8,13 +8,13 @@ import { PERIOD_DAYS } from '@hoops/core/progress/verdict.ts';
 import { buildCard } from '@hoops/core/rating/card.ts';
 import { COMBINE_RUNS } from '@hoops/core/rating/run.ts';
 import { medianLevel } from '@hoops/core/teams/roster.ts';
-import { and, eq, inArray, not, sql } from 'drizzle-orm';
+import { and, eq, inArray, sql } from 'drizzle-orm';
 import groupBy from 'lodash/groupBy.js';
 import pick from 'lodash/pick.js';
 import type { Db } from '../db/database.ts';
 import { users } from '../me/tables.ts';
 import { localDate } from '../quotas/week.ts';
-import { readRecordsOfUsers } from '../records/read.ts';
+import { isLiveOf, readRecordsOfUsers } from '../records/read.ts';
 import { records } from '../records/tables.ts';
 import { rosterEntries, type TeamRow } from '../teams/tables.ts';
 import { isRecent } from './recent.ts';
@@ -31,7 +31,7 @@ async function currentGames(db: Db, members: Member[]): Promise<Record<string, {
   const rows = await db
     .select({ userId: records.ownerId, data: records.data })
     .from(records)
-    .where(and(inArray(records.parentId, seasonIds), eq(records.kind, GAMES.name), not(records.deleted)));
+    .where(and(inArray(records.parentId, seasonIds), isLiveOf(GAMES.name)));
   return groupBy(rows, 'userId');
 }
 

@@ -1,7 +1,8 @@
 import { DAY_MS } from '@hoops/core/dates.ts';
 import { PERIOD_DAYS } from '@hoops/core/progress/verdict.ts';
 import type { RecordKind, SyncedRecord } from '@hoops/core/sync/records.ts';
-import { and, eq, gte, inArray, not, type SQL } from 'drizzle-orm';
+import { and, gte, inArray, type SQL } from 'drizzle-orm';
+import { isLiveOf } from '../records/read.ts';
 import { records } from '../records/tables.ts';
 
 /** Covers time zones, and a phone's clock that is days behind. */
@@ -17,10 +18,5 @@ export function isRecent<Value extends SyncedRecord>(
   now: Date,
 ): SQL | undefined {
   const since = new Date(now.getTime() - (PERIOD_DAYS + MARGIN_DAYS) * DAY_MS);
-  return and(
-    inArray(records.ownerId, userIds),
-    eq(records.kind, kind.name),
-    not(records.deleted),
-    gte(records.updatedAt, since),
-  );
+  return and(inArray(records.ownerId, userIds), isLiveOf(kind.name), gte(records.updatedAt, since));
 }

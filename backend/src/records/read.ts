@@ -1,13 +1,18 @@
 import type { RecordKind, SyncedRecord } from '@hoops/core/sync/records.ts';
-import { and, eq, not, sql, type SQL } from 'drizzle-orm';
+import { and, eq, not, sql, type Placeholder, type SQL } from 'drizzle-orm';
 import type { Db } from '../db/database.ts';
 import { prepared } from '../db/prepared.ts';
 import { ownerIdOf, ownerOfRow, type Owner } from './owner.ts';
 import { records } from './tables.ts';
 
-// None of these returns a deleted record, and lists come in no particular order.
+// No read here returns a deleted record, and lists come in no particular order.
 
-const isLive = and(eq(records.kind, sql.placeholder('kind')), not(records.deleted));
+/** A record of the kind that has not been deleted. */
+export function isLiveOf(kind: string | Placeholder): SQL | undefined {
+  return and(eq(records.kind, kind), not(records.deleted));
+}
+
+const isLive = isLiveOf(sql.placeholder('kind'));
 
 function liveRecords(
   name: string,

@@ -2,8 +2,9 @@ import { addDays } from '@hoops/core/dates.ts';
 import { PLANS, SESSIONS, type Plan, type Session } from '@hoops/core/plan/session.ts';
 import { RECENT_SESSIONS } from '@hoops/core/plan/targets.ts';
 import { PERIOD_DAYS } from '@hoops/core/progress/verdict.ts';
-import { and, desc, eq, gte, inArray, not, or, sql, type SQL } from 'drizzle-orm';
+import { and, desc, eq, gte, inArray, or, sql, type SQL } from 'drizzle-orm';
 import type { Db } from '../db/database.ts';
+import { isLiveOf } from '../records/read.ts';
 import { records } from '../records/tables.ts';
 
 /** A week has one plan. Beside the period's there may be one whose Monday lies ahead, after a move west. */
@@ -11,8 +12,8 @@ const RECENT_PLANS = Math.ceil(PERIOD_DAYS / 7) + 1;
 
 const field = (name: keyof Plan | keyof Session): SQL => sql`(${records.data} ->> ${name}) collate "C"`;
 
-function isLive(userId: string, kind: { name: string }): SQL | undefined {
-  return and(eq(records.ownerId, userId), eq(records.kind, kind.name), not(records.deleted));
+function isOwn(userId: string, kind: { name: string }): SQL | undefined {
+  return and(eq(records.ownerId, userId), isLiveOf(kind.name));
 }
 
 /** Newest first. */
@@ -20,7 +21,7 @@ export async function latestPlans(db: Db, userId: string, count: number): Promis
   const rows = await db
     .select({ data: records.data })
     .from(records)
-    .where(isLive(userId, PLANS))
+    .where(isOwn(userId, PLANS))
     .orderBy(desc(field('weekStart')))
     .limit(count);
   return rows.map(({ data }) => data as Plan);
@@ -36,7 +37,7 @@ export async function recentTraining(
   const lastDone = db
     .select({ id: records.id })
     .from(records)
-    .where(and(isLive(userId, SESSIONS), eq(field('status'), 'done')))
+    .where(and(isOwn(userId, SESSIONS), eq(field('status'), 'done')))
     .orderBy(desc(field('completedAt')))
     .limit(RECENT_SESSIONS);
   const isNeeded = or(
@@ -50,6 +51,6 @@ export async function recentTraining(
   const rows = await db
     .select({ data: records.data })
     .from(records)
-    .where(and(isLive(userId, SESSIONS), isNeeded));
+    .where(and(isOwn(userId, SESSIONS), isNeeded));
   return { plans, sessions: rows.map(({ data }) => data as Session) };
 }
